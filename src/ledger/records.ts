@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { DATE_PRECISIONS, isCalendarDate } from '@/lib/calendarDate';
 import { MAX_AMOUNT } from '@/lib/money';
+import { removeUnstorableCharacters } from '@/lib/text';
 
 /** The version of the record format that this release writes. */
 export const SCHEMA_VERSION = 1;
@@ -33,7 +34,8 @@ export const IMPORT_SOURCES = ['csv', 'xlsx', 'numbers', 'pdf', 'image'] as cons
 
 export const recordIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,64}$/);
 const reference = recordIdSchema.nullable();
-const name = z.string().max(MAX_NAME_LENGTH);
+const text = z.string().overwrite(removeUnstorableCharacters);
+const name = text.max(MAX_NAME_LENGTH);
 const amount = z.int().min(-MAX_AMOUNT).max(MAX_AMOUNT);
 const unsignedAmount = z.int().min(0).max(MAX_AMOUNT);
 const calendarDate = z.string().refine(isCalendarDate, 'Expected a calendar date as YYYY-MM-DD');
@@ -97,7 +99,7 @@ const entrySchema = z.object({
   rotAmount: unsignedAmount,
   otherReductionAmount: unsignedAmount,
   excludedAmount: unsignedAmount,
-  description: z.string().max(MAX_DESCRIPTION_LENGTH),
+  description: text.max(MAX_DESCRIPTION_LENGTH),
   roomId: reference,
   projectId: reference,
   partId: z.enum(PART_KINDS).nullable(),
@@ -116,8 +118,8 @@ const entrySchema = z.object({
   /** Identifies the source row, so that a repeated import skips it after edits too. */
   importKey: name.nullable(),
   /** The original text of imported cells that could not be parsed. */
-  importedText: z.string().max(MAX_DESCRIPTION_LENGTH),
-  recognizedText: z.string().max(MAX_RECOGNIZED_TEXT_LENGTH),
+  importedText: text.max(MAX_DESCRIPTION_LENGTH),
+  recognizedText: text.max(MAX_RECOGNIZED_TEXT_LENGTH),
   /** True on the emptied tombstone of a permanently deleted entry. */
   isPurged: z.boolean(),
   createdAt: timestampSchema,

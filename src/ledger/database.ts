@@ -1,0 +1,35 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { BaseSQLiteDatabase, SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+export type Database = BaseSQLiteDatabase<'sync', unknown>;
+
+const UPSERT_BATCH_SIZE = 500;
+
+/**
+ * `column IN (values)` with one bound parameter, so that the statement's text does not depend on
+ * the number of values. Use it instead of drizzle's `inArray`: the iOS adapter keeps one prepared
+ * statement per distinct text.
+ */
+export function isAnyOf(column: SQLiteColumn | SQL, values: readonly (string | number)[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Inserts or replaces whole rows. A batch crosses into SQLite as one JSON parameter. */
+export function upsertRows<Table extends SQLiteTable>(
+  database: Database,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): void {
+  const columnNames = Object.keys(getTableColumns(table));
+  const columnList = sql.raw(columnNames.map((name) => `"${name}"`).join(', '));
+  const valueList = sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join(', '));
+  for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
+    const batch = rows
+      .slice(start, start + UPSERT_BATCH_SIZE)
+      .map((row) => columnNames.map((name) => row[name]));
+    database.run(
+      sql`insert or replace into ${table} (${columnList})
+          select ${valueList} from json_each(${JSON.stringify(batch)})`,
+    );
+  }
+}

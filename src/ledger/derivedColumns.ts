@@ -1,0 +1,71 @@
+import { and, eq } from 'drizzle-orm';
+
+import { getLocalPath } from './attachmentFiles';
+import { type Database, isAnyOf, upsertRows } from './database';
+import { createFingerprint, listMissingFields } from './entryStatus';
+import { isLiveIn } from './readRecords';
+import type { LedgerRecord, RecordData } from './records';
+import { entries } from './schema/entryTables';
+import { companies } from './schema/referenceTables';
+import { createSearchText } from './searchText';
+
+type EntryColumns = Pick<typeof entries.$inferSelect, 'status' | 'fingerprint' | 'searchText'>;
+
+function loadCompanyNames(
+  database: Database,
+  homeId: string,
+  companyIds: readonly string[],
+): Map<string | null, string> {
+  if (companyIds.length === 0) return new Map();
+  const rows = database
+    .select({ id: companies.id, name: companies.name })
+    .from(companies)
+    .where(and(isLiveIn(companies, homeId), isAnyOf(companies.id, [...new Set(companyIds)])))
+    .all();
+  return new Map(rows.map((row) => [row.id, row.name]));
+}
+
+function deriveEntryColumns(entry: RecordData<'entry'>, companyName: string | null): EntryColumns {
+  return {
+    status: listMissingFields(entry, companyName !== null).length === 0 ? 'complete' : 'incomplete',
+    fingerprint: createFingerprint(entry, companyName),
+    searchText: createSearchText(entry, companyName),
+  };
+}
+
+/** Returns the derived columns of each of `records`, in the same order. */
+export function deriveColumns(
+  database: Database,
+  homeId: string,
+  records: readonly LedgerRecord[],
+): object[] {
+  const companyIds = records.flatMap((record) =>
+    record.type === 'entry' ? (record.data.companyId ?? []) : [],
+  );
+  const companyNames = loadCompanyNames(database, homeId, companyIds);
+  return records.map((record) => {
+    if (record.type === 'attachment') return { localPath: getLocalPath(record.data) };
+    if (record.type !== 'entry') return {};
+    return deriveEntryColumns(record.data, companyNames.get(record.data.companyId) ?? null);
+  });
+}
+
+/** Updates the derived columns that depend on these companies. The sync fields stay as they are. */
+export function refreshCompanyEntries(
+  database: Database,
+  homeId: string,
+  companyIds: readonly string[],
+): void {
+  if (companyIds.length === 0) return;
+  const companyNames = loadCompanyNames(database, homeId, companyIds);
+  const rows = database
+    .select()
+    .from(entries)
+    .where(and(eq(entries.homeId, homeId), isAnyOf(entries.companyId, companyIds)))
+    .all();
+  const refreshedRows = rows.map((row) => ({
+    ...row,
+    ...deriveEntryColumns(row, companyNames.get(row.companyId) ?? null),
+  }));
+  upsertRows(database, entries, refreshedRows);
+}

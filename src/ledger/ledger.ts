@@ -1,0 +1,58 @@
+import type { Database } from './database';
+
+export interface LedgerDependencies {
+  database: Database;
+  /** Returns milliseconds since the Unix epoch. */
+  getTime: () => number;
+  /** Returns a random lower-case UUID. */
+  createId: () => string;
+}
+
+export interface Ledger extends LedgerDependencies {
+  /**
+   * Runs the synchronous `action` atomically and notifies subscribers after the commit. A nested
+   * call joins the outer transaction, so its error must propagate to the outer call.
+   */
+  runTransaction: <Result>(action: () => Result) => Result;
+  /** Calls `listener` after each commit. Returns a function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
+  getCommitCount: () => number;
+}
+
+export function createLedger(dependencies: LedgerDependencies): Ledger {
+  const listeners = new Set<() => void>();
+  let commitCount = 0;
+  let isInTransaction = false;
+
+  function runTransaction<Result>(action: () => Result): Result {
+    if (isInTransaction) return action();
+    let result: Result;
+    let actionError: unknown;
+    isInTransaction = true;
+    try {
+      result = dependencies.database.transaction(() => {
+        try {
+          return action();
+        } catch (error) {
+          actionError = error;
+          throw error;
+        }
+      });
+    } catch (error) {
+      // On a full disk SQLite rolls back by itself, and drizzle's own rollback then hides the cause.
+      throw actionError ?? error;
+    } finally {
+      isInTransaction = false;
+    }
+    commitCount += 1;
+    for (const listener of [...listeners]) listener();
+    return result;
+  }
+
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return { ...dependencies, runTransaction, subscribe, getCommitCount: () => commitCount };
+}

@@ -1,0 +1,108 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { DATE_PRECISIONS } from '@/lib/calendarDate';
+
+import {
+  ATTACHMENT_KINDS,
+  ATTACHMENT_PURPOSES,
+  DEDUCTION_CLASSES,
+  PART_KINDS,
+  type Payment,
+  type RecordData,
+} from '../records';
+import { recordColumns } from './recordColumns';
+
+export const entries = sqliteTable(
+  'entries',
+  {
+    ...recordColumns,
+    amount: integer(),
+    date: text(),
+    datePrecision: text({ enum: DATE_PRECISIONS }).notNull(),
+    companyId: text(),
+    rotAmount: integer().notNull(),
+    otherReductionAmount: integer().notNull(),
+    excludedAmount: integer().notNull(),
+    roomId: text(),
+    projectId: text(),
+    partId: text({ enum: PART_KINDS }),
+    isMaintenanceOnly: integer({ mode: 'boolean' }).notNull(),
+    deductionClass: text({ enum: DEDUCTION_CLASSES }).notNull(),
+    replacementCost: integer(),
+    conditionAtPurchase: integer(),
+    conditionAtSale: integer(),
+    isSuperseded: integer({ mode: 'boolean' }).notNull(),
+    refundOfEntryId: text(),
+    payments: text({ mode: 'json' }).$type<Payment[]>().notNull(),
+    distinctEntryIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+    importBatchId: text(),
+    importKey: text(),
+    isPurged: integer({ mode: 'boolean' }).notNull(),
+    createdAt: integer().notNull(),
+    // status, fingerprint and searchText are derived by the write path.
+    status: text({ enum: ['complete', 'incomplete'] }).notNull(),
+    fingerprint: text().notNull(),
+    // Long texts come last, so that reading the other columns touches no overflow page.
+    description: text().notNull(),
+    importedText: text().notNull(),
+    searchText: text().notNull(),
+    recognizedText: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.homeId, table.id] }),
+    index('entriesByChangeSequence').on(table.homeId, table.changeSequence),
+    // Orders the entry list, and covers totals by year, room, project, company and status.
+    index('entriesByDate').on(
+      table.homeId,
+      table.deletedAt,
+      table.date,
+      table.createdAt,
+      table.id,
+      table.amount,
+      table.rotAmount,
+      table.otherReductionAmount,
+      table.roomId,
+      table.projectId,
+      table.companyId,
+      table.partId,
+      table.status,
+    ),
+  ],
+);
+
+/** Replaced versions of entries. They stay on this device. */
+export const entryVersions = sqliteTable(
+  'entryVersions',
+  {
+    homeId: text().notNull(),
+    entryId: text().notNull(),
+    changeId: text().notNull(),
+    updatedAt: integer().notNull(),
+    deletedAt: integer(),
+    data: text({ mode: 'json' }).$type<RecordData<'entry'>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.homeId, table.entryId, table.changeId] })],
+);
+
+export const attachments = sqliteTable(
+  'attachments',
+  {
+    ...recordColumns,
+    purpose: text({ enum: ATTACHMENT_PURPOSES }).notNull(),
+    entryId: text(),
+    kind: text({ enum: ATTACHMENT_KINDS }).notNull(),
+    sha256: text().notNull(),
+    byteCount: integer().notNull(),
+    originalName: text().notNull(),
+    sortIndex: integer().notNull(),
+    createdAt: integer().notNull(),
+    /** The file's name in the file store, derived by the write path. */
+    localPath: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.homeId, table.id] }),
+    index('attachmentsByChangeSequence').on(table.homeId, table.changeSequence),
+    index('attachmentsByEntry').on(table.homeId, table.entryId, table.deletedAt),
+    index('attachmentsByLocalPath').on(table.localPath),
+  ],
+);

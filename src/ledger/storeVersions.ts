@@ -1,0 +1,52 @@
+import { upsertRows } from './database';
+import { deriveColumns, refreshCompanyEntries } from './derivedColumns';
+import { getHomeState, updateHomeState } from './homeState';
+import type { Ledger } from './ledger';
+import type { LedgerRecord, RecordType } from './records';
+import { type RecordTable, recordTables } from './recordTables';
+import { entryVersions } from './schema/entryTables';
+import type { RecordSource } from './schema/recordColumns';
+
+export interface RecordVersion {
+  record: LedgerRecord;
+  /** The version that `record` replaces. */
+  previous: LedgerRecord | undefined;
+}
+
+function getLiveCompanyName(record: LedgerRecord | undefined): string | null {
+  return record?.type === 'company' && record.deletedAt === null ? record.data.name : null;
+}
+
+/** Stores new versions of one record type. Only `writeRecords.ts` calls it, in a transaction. */
+export function storeVersions(
+  ledger: Ledger,
+  homeId: string,
+  type: RecordType,
+  versions: readonly RecordVersion[],
+  changeSource: RecordSource,
+): void {
+  const { database } = ledger;
+  const { lastChangeSequence } = getHomeState(database, homeId);
+  const records = versions.map((version) => version.record);
+  const derivedColumns = deriveColumns(database, homeId, records);
+  const rows = records.map(({ id, updatedAt, changeId, deletedAt, data }, index) => {
+    const changeSequence = lastChangeSequence + index + 1;
+    const keyColumns = { homeId, id, updatedAt, changeId, deletedAt, changeSequence, changeSource };
+    return Object.assign(keyColumns, data, derivedColumns[index]) as RecordTable['$inferSelect'];
+  });
+  upsertRows<RecordTable>(database, recordTables[type], rows);
+  updateHomeState(ledger, homeId, {
+    lastChangeSequence: lastChangeSequence + rows.length,
+    isPlaceholder: false,
+  });
+
+  const historyRows = versions.flatMap(({ previous }) =>
+    previous?.type === 'entry' ? { ...previous, homeId, entryId: previous.id } : [],
+  );
+  upsertRows(database, entryVersions, historyRows);
+
+  const renamedCompanyIds = versions
+    .filter(({ record, previous }) => getLiveCompanyName(record) !== getLiveCompanyName(previous))
+    .map(({ record }) => record.id);
+  refreshCompanyEntries(database, homeId, renamedCompanyIds);
+}
