@@ -1,0 +1,124 @@
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { t } from '@/infrastructure/localization/translate';
+import { MIN_TOUCH_SIZE, spacing } from '@/infrastructure/theme/metrics';
+import { useColors } from '@/infrastructure/theme/useTheme';
+import { formatAmount, formatMoney, ORE_PER_KRONA } from '@/lib/money';
+
+import { Card } from './Card';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Bar {
+  label: string;
+  amount: number;
+  isHighlighted?: boolean;
+  onPress?: () => void;
+}
+
+interface BarChartProps {
+  title: string;
+  bars: Bar[];
+  /** Which end is visible first when the bars do not fit. */
+  initialEdge?: 'start' | 'end';
+}
+
+const MAX_BAR_HEIGHT = 96;
+const MIN_BAR_HEIGHT = 3;
+const CORNER_RADIUS = 6;
+const THOUSAND_KRONOR = 1000 * ORE_PER_KRONA;
+
+/** Returns `186`, or `0,4` below ten thousand kronor. */
+function formatThousands(amount: number): string {
+  const thousands = amount / THOUSAND_KRONOR;
+  const rounded = Number(thousands.toFixed(Math.abs(thousands) < 10 ? 1 : 0));
+  return formatAmount(Math.round(rounded * ORE_PER_KRONA)).replace(/(,\d)0$/, '$1');
+}
+
+/** A card with one bar per label, in thousands of kronor. */
+export function BarChart({ title, bars, initialEdge = 'end' }: BarChartProps): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const maxAmount = Math.max(1, ...bars.map((bar) => bar.amount));
+  return (
+    <Card>
+      <View style={styles.header}>
+        <Text role="heading" variant="strong">
+          {title}
+        </Text>
+        <Text variant="caption" color="secondaryText">
+          {t('common.thousandKronor')}
+        </Text>
+      </View>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.columns}
+        onContentSizeChange={() => {
+          if (initialEdge === 'end') scrollView.current?.scrollToEnd({ animated: false });
+        }}
+      >
+        {bars.map((bar) => (
+          <BarColumn key={bar.label} bar={bar} fraction={bar.amount / maxAmount} />
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+function BarColumn({ bar, fraction }: { bar: Bar; fraction: number }): ReactElement {
+  const colors = useColors();
+  const height = Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT);
+  const barColor = bar.isHighlighted ? colors.primary : colors.accentMuted;
+  const accessibilityLabel = `${bar.label}: ${formatMoney(bar.amount)}`;
+  const content = (
+    <>
+      <Text variant="tiny" color="secondaryText" align="center" isNumeric>
+        {bar.amount === 0 ? ' ' : formatThousands(bar.amount)}
+      </Text>
+      <Svg width="100%" height={height}>
+        {/* The rectangle extends below the canvas, so only its top corners are rounded. */}
+        <Rect
+          x="11%"
+          width="78%"
+          height={height + CORNER_RADIUS}
+          rx={Math.min(CORNER_RADIUS, height)}
+          fill={bar.amount > 0 ? barColor : colors.input}
+        />
+      </Svg>
+      <Text variant="tiny" color="secondaryText" align="center" isNumeric>
+        {bar.label}
+      </Text>
+    </>
+  );
+  if (!bar.onPress) {
+    return (
+      <View accessible role="img" aria-label={accessibilityLabel} style={styles.column}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={bar.onPress}
+      style={[styles.column, styles.pressableColumn]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  columns: { flexGrow: 1, justifyContent: 'center' },
+  column: { width: 30, maxWidth: 80, flexGrow: 1, justifyContent: 'flex-end', gap: spacing.tiny },
+  pressableColumn: { width: MIN_TOUCH_SIZE + 3 },
+});

@@ -1,0 +1,137 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/infrastructure/theme/colors';
+import { spacing } from '@/infrastructure/theme/metrics';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './tones';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  /** `body` suits labels of settings and form rows; `strong` suits named things. */
+  titleVariant?: 'strong' | 'body';
+  titleColor?: ColorName;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Takes the place of `icon`, for a thumbnail or a check box. */
+  leading?: ReactNode;
+  /** An amount. It never truncates: it moves below the title when the row is too narrow. */
+  value?: string;
+  valueColor?: ColorName;
+  /** A caption or a `Badge`, below `value`. */
+  detail?: ReactNode;
+  /** Null removes the chevron that a pressable row has by default. */
+  trailingIcon?: IconName | null;
+  /** Content below the texts, such as a `ProgressBar`. */
+  children?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'strong',
+  titleColor,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  value,
+  valueColor,
+  detail,
+  onPress,
+  onLongPress,
+  trailingIcon = onPress ? 'chevron-right' : null,
+  children,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile name={icon} tone={iconTone} />)}
+      <View style={styles.body}>
+        <View style={styles.columns}>
+          <View style={styles.texts}>
+            <Text variant={titleVariant} color={titleColor} numberOfLines={3}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="secondaryText">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {value || detail ? <RowValue value={value} color={valueColor} detail={detail} /> : null}
+        </View>
+        {children}
+      </View>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color="secondaryText" />}
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View style={styles.row} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+interface RowValueProps {
+  value?: string;
+  color?: ColorName;
+  detail?: ReactNode;
+}
+
+function RowValue({ value, color, detail }: RowValueProps): ReactElement {
+  return (
+    <View style={styles.value}>
+      {value ? (
+        <Text variant="strong" color={color} isNumeric>
+          {value}
+        </Text>
+      ) : null}
+      {typeof detail === 'string' ? (
+        <Text variant={value ? 'caption' : 'small'} color="secondaryText" align="right">
+          {detail}
+        </Text>
+      ) : (
+        detail
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.margin,
+    paddingVertical: spacing.gap,
+  },
+  body: { flex: 1, gap: 6 },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  value: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/infrastructure/theme/metrics';
+
+import { Text } from '../Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  /** Marks the value as missing or uncertain in amber, and says why. */
+  warning?: string;
+}
+
+/** A label above an input, and its error, warning or hint below. */
+export function Field({
+  label,
+  hint,
+  warning,
+  error,
+  children,
+}: FieldProps & { error?: string; children: ReactNode }): ReactElement {
+  const message = error ?? warning ?? hint;
+  const noticeColor = warning === undefined ? 'secondaryText' : 'warning';
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {message ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'error' : noticeColor}
+        >
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Lays fields out side by side, or stacked when the screen is too narrow for them. */
+export function FieldRow({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.column}>{left}</View>
+      <View style={styles.column}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});

@@ -1,0 +1,3 @@
+import type en from '../en/attachments';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/buildingParts';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/companies';
+
+export default {} satisfies typeof en;

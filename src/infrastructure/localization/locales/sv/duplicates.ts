@@ -1,0 +1,3 @@
+import type en from '../en/duplicates';
+
+export default {} satisfies typeof en;

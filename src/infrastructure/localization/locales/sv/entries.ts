@@ -1,0 +1,3 @@
+import type en from '../en/entries';
+
+export default {} satisfies typeof en;

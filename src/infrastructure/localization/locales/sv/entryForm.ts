@@ -1,0 +1,3 @@
+import type en from '../en/entryForm';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/homes';
+
+export default {} satisfies typeof en;

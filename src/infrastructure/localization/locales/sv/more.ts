@@ -1,0 +1,3 @@
+import type en from '../en/more';
+
+export default {} satisfies typeof en;

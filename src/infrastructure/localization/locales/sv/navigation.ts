@@ -1,0 +1,10 @@
+import type en from '../en/navigation';
+
+export default {
+  Overview: 'Översikt',
+  Entries: 'Utgifter',
+  House: 'Huset',
+  Plans: 'Planer',
+  More: 'Mer',
+  capture: 'Fota ett kvitto',
+} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/payers';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/projects';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/rooms';
+
+export default {} satisfies typeof en;

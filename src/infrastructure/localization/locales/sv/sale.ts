@@ -1,0 +1,3 @@
+import type en from '../en/sale';
+
+export default {} satisfies typeof en;

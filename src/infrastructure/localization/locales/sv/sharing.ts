@@ -1,0 +1,3 @@
+import type en from '../en/sharing';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,40 @@
+import { toHex } from '@exodus/bytes/hex.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { Alert } from 'react-native';
+
+import type { CoreServices, Dialog } from '../services/coreServices';
+import { fileStore } from './fileStore';
+import { NativeDatePicker } from './NativeDatePicker';
+import { openDatabase } from './openDatabase';
+
+function showDialog<Value>({ title, message, buttons }: Dialog<Value>): Promise<Value> {
+  return new Promise((resolve) => {
+    const alertButtons = buttons.map(({ label, value, style }) => ({
+      text: label,
+      style,
+      onPress: () => resolve(value),
+    }));
+    Alert.alert(title, message, alertButtons);
+  });
+}
+
+async function computeSha256(bytes: Uint8Array): Promise<string> {
+  const hash = await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes));
+  return toHex(new Uint8Array(hash));
+}
+
+export function createCoreServices(): CoreServices {
+  return {
+    language: getLocales()[0].languageCode === 'sv' ? 'sv' : 'en',
+    openDatabase,
+    files: fileStore,
+    keyValueStorage: AsyncStorage,
+    getTime: Date.now,
+    createId: () => randomUUID().toLowerCase(),
+    computeSha256,
+    showDialog,
+    DatePicker: NativeDatePicker,
+  };
+}

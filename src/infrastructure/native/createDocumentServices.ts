@@ -1,0 +1,5 @@
+import type { DocumentServices } from '../services/documentServices';
+
+export function createDocumentServices(): DocumentServices {
+  return {} as DocumentServices;
+}

@@ -1,0 +1,5 @@
+import type { SharingServices } from '../services/sharingServices';
+
+export function createSharingServices(): SharingServices {
+  return {} as SharingServices;
+}

@@ -1,0 +1,5 @@
+import type { SyncServices } from '../services/syncServices';
+
+export function createSyncServices(): SyncServices {
+  return {} as SyncServices;
+}

@@ -1,0 +1,4 @@
+export interface SyncServices {
+  /** The sharing server's address, fixed by the build. */
+  serverUrl: string;
+}
