@@ -1,0 +1,50 @@
+import { registerRootComponent } from 'expo';
+import { type ReactElement, Suspense, use } from 'react';
+
+import { App } from '@/App';
+import type { Services } from '@/infrastructure/services/services';
+
+import { StandInPanel } from './panel/StandInPanel';
+import { loadScenario } from './scenarios';
+import { createCaptureStandIns } from './standIns/createCaptureStandIns';
+import { createCoreStandIns } from './standIns/createCoreStandIns';
+import { createDocumentStandIns } from './standIns/createDocumentStandIns';
+import { createSharingStandIns } from './standIns/createSharingStandIns';
+import { createSyncStandIns } from './standIns/createSyncStandIns';
+import { DialogHost } from './standIns/DialogHost';
+import { openMemoryDatabase } from './standIns/openMemoryDatabase';
+
+async function createPreviewServices(): Promise<Services> {
+  const scenarioName = new URLSearchParams(location.search).get('scenario') ?? 'demo';
+  const { database } = await openMemoryDatabase();
+  const core = createCoreStandIns(database);
+  const services = {
+    ...core,
+    ...createCaptureStandIns(core),
+    ...createDocumentStandIns(core),
+    ...createSyncStandIns(core),
+    ...createSharingStandIns(core),
+  };
+  await loadScenario(scenarioName, services);
+  return services;
+}
+
+const servicesPromise = createPreviewServices();
+
+function Preview(): ReactElement {
+  return (
+    <>
+      {/* iOS draws no focus ring around text inputs. */}
+      <style>{'input, textarea { outline: none }'}</style>
+      <App services={use(servicesPromise)} />
+      <DialogHost />
+      <StandInPanel />
+    </>
+  );
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <Preview />
+  </Suspense>
+));

@@ -1,0 +1,3 @@
+export function StandInPanel(): null {
+  return null;
+}

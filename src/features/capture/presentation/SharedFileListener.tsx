@@ -1,0 +1,3 @@
+export function SharedFileListener(): null {
+  return null;
+}

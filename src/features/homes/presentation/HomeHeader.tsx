@@ -1,0 +1,3 @@
+export function HomeHeader(): null {
+  return null;
+}

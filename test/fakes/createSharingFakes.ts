@@ -1,0 +1,6 @@
+import type { SharingServices } from '@/infrastructure/services/sharingServices';
+import type { CoreServices } from '@/infrastructure/services/coreServices';
+
+export function createSharingFakes(core: CoreServices): SharingServices {
+  return {} as SharingServices;
+}
