@@ -1,30 +1,35 @@
-import { isCalendarDate } from '@/lib/calendarDate';
-import { parseAmountInput } from '@/lib/money';
+import { MAX_RECOGNIZED_TEXT_LENGTH } from '@/ledger/records';
+import { truncateText } from '@/lib/text';
 import type { TextPage } from '@/lib/textBox';
-import { groupBoxesIntoLines } from '@/lib/textLines';
 
-import type { ReadingContext, ReceiptReading } from './receiptReading';
-
-function findAmount(text: string, label: string): number | null {
-  const match = new RegExp(`(?:${label})\\D{0,20}(\\d[\\d ]{0,12}(?:,\\d\\d)?)`, 'i').exec(text);
-  return match?.[1] ? parseAmountInput(match[1]) : null;
-}
+import { readAmounts } from './amounts/readAmounts';
+import { readSeller } from './company/readSeller';
+import { readDate } from './dates/readDate';
+import { selectFirstDocument } from './firstDocument';
+import { READING_FIELDS, type ReadingContext, type ReceiptReading } from './receiptReading';
+import { createReceiptLines } from './text/receiptLines';
 
 /** Reads the pages of one PDF, or the possibly overlapping photos of one long receipt. */
 export function parseReceipt(pages: readonly TextPage[], context: ReadingContext): ReceiptReading {
-  const lines = pages.flatMap(groupBoxesIntoLines);
-  const text = lines.map((line) => line.map((box) => box.text).join(' ')).join('\n');
-  const dates = text.match(/\d{4}-\d\d-\d\d/g) ?? [];
+  const lines = createReceiptLines(pages);
+  const receipt = selectFirstDocument(lines);
+  const { company, orgNumber, phone } = readSeller(receipt.lines, context.knownCompanies);
+  const fields = { ...readAmounts(receipt), date: readDate(receipt.lines, context.today), company };
   return {
-    amount: findAmount(text, 'totalt?|att betala'),
-    date: dates.filter((date) => isCalendarDate(date) && date <= context.today).sort()[0] ?? null,
-    company: lines[0]?.[0]?.text ?? null,
-    orgNumber: null,
-    phone: null,
-    rotAmount: findAmount(text, '\\brot\\b') ?? 0,
-    otherReductionAmount: 0,
-    uncertainFields: [],
-    candidates: { amount: [], date: [], company: [], rotAmount: [] },
-    text,
+    amount: fields.amount.value,
+    date: fields.date.value,
+    company: company.value,
+    orgNumber,
+    phone,
+    rotAmount: fields.rotAmount.value ?? 0,
+    otherReductionAmount: fields.otherReductionAmount.value ?? 0,
+    uncertainFields: READING_FIELDS.filter((field) => fields[field].isUncertain),
+    candidates: {
+      amount: fields.amount.candidates,
+      date: fields.date.candidates,
+      company: company.candidates,
+      rotAmount: fields.rotAmount.candidates,
+    },
+    text: truncateText(lines.map(({ text }) => text).join('\n'), MAX_RECOGNIZED_TEXT_LENGTH),
   };
 }

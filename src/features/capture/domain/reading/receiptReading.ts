@@ -1,6 +1,13 @@
 import type { CalendarDate } from '@/lib/calendarDate';
 
-export type ReadingField = 'amount' | 'date' | 'company' | 'rotAmount' | 'otherReductionAmount';
+export const READING_FIELDS = [
+  'amount',
+  'date',
+  'company',
+  'rotAmount',
+  'otherReductionAmount',
+] as const;
+export type ReadingField = (typeof READING_FIELDS)[number];
 
 export interface KnownCompany {
   name: string;

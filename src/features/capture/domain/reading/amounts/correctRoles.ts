@@ -1,0 +1,70 @@
+import { sumAmounts } from '@/lib/money';
+
+import { isReductionRole, isTotalRole, type AmountRole } from './amountRoles';
+import { isEqualWhenRounded, isVatOnNet, listValues, type PrintedAmount } from './printedAmount';
+
+const MAX_ADJUSTMENT_COUNT = 8;
+const STANDARD_VAT_RATE = [0.25];
+const VAT_TABLE_LABEL =
+  /^(?:(?:moms\w*|vat|netto|brutto|underlag|sats|belopp|totalt?|sum|summa|exkl|inkl|[a-z])(?: |$))*$/;
+
+/** Recognizes a row of a VAT table by its arithmetic, since its titles vary and are often misread. */
+export function correctVatTableRow(amounts: PrintedAmount[]): void {
+  if (!amounts.every(({ label }) => VAT_TABLE_LABEL.test(label))) return;
+  const moneyAmounts = amounts.filter(({ isBare }) => !isBare).slice(-3);
+  const [gross, net, vat] = moneyAmounts.sort((a, b) => b.value - a.value);
+  if (!gross || !net || !vat) return;
+  if (net.value + vat.value !== gross.value || !isVatOnNet(vat.value, net.value)) return;
+  net.role = 'net';
+  vat.role = 'vat';
+  const isRateRow = amounts.length > 3 || (amounts[0]?.start ?? 0) > 0;
+  if (isRateRow || !isTotalRole(gross.role)) gross.role = 'rateGross';
+}
+
+/** Returns true when discounts and fees printed after the total at `index` lead to a later total. */
+function isAdjustedLater(amounts: PrintedAmount[], index: number): boolean {
+  const [total, ...following] = amounts.slice(index, index + MAX_ADJUSTMENT_COUNT);
+  const endIndex = following.findIndex(({ role }) => isTotalRole(role) || role === 'net');
+  const nextTotal = following[endIndex];
+  if (!total || !nextTotal) return false;
+  const between = following.slice(0, endIndex);
+  const sumRoles = (isIncluded: (amount: PrintedAmount) => boolean): number =>
+    sumAmounts(between.filter(isIncluded).map(({ value }) => value));
+  const fees = sumRoles(({ role, isNegative }) => role === 'item' && !isNegative);
+  const adjustment = fees - sumRoles(({ role }) => role === 'discount');
+  const reduction = sumRoles(({ role }) => isReductionRole(role));
+  const vat = sumRoles(({ role }) => role === 'vat');
+  const expectedValue = total.value + adjustment - reduction;
+  const matches = [0, vat].some((added) =>
+    isEqualWhenRounded(expectedValue + added, nextTotal.value),
+  );
+  return matches && !isEqualWhenRounded(adjustment, 0);
+}
+
+/** Corrects totals that the arithmetic shows to be a net amount, the VAT or a subtotal. */
+export function correctTotalRoles(amounts: PrintedAmount[]): PrintedAmount[] {
+  const vats = listValues(amounts, 'vat');
+  const totals = listValues(amounts, 'gross', 'total', 'payable', 'payment');
+  const hasReduction = amounts.some(({ role }) => isReductionRole(role));
+
+  function isNet(value: number): boolean {
+    if (vats.some((vat) => isVatOnNet(vat, value - vat, STANDARD_VAT_RATE))) return false;
+    return vats.some(
+      (vat) => isVatOnNet(vat, value, STANDARD_VAT_RATE) || totals.includes(value + vat),
+    );
+  }
+
+  function getRole({ role, value, label }: PrintedAmount, index: number): AmountRole {
+    const isVatNote = role === 'gross' && /^in[kc]/.test(label);
+    if (isVatNote && totals.some((total) => isVatOnNet(value, total - value))) return 'vat';
+    const mayBeNet =
+      role === 'total' ||
+      role === 'subtotal' ||
+      (!hasReduction && (role === 'payable' || role === 'payment'));
+    if (mayBeNet && isNet(value)) return 'net';
+    const isTotal = role === 'total' || role === 'gross';
+    return isTotal && isAdjustedLater(amounts, index) ? 'subtotal' : role;
+  }
+
+  return amounts.map((amount, index) => ({ ...amount, role: getRole(amount, index) }));
+}

@@ -1,0 +1,110 @@
+import { findHeaderCell, getCellAt, type ReceiptLine } from '../text/receiptLines';
+import { normalizeLabel } from '../text/spelling';
+
+import { classifyLabel, isReductionRole } from './amountRoles';
+import type { PrintedAmount } from './printedAmount';
+
+const MAX_TABLE_ROW_COUNT = 4;
+const MAX_STACK_HEIGHT = 8;
+const ITEM_HEADER =
+  /\b(?:antal|ant|pris|apris|benamning|beskrivning|artikel\w*|artnr|produkt|qty|quantity|description|price)\b/;
+/** One column title of a header row whose titles are only a space apart. */
+const COLUMN_TITLE =
+  /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp )?att betala|(?:rot|rut) avdrag|\b(?!sek\b|kr\b|i\b)\w+/g;
+
+export interface AmountLine {
+  line: ReceiptLine;
+  amounts: PrintedAmount[];
+}
+
+function hasMoney({ amounts }: AmountLine): boolean {
+  return amounts.some((amount) => !amount.isBare);
+}
+
+function isValueRow({ amounts }: AmountLine): boolean {
+  return amounts.length > 0 && amounts.every((amount) => amount.label === '');
+}
+
+function applyLabel(amount: PrintedAmount | undefined, label: string): void {
+  if (amount) Object.assign(amount, { label, role: classifyLabel(label) });
+}
+
+function isLoneLabel(row: AmountLine | undefined): row is AmountLine {
+  if (!row || hasMoney(row) || row.line.cells.length > 1) return false;
+  const label = normalizeLabel(row.line.folded);
+  return classifyLabel(label) !== 'item' && !ITEM_HEADER.test(label);
+}
+
+/** Labels a column of lone values from the column of as many lone labels that precedes it. */
+function applyStackedLabels(rows: AmountLine[], firstIndex: number): boolean {
+  const isLoneValue = (row?: AmountLine): boolean =>
+    row !== undefined && isValueRow(row) && row.amounts.length === 1;
+  let height = 0;
+  while (
+    height < MAX_STACK_HEIGHT &&
+    isLoneValue(rows[firstIndex + height]) &&
+    isLoneLabel(rows[firstIndex - height - 1])
+  ) {
+    height += 1;
+  }
+  rows.slice(firstIndex - height, firstIndex).forEach(({ line }, index) => {
+    applyLabel(rows[firstIndex + index]?.amounts[0], normalizeLabel(line.folded));
+  });
+  return height > 0;
+}
+
+function applyHeaderByCell(header: ReceiptLine, { line, amounts }: AmountLine): void {
+  for (const amount of amounts) {
+    const cell = getCellAt(line, amount.start);
+    const isAloneInCell = cell && !/[a-z]{4}/.test(cell.folded);
+    // A label further left on the line heads another column unless it has a role.
+    if (!isAloneInCell || amount.role !== 'item') continue;
+    const headerCell = findHeaderCell(header, line, cell);
+    const label = normalizeLabel(headerCell?.folded ?? '');
+    const isRate = headerCell !== undefined && /^(?:moms|vat) ?(?:%|sats)/.test(headerCell.folded);
+    const isItemPrice =
+      amount.label !== '' &&
+      header.cells.length === 1 &&
+      amount.start > 0 &&
+      !/betala|due/.test(label);
+    if (!isRate && !isItemPrice && classifyLabel(label) !== 'item') applyLabel(amount, label);
+  }
+}
+
+function applyHeaderFromRight(header: ReceiptLine, { amounts }: AmountLine): void {
+  const titles = normalizeLabel(header.folded.replace(/moms ?%/, 'sats')).match(COLUMN_TITLE) ?? [];
+  const amountTitles = titles.filter((title) => !/datum|dag$/.test(title));
+  amountTitles.reverse().forEach((title, index) => applyLabel(amounts.at(-1 - index), title));
+}
+
+function applyHeader(header: ReceiptLine, rows: AmountLine[]): void {
+  if (ITEM_HEADER.test(normalizeLabel(header.folded))) return;
+  for (const [index, row] of rows.entries()) {
+    const isSingleSpaced = header.cells.length === 1 || row.line.cells.length === 1;
+    if (index > 0 && !(isValueRow(row) && row.amounts.length > 1)) return;
+    if (isSingleSpaced && isValueRow(row) && row.amounts.length > 1) {
+      applyHeaderFromRight(header, row);
+    } else {
+      applyHeaderByCell(header, row);
+    }
+  }
+}
+
+/** Continues a sentence such as `… en skattereduktion om` that wraps before its amount. */
+function applyWrappedSentence(previous: ReceiptLine, [amount]: PrintedAmount[]): void {
+  if (amount?.role !== 'item' || amount.isBare) return;
+  const label = normalizeLabel(`${previous.folded.slice(-40)} ${amount.label}`);
+  const isLeadIn = /\b(?:om|med|pa|till|ar)$/.test(label);
+  if (isLeadIn && isReductionRole(classifyLabel(label))) applyLabel(amount, label);
+}
+
+/** Gives roles to the amounts whose labels stand on an earlier line. Mutates `rows`. */
+export function applyLabelsAbove(rows: AmountLine[]): void {
+  rows.forEach((row, index) => {
+    const previous = rows[index - 1];
+    if (!previous || row.amounts.length === 0) return;
+    applyWrappedSentence(previous.line, row.amounts);
+    if (hasMoney(previous) || applyStackedLabels(rows, index)) return;
+    applyHeader(previous.line, rows.slice(index, index + MAX_TABLE_ROW_COUNT));
+  });
+}

@@ -1,0 +1,86 @@
+import { CELL_SEPARATOR, type ReceiptLine } from '../text/receiptLines';
+import { normalizeLabel } from '../text/spelling';
+
+import { classifyLabel, isReductionRole, isTotalRole, REDUCTION_PATTERN } from './amountRoles';
+import { findAmountTokens, type AmountToken } from './amountTokens';
+import { isVatOnNet, type PrintedAmount } from './printedAmount';
+
+const MAX_LABEL_WORD_COUNT = 14;
+/** A new cell, or the full stop of a sentence as opposed to an abbreviation. */
+const LABEL_BOUNDARY = new RegExp(
+  `${CELL_SEPARATOR}|(?<=[a-z]{5})(?<!red|prel|momspl|avr|utj|momsgr)\\. `,
+);
+const CREDIT_OFFER = /effektiv ranta|delbetal|kr ?\/ ?man\b/;
+/** Words between two amounts that leave the first one's label in force. */
+const CONNECTOR =
+  /^(?:(?:kr|sek|eur|usd|st|av|pa|x|a|of|on|ger|tim|arbetskostnad\w*|inkl moms|[a-z])(?: |$))*$/;
+const VAT_QUALIFIER =
+  /^ ?(?:kr|sek|:-)?\.? {0,2}\(?((?:in|ex)[kc]?l?[a-z]*\.? (?:moms|vat))\)?(?:[.,]|$)/;
+const TRAILING_LABEL = /^ ?(?:kr|sek|:-)?\.? (?:i|in|som|avser) ([a-z -]{3,30})/;
+
+function isBlankLabel(label: string): boolean {
+  return CONNECTOR.test(label) && label !== 'inkl moms';
+}
+
+/** Returns the nearest cell's words, since cells further left may belong to another column. */
+function readLabel(text: string): string {
+  const labels = text.split(LABEL_BOUNDARY).map(normalizeLabel);
+  const [nearest = '', previous = ''] = labels.filter((label) => !isBlankLabel(label)).reverse();
+  const isContinuation =
+    /\b(?:inkl|exkl|att|efter|fore|for)$/.test(previous) ||
+    (REDUCTION_PATTERN.test(previous) && classifyLabel(nearest) === 'item');
+  const label = isContinuation ? `${previous} ${nearest}` : nearest;
+  return label.split(' ').slice(-MAX_LABEL_WORD_COUNT).join(' ');
+}
+
+function addTrailingWords(label: string, textAfter: string): string {
+  const role = classifyLabel(label);
+  const qualifier = VAT_QUALIFIER.exec(textAfter)?.[1];
+  if (qualifier && isTotalRole(role)) return `${label} ${normalizeLabel(qualifier)}`;
+  const trailingLabel = normalizeLabel(TRAILING_LABEL.exec(textAfter)?.[1] ?? '');
+  const trailingRole = classifyLabel(trailingLabel);
+  return isReductionRole(trailingRole) || trailingRole === 'vat' ? trailingLabel : label;
+}
+
+/** Splits the line's tokens into runs that share the label in front of the first. */
+function groupByLabel(line: ReceiptLine): { label: string; tokens: AmountToken[] }[] {
+  const runs: { label: string; tokens: AmountToken[] }[] = [];
+  let labelStart = 0;
+  for (const token of findAmountTokens(line.folded)) {
+    const label = readLabel(line.folded.slice(labelStart, token.start));
+    const run = runs.at(-1);
+    const isNameAfterNumber =
+      run?.tokens.every(({ isBare }) => isBare) && classifyLabel(label) === 'item';
+    if (run && (label === '' || isNameAfterNumber)) run.tokens.push(token);
+    else runs.push({ label, tokens: [token] });
+    labelStart = token.end;
+  }
+  return runs;
+}
+
+/** Picks the amount that a label means in a row such as `ROT 30 % av 10 000,00  -3 000,00`. */
+function selectLabelledToken(label: string, tokens: AmountToken[]): AmountToken | undefined {
+  const moneyTokens = tokens.filter((token) => !token.isBare);
+  const role = classifyLabel(label);
+  if (role === 'vat' || isReductionRole(role)) {
+    const [largest, ...others] = moneyTokens.sort((a, b) => b.value - a.value);
+    const share = others.find(
+      ({ value }) => role !== 'vat' || isVatOnNet(value, largest?.value ?? 0),
+    );
+    return share ?? tokens.at(-1);
+  }
+  return moneyTokens.at(-1) ?? tokens.at(-1);
+}
+
+/** Finds a line's amounts and gives them the roles of the labels on that line. */
+export function readAmountsWithLabels(line: ReceiptLine, lineIndex: number): PrintedAmount[] {
+  if (CREDIT_OFFER.test(line.folded)) return [];
+  return groupByLabel(line).flatMap((run) => {
+    const labelledToken = selectLabelledToken(run.label, run.tokens);
+    return run.tokens.map((token): PrintedAmount => {
+      if (token !== labelledToken) return { ...token, role: 'item', label: run.label, lineIndex };
+      const label = addTrailingWords(run.label, line.folded.slice(token.end));
+      return { ...token, role: classifyLabel(label), label, lineIndex };
+    });
+  });
+}

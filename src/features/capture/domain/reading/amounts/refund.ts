@@ -1,0 +1,52 @@
+import type { ReceiptLine } from '../text/receiptLines';
+import { normalizeLabel } from '../text/spelling';
+
+import type { PrintedAmount } from './printedAmount';
+
+const MAX_TITLE_LENGTH = 48;
+const CREDIT_TITLE =
+  /^(?:kopia )?(?:kredit ?(?:faktura|nota)|kreditering|retur ?kvitto|kvitto (?:retur|aterkop)|aterkops?kvitto|credit (?:note|invoice|memo)|refund receipt)(?: (?:nr|no|nummer|kopia|sida|av|datum))*$|\b(?:ab|hb) kredit(?:faktura|nota)\b/;
+const RETURN_TITLE = /^(?:retur|aterkop|aterbetalning|kredit|refund|returbekraftelse)$/;
+const REFUND_LABEL =
+  /aterfa|erhalla|aterbetal|tillgodo$|tillbaka|aterkop|refund|krediter|(?:summa|totalt?) (?:retur|kredit)/;
+
+export interface RefundReading {
+  isRefund: boolean;
+  isUncertain: boolean;
+}
+
+function listTitles(lines: readonly ReceiptLine[]): string[] {
+  return lines
+    .flatMap(({ cells }) => cells)
+    .filter(
+      ({ folded }) =>
+        folded.length <= MAX_TITLE_LENGTH &&
+        /kr[a-z]d|cred|r[a-z]tur|ter[kb]|refund|k r e/.test(folded),
+    )
+    .map(({ folded }) => normalizeLabel(folded));
+}
+
+/** Decides whether the total that `sources` state is money back, which is often printed unsigned. */
+export function readRefund(
+  lines: readonly ReceiptLine[],
+  amounts: readonly PrintedAmount[],
+  sources: readonly PrintedAmount[],
+): RefundReading {
+  const titles = listTitles(lines);
+  const hasCreditTitle = titles.some((title) => CREDIT_TITLE.test(title));
+  if (hasCreditTitle || sources.some(({ label }) => REFUND_LABEL.test(label))) {
+    return { isRefund: true, isUncertain: false };
+  }
+  // Some tills print every payment with a minus, so only the totals' signs count.
+  const totals = sources.filter(({ role }) => role !== 'payment');
+  const hasNegativeRow = amounts.some(({ role, isNegative }) => role === 'item' && isNegative);
+  const hasReturnTitle = titles.some((title) => RETURN_TITLE.test(title));
+  if (totals.length > 0 && totals.every(({ isNegative }) => isNegative)) {
+    const isSupported = hasNegativeRow || hasReturnTitle || totals.length > 1;
+    return { isRefund: true, isUncertain: !isSupported };
+  }
+  // On an exchange, "Retur" heads the returned rows, and the total's own sign holds.
+  const isUnsignedReturn = hasReturnTitle && !hasNegativeRow;
+  const isNegativeSlip = totals.length === 0 && sources.some(({ isNegative }) => isNegative);
+  return { isRefund: isUnsignedReturn, isUncertain: isUnsignedReturn || isNegativeSlip };
+}

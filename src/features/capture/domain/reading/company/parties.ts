@@ -1,0 +1,48 @@
+import { findCellInColumn, type Cell, type ReceiptLine } from '../text/receiptLines';
+
+/** Whom a cell is about, as far as the labels around it tell. */
+export type Party = 'seller' | 'buyer' | 'thirdParty' | 'unknown';
+
+const BUYER_WORDS =
+  'kund(?:namn|uppgifter|information)?|kopare(?:ns?)?(?: namn| kontakt)?|bestallare|(?:faktura|leverans|fakturerings)(?:adress|mottagare)|mottagare|(?:faktureras|levereras|skickas) till|dina uppgifter|(?:bill(?:ed)?|ship|sold|invoice) to|(?:billing|shipping|delivery) address|customer|buyer';
+const SELLER_WORDS =
+  'saljare(?:ns?)?(?: kontakt)?|saljs av|sald av|pa uppdrag av|betalningsmottagare|leverantor|butik|handlare|foretag|avsandare|utstallare|utforare|fran|seller|sold by|merchant|supplier|from';
+const BUYER_LABEL = new RegExp(`^(?:${BUYER_WORDS}) ?(?::|$)`);
+const SELLER_LABEL = new RegExp(`^(?:${SELLER_WORDS}) ?(?::|$)`);
+const BUYER_FIELD = /^(?:ert?|your|c\/o|att:|kundens|kundnr|kundnummer|personn\w*|pnr)\b/;
+const THIRD_PARTY =
+  /overlat|pantsatt|factoring|finans|fakturakop|inkasso|\bbank(?:en)?\b|\bklarna\b|\b(?:svea(?: ekonomi|$)|swish$|resurs|qliro|walley|collector|payex|wasa kredit|swedbank|nordea|handelsban\w*|nets|bambora|worldline|[i]?zettle|sumup|paypal|stripe|postnord|dhl|schenker|fortnox|visma|bokio|spiris|skatteverket)\b|powered by|skapad (?:med|i|av)/;
+
+/**
+ * Tells whom the value that ends at `valueEnd` of `cell` belongs to, from a label in the cell, to
+ * its left, or up to `maxDistance` lines above it.
+ */
+export function getParty(
+  lines: readonly ReceiptLine[],
+  lineIndex: number,
+  cell: Cell,
+  valueEnd: number,
+  maxDistance: number,
+): Party {
+  const cells = lines[lineIndex]?.cells ?? [];
+  const leftCell = cells[cells.indexOf(cell) - 1];
+  const previousText = lines[lineIndex - 1]?.folded ?? '';
+  if (/overlat\w* (?:\w+ ){0,3}till$|overlatits$/.test(previousText)) return 'thirdParty';
+  if (THIRD_PARTY.test(cell.folded.slice(0, valueEnd))) return 'thirdParty';
+  if (BUYER_FIELD.test(cell.folded)) return 'buyer';
+  if (/^(?:c\/o|att:)/.test(findCellInColumn(lines[lineIndex + 1], cell)?.folded ?? ''))
+    return 'buyer';
+  if (leftCell && /^\w{0,2}\d/.test(cell.folded) && BUYER_FIELD.test(leftCell.folded))
+    return 'buyer';
+  const labels = [cell, leftCell];
+  for (let distance = 1; distance <= maxDistance; distance += 1) {
+    const above = findCellInColumn(lines[lineIndex - distance], cell);
+    // A label with its own value, such as "Kund: 114", says nothing about the lines below it.
+    if (above && (maxDistance > 1 || !/: ?\S/.test(above.folded))) labels.push(above);
+  }
+  for (const label of labels) {
+    if (label && SELLER_LABEL.test(label.folded)) return 'seller';
+    if (label && BUYER_LABEL.test(label.folded)) return 'buyer';
+  }
+  return 'unknown';
+}

@@ -1,0 +1,59 @@
+const LETTER_BY_LOOK_ALIKE: Record<string, string> = {
+  '0': 'o',
+  '1': 'l',
+  '5': 's',
+  '8': 'b',
+  i: 'l',
+  rn: 'm',
+};
+const MIN_INEXACT_WORD_LENGTH = 6;
+
+/** The words that labels are recognized by, and real words that lie one edit from them. */
+const LABEL_WORDS = `
+  total totalt totala summa delsumma slutsumma totalsumma totalbelopp belopp fakturabelopp att
+  betala betalt betald betalat betalas betalda betalar betalning moms momsbelopp inkl exkl
+  inklusive exklusive netto brutto kontant kontakt kort bankkort kontokort kop swish tillbaka vaxel
+  mottaget rabatt varav aterstar aterfa oresavrundning avrundning rot rut avdrag rotavdrag
+  rutavdrag skattereduktion underlag arbetskostnad efter fore gron teknik datum fakturadatum
+  forfallodatum forfallodag forfaller leveransdatum orderdatum kopdatum oppet faktura kvitto
+  kreditfaktura kreditnota returkvitto aterkop antal`
+  .trim()
+  .split(/\s+/);
+
+/** Returns a key that is equal for folded texts that differ only in look-alike characters. */
+export function getLookAlikeKey(foldedText: string): string {
+  return foldedText.replace(/[0158i]|rn/g, (match) => LETTER_BY_LOOK_ALIKE[match] ?? match);
+}
+
+const WORD_BY_KEY = new Map(LABEL_WORDS.map((word) => [getLookAlikeKey(word), word]));
+const LONG_KEYS = [...WORD_BY_KEY.keys()].filter((key) => key.length >= MIN_INEXACT_WORD_LENGTH);
+
+/** Returns true when at most one substitution, insertion or deletion turns `a` into `b`. */
+export function isWithinOneEdit(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
+  let index = 0;
+  while (index < a.length && a[index] === b[index]) index += 1;
+  const skipA = a.length >= b.length ? 1 : 0;
+  const skipB = b.length >= a.length ? 1 : 0;
+  return a.slice(index + skipA) === b.slice(index + skipB);
+}
+
+function correctWord(word: string): string {
+  const key = getLookAlikeKey(word);
+  const exactWord = WORD_BY_KEY.get(key);
+  if (exactWord || key.length < MIN_INEXACT_WORD_LENGTH) return exactWord ?? word;
+  const nearKey = LONG_KEYS.find((labelKey) => isWithinOneEdit(key, labelKey));
+  return WORD_BY_KEY.get(nearKey ?? key) ?? word;
+}
+
+/** Returns the words of a folded label, with OCR damage undone: `t0ta1t (sek):` is `totalt sek`. */
+export function normalizeLabel(foldedText: string): string {
+  const unspacedText = foldedText.replace(/\b[a-z](?: [a-z]\b){2,}/g, (letters) =>
+    letters.replaceAll(' ', ''),
+  );
+  const words = unspacedText.match(/[a-z\d]+/g) ?? [];
+  return words
+    .filter((word) => /[a-z]/.test(word))
+    .map(correctWord)
+    .join(' ');
+}
