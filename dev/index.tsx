@@ -21,7 +21,7 @@ async function createPreviewServices(): Promise<Services> {
   const services = {
     ...core,
     ...createCaptureStandIns(core),
-    ...createDocumentStandIns(core),
+    ...createDocumentStandIns(),
     ...createSyncStandIns(core),
     ...createSharingStandIns(core),
   };

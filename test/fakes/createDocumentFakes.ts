@@ -1,6 +1,22 @@
-import type { DocumentServices } from '@/infrastructure/services/documentServices';
+import { printPlainPdf } from '@dev/standIns/printPlainPdf';
 import type { CoreServices } from '@/infrastructure/services/coreServices';
+import type { DocumentServices } from '@/infrastructure/services/documentServices';
 
-export function createDocumentFakes(core: CoreServices): DocumentServices {
-  return {} as DocumentServices;
+import { FakePdfViewer } from './FakePdfViewer';
+
+interface DocumentFakes extends DocumentServices {
+  /** What the share sheet was given, in order. */
+  sharedFiles: { uri: string; bytes: Uint8Array }[];
+}
+
+export function createDocumentFakes(core: CoreServices): DocumentFakes {
+  const sharedFiles: DocumentFakes['sharedFiles'] = [];
+  return {
+    sharedFiles,
+    printPdf: printPlainPdf,
+    PdfViewer: FakePdfViewer,
+    async shareFile(uri) {
+      sharedFiles.push({ uri, bytes: await core.files.readBytes(uri) });
+    },
+  };
 }
