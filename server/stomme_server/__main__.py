@@ -29,12 +29,12 @@ async def run_maintenance(command: str, settings: Settings) -> None:
             await rotate_epochs(session)
 
 
-def main() -> None:
+def main(arguments: list[str]) -> None:
     parser = argparse.ArgumentParser(prog="python -m stomme_server", description=__doc__)
     commands = parser.add_subparsers(dest="command", required=True)
     for name, help_text in HELP_BY_COMMAND.items():
         commands.add_parser(name, help=help_text)
-    command = parser.parse_args().command
+    command = parser.parse_args(arguments).command
     settings = Settings()
 
     try:
@@ -51,4 +51,4 @@ def main() -> None:
 
 
 if __name__ == "__main__":
-    main()
+    main(sys.argv[1:])

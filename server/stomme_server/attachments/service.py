@@ -32,7 +32,9 @@ async def store_file(
                 ErrorCode.CHECKSUM_MISMATCH, f"Expected SHA-256 {sha256}, received {file.sha256}."
             )
         await lock_home(session, home_id)
-        if await session.get(StoredFile, (home_id, sha256)) is None:
+        if stored_file := await session.get(StoredFile, (home_id, sha256)):
+            stored_file.orphaned_at = None
+        else:
             session.add(StoredFile(home_id=home_id, sha256=sha256, byte_count=file.byte_count))
             await check_file_quota(session, settings, home_id)
         # Also for a known file, so that a repeated upload repairs one that is missing on disk.

@@ -1,0 +1,33 @@
+import schemathesis
+from hypothesis import HealthCheck, settings
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import (
+    content_type_conformance,
+    response_schema_conformance,
+    status_code_conformance,
+)
+
+from stomme_server.openapi import OPENAPI_PATH
+from tests.support.api import Device
+
+CHECKS = [
+    not_a_server_error,
+    status_code_conformance,
+    content_type_conformance,
+    response_schema_conformance,
+]
+
+schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+
+
+@schema.parametrize()
+@settings(max_examples=30, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+def test_generated_request_gets_a_documented_response(case, server):
+    # A valid token and home id take the request past authorization, to the route's own code.
+    inviter = Device.create_home(server.client)
+    if case.path.startswith("/homes/"):
+        case.path_parameters = {"id": inviter.home_id}
+
+    case.call_and_validate(
+        base_url=server.url, headers={"Authorization": f"Bearer {inviter.token}"}, checks=CHECKS
+    )
