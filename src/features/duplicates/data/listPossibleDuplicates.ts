@@ -1,0 +1,20 @@
+import type { Database } from '@/ledger/database';
+
+import { createDuplicateMatcher } from '../domain/createDuplicateMatcher';
+import { listCosts } from './listCosts';
+
+export interface PossibleDuplicate {
+  entryId: string;
+  /** One of the entries that it may duplicate. */
+  otherEntryId: string;
+}
+
+/** Lists each entry that has a possible duplicate once, so a pair gives two items. */
+export function listPossibleDuplicates(database: Database, homeId: string): PossibleDuplicate[] {
+  const costs = listCosts(database, homeId);
+  const matcher = createDuplicateMatcher(costs);
+  return costs.flatMap((cost) => {
+    const match = matcher.findMatch(cost);
+    return match === null ? [] : { entryId: cost.id, otherEntryId: match.id };
+  });
+}
