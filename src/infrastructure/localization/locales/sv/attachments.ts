@@ -1,3 +1,56 @@
 import type en from '../en/attachments';
 
-export default {} satisfies typeof en;
+export default {
+  add: 'Lägg till bilaga',
+  addFirst: 'Lägg till kvitto',
+  addFirstHint: 'Ett foto eller en pdf',
+  none: 'Ingen bilaga',
+  saving: 'Sparar',
+  position: 'Bilaga %{number} av %{total}',
+  source: {
+    camera: 'Ta ett foto',
+    cameraHint: 'Kvitto eller faktura på papper',
+    library: 'Välj från Bilder',
+    libraryHint: 'En bild eller skärmbild som du redan har',
+    files: 'Välj en fil',
+    filesHint: 'En pdf eller bild i Filer',
+  },
+  viewer: {
+    photo: 'Foto',
+    position: '%{number} av %{total}',
+    previous: 'Föregående bilaga',
+    next: 'Nästa bilaga',
+    share: 'Dela bilagan',
+    sharedFileName: 'Kvitto',
+    delete: 'Radera bilagan',
+    zoomHint: 'Nyp eller tryck två gånger för att zooma',
+    deleteTitle: 'Radera bilagan?',
+    deleteMessage: 'Den raderas på alla enheter och går inte att få tillbaka.',
+  },
+  notArrived: {
+    label: 'Finns inte på telefonen än',
+    message:
+      'Den kommer när enheten som lade till den har synkat. Öppna Stomme där och kontrollera att båda är uppkopplade.',
+    download: 'Hämta nu',
+    stillMissing: 'Filen saknas fortfarande',
+    stillMissingMessage:
+      'Den gick inte att hämta. Utgiften finns kvar. Försök senare eller lägg till kvittot på nytt.',
+  },
+  damagedPhoto: {
+    title: 'Fotot går inte att visa',
+    message: 'Filen är skadad. Utgiften finns kvar. Lägg till kvittot på nytt.',
+  },
+  failure: {
+    title: { one: 'Filen sparades inte', other: '%{count} filer sparades inte' },
+    othersSaved: {
+      one: 'Den andra filen sparades.',
+      other: 'De andra %{count} filerna sparades.',
+    },
+    locked:
+      'Pdf-filen är låst med lösenord. Öppna den i Filer, spara en olåst kopia eller ta en skärmbild och lägg till den.',
+    damaged: 'Filen är skadad och går inte att öppna. Hämta den igen eller be om en ny kopia.',
+    tooLarge: 'Filen är större än 25 MB. Spara en mindre kopia eller fotografera sidorna.',
+    tooManyPages: 'Pdf-filen har fler än 100 sidor. Spara en kopia med bara de sidor du behöver.',
+    unsupported: 'Den här filtypen stöds inte. Använd en pdf eller en bild.',
+  },
+} satisfies typeof en;
