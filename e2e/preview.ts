@@ -1,0 +1,34 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { setLanguage } from '@/infrastructure/localization/translate';
+
+const PREVIEW_START_TIME = new Date('2027-01-10T12:00:00Z');
+
+/** Playwright's `test`, with `t` in the page's language. Any console error fails the test. */
+export const test = baseTest.extend({
+  page: async ({ page, locale }, runTest) => {
+    setLanguage(locale?.startsWith('sv') ? 'sv' : 'en');
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(message.text());
+    });
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Opens the preview with `query`, such as `scenario=empty&camera=denied`, on 2027-01-10. */
+export async function openPreview(page: Page, query = 'scenario=demo'): Promise<void> {
+  await page.clock.setSystemTime(PREVIEW_START_TIME);
+  await page.goto(`/?${query}`);
+  await page.getByRole('button').first().waitFor({ timeout: 120_000 });
+}
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name }).filter({ visible: true }).first().click();
+}
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).click();
+}

@@ -1,0 +1,67 @@
+/**
+ * A `*.screens.ts` file walks through one area's screens and calls `captureScreen` in each state.
+ * It selects controls by `t(key)`, because it runs in both languages.
+ *
+ *   SCREENSHOTS=all npx playwright test --project sv --workers 1 overview
+ *
+ * `SCREENSHOTS` is `all` or a comma-separated list of variant names; without it, only the checks
+ * run. `PREVIEW_PORT` reuses a preview that is already running.
+ */
+import { expect, type Page, test } from '@playwright/test';
+
+import { findAccessibilityFaults } from './findAccessibilityFaults';
+import { setLargeText } from './scaleText';
+
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+  hasLargeText?: boolean;
+}
+
+const SMALL_PHONE = { width: 375, height: 667 };
+const LARGE_PHONE = { width: 430, height: 932 };
+const DEFAULT_VARIANT: Variant = { name: 'light', colorScheme: 'light', viewport: SMALL_PHONE };
+const DARK_VARIANT: Variant = { name: 'dark', colorScheme: 'dark', viewport: SMALL_PHONE };
+
+const VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  DARK_VARIANT,
+  { name: 'wide-light', colorScheme: 'light', viewport: LARGE_PHONE },
+  { name: 'wide-dark', colorScheme: 'dark', viewport: LARGE_PHONE },
+  { name: 'large-text', colorScheme: 'light', viewport: SMALL_PHONE, hasLargeText: true },
+  // Shows what lies below the fold.
+  { name: 'tall', colorScheme: 'light', viewport: { width: 375, height: 1500 } },
+];
+
+const requestedNames = process.env.SCREENSHOTS?.split(',') ?? [];
+
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+  await page.setViewportSize(variant.viewport);
+  await setLargeText(page, variant.hasLargeText ?? false);
+  await page.evaluate(async () => {
+    for (let frame = 0; frame < 4; frame += 1) await new Promise(requestAnimationFrame);
+    const transitions = document
+      .getAnimations()
+      .filter((animation) => animation.effect?.getComputedTiming().endTime !== Infinity);
+    await Promise.allSettled(transitions.map((animation) => animation.finished));
+  });
+}
+
+/** Checks accessibility in light and dark, and saves `screenshots/LANGUAGE/VARIANT/NAME.png`. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const language = test.info().project.name;
+  for (const variant of VARIANTS) {
+    const isChecked = variant === DEFAULT_VARIANT || variant === DARK_VARIANT;
+    const isSaved = requestedNames.includes('all') || requestedNames.includes(variant.name);
+    if (!isChecked && !isSaved) continue;
+    await applyVariant(page, variant);
+    if (isSaved)
+      await page.screenshot({ path: `screenshots/${language}/${variant.name}/${name}.png` });
+    if (isChecked) {
+      expect.soft(await findAccessibilityFaults(page), `${name}, ${variant.name}`).toEqual([]);
+    }
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+}
