@@ -1,0 +1,78 @@
+import type { PartKind } from '@/ledger/records';
+import { groupBy } from '@/lib/groupBy';
+import { foldText } from '@/lib/text';
+
+import {
+  KEYWORD_PATTERN,
+  MAINTENANCE_PATTERN,
+  PART_PATTERNS,
+  RENEWAL_PATTERN,
+  SHORT_KEYWORDS,
+  SPARE_PART_PATTERN,
+  UNRELATED_WORD_PATTERN,
+} from './suggestPartKeywords';
+
+export interface PartSuggestion {
+  kind: PartKind;
+  isMaintenanceOnly: boolean;
+}
+
+export interface EntryTexts {
+  description: string;
+  companyName: string | null;
+  recognizedText: string;
+}
+
+interface KeywordMatch {
+  kind: PartKind;
+  /** The keyword's word and its neighbors. */
+  context: string;
+}
+
+const CONTEXT_LENGTH = 24;
+
+function findKeywords(text: string): KeywordMatch[] {
+  return [...text.matchAll(KEYWORD_PATTERN)].flatMap((match) => {
+    const end = match.index + match[0].length;
+    const before = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
+    const after = text.slice(end, end + CONTEXT_LENGTH);
+    const word = `${/[a-z]*$/.exec(before)?.[0]}${match[0]}${/^[a-z]*/.exec(after)?.[0]}`;
+    const part = PART_PATTERNS.find(({ pattern }) => pattern.test(word));
+    if (part === undefined || UNRELATED_WORD_PATTERN.test(word)) return [];
+    return { kind: part.kind, context: before + match[0] + after };
+  });
+}
+
+/** Returns the matches of the kind that is mentioned most, or first on a tie. */
+function findDominantKeywords(text: string): KeywordMatch[] {
+  const groups = [...groupBy(findKeywords(text), (match) => match.kind).values()];
+  return groups.sort((a, b) => b.length - a.length)[0] ?? [];
+}
+
+function findKindInPhrase(phrase: string): PartKind | undefined {
+  const shortKeyword = SHORT_KEYWORDS.find(
+    ({ pattern, exception }) => pattern.test(phrase) && !exception?.test(phrase),
+  );
+  return (findDominantKeywords(phrase)[0] ?? shortKeyword)?.kind;
+}
+
+function describesMaintenance(text: string): boolean {
+  if (SPARE_PART_PATTERN.test(text) && findKeywords(text).length <= 1) return true;
+  return MAINTENANCE_PATTERN.test(text) && !RENEWAL_PATTERN.test(text);
+}
+
+/** Suggests a building part from the description, else the company, else the recognized text. */
+export function suggestPart(texts: EntryTexts): PartSuggestion | null {
+  const description = foldText(texts.description);
+  const isMaintenanceOnly = describesMaintenance(description);
+  const kind = findKindInPhrase(description) ?? findKindInPhrase(foldText(texts.companyName ?? ''));
+  if (kind !== undefined) return { kind, isMaintenanceOnly };
+
+  const matches = findDominantKeywords(foldText(texts.recognizedText));
+  if (matches[0] === undefined) return null;
+  return {
+    kind: matches[0].kind,
+    isMaintenanceOnly:
+      isMaintenanceOnly || matches.every((match) => describesMaintenance(match.context)),
+  };
+}
