@@ -1,6 +1,23 @@
-import type { SyncServices } from '@/infrastructure/services/syncServices';
 import type { CoreServices } from '@/infrastructure/services/coreServices';
+import type { SyncServices } from '@/infrastructure/services/syncServices';
+import { startTimer } from '@/lib/startTimer';
 
-export function createSyncStandIns(core: CoreServices): SyncServices {
-  return {} as SyncServices;
+import { createNetworkStandIns, type NetworkStandIns } from './createNetworkStandIns';
+import { createMemoryServer, type MemoryServer } from './server/createMemoryServer';
+
+export interface SyncStandIns extends SyncServices, NetworkStandIns {
+  /** Null when the preview uses the real server. */
+  server: MemoryServer | null;
+}
+
+/** Uses the real server, unless the page's address has `?server=fake`. */
+export function createSyncStandIns(core: CoreServices): SyncStandIns {
+  const isServerFake = new URLSearchParams(location.search).get('server') === 'fake';
+  const server = isServerFake ? createMemoryServer(core) : null;
+  return {
+    ...createNetworkStandIns(server?.fetch ?? ((request) => fetch(request))),
+    server,
+    startTimer,
+    serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000',
+  };
 }
