@@ -51,7 +51,7 @@ export const entries = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.homeId, table.id] }),
     index('entriesByChangeSequence').on(table.homeId, table.changeSequence),
-    // Orders the entry list, and covers totals by year, room, project, company and status.
+    // Orders the entry list, and covers duplicate matching and the totals by date and reference.
     index('entriesByDate').on(
       table.homeId,
       table.deletedAt,
@@ -66,6 +66,9 @@ export const entries = sqliteTable(
       table.companyId,
       table.partId,
       table.status,
+      table.datePrecision,
+      table.importBatchId,
+      table.distinctEntryIds,
     ),
   ],
 );

@@ -1,0 +1,83 @@
+import { and, between, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
+
+import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
+import { type Database, isAnyOf } from '@/ledger/database';
+import { findEntity, isLiveIn } from '@/ledger/readRecords';
+import { HOME_RECORD_ID } from '@/ledger/records';
+import { attachments, entries } from '@/ledger/schema/entryTables';
+import { projects, rooms } from '@/ledger/schema/referenceTables';
+
+import type { EntryFilter } from '../domain/entryFilter';
+import { parseSearchQuery } from '../domain/parseSearchQuery';
+
+function matchYear(year: number | null): SQL {
+  if (year === null) return isNull(entries.date);
+  return between(entries.date, `${year}-01-01`, `${year}-12-31`);
+}
+
+function matchReference(
+  homeId: string,
+  column: typeof entries.roomId | typeof entries.projectId,
+  table: typeof rooms | typeof projects,
+  id: string | null,
+): SQL {
+  if (id !== null) return eq(column, id);
+  const liveIds = sql`select ${table.id} from ${table} where ${isLiveIn(table, homeId)}`;
+  return sql`(${column} is null or ${column} not in (${liveIds}))`;
+}
+
+function sumPayments(ownerIds: readonly string[]): SQL {
+  return sql`(select total(payment.value ->> 'amount') from json_each(${entries.payments}) payment
+    where ${isAnyOf(sql`payment.value ->> 'ownerId'`, ownerIds)})`;
+}
+
+function matchPayer(database: Database, homeId: string, payerId: string | null): SQL {
+  if (payerId !== null) return sql`${sumPayments([payerId])} <> 0`;
+  const owners = findEntity(database, homeId, 'home', HOME_RECORD_ID)?.owners ?? [];
+  return sql`${sumPayments(owners.map((owner) => owner.id))} <> ${entries.amount}`;
+}
+
+function matchNoReceipt(homeId: string): SQL {
+  return sql`not exists (select 1 from ${attachments}
+    where ${and(isLiveIn(attachments, homeId), eq(attachments.entryId, entries.id))})`;
+}
+
+function matchPossibleDuplicates(database: Database, homeId: string): SQL {
+  const entryIds = listPossibleDuplicates(database, homeId).map(({ entryId }) => entryId);
+  return isAnyOf(entries.id, entryIds);
+}
+
+/** `instr` has no wildcards, so `%` and `_` are plain text. */
+function matchQuery(query: string): SQL | undefined {
+  return and(
+    ...parseSearchQuery(query).map((term) =>
+      or(...term.map((text) => sql`instr(${entries.searchText}, ${text}) > 0`)),
+    ),
+  );
+}
+
+/** The SQL condition for the live entries that match `filter` and the typed `query`. */
+export function createEntryCondition(
+  database: Database,
+  homeId: string,
+  filter: EntryFilter,
+  query: string,
+): SQL | undefined {
+  const { year, roomId, projectId, companyId, partId, payerId, importBatchId, ids } = filter;
+  const conditions = [
+    isLiveIn(entries, homeId),
+    year !== undefined && matchYear(year),
+    roomId !== undefined && matchReference(homeId, entries.roomId, rooms, roomId),
+    projectId !== undefined && matchReference(homeId, entries.projectId, projects, projectId),
+    companyId !== undefined && eq(entries.companyId, companyId),
+    partId !== undefined && eq(entries.partId, partId),
+    payerId !== undefined && matchPayer(database, homeId, payerId),
+    importBatchId !== undefined && eq(entries.importBatchId, importBatchId),
+    ids !== undefined && isAnyOf(entries.id, ids),
+    filter.isIncomplete && eq(entries.status, 'incomplete'),
+    filter.hasNoReceipt && matchNoReceipt(homeId),
+    filter.isPossibleDuplicate && matchPossibleDuplicates(database, homeId),
+    matchQuery(query),
+  ];
+  return and(...conditions.map((condition) => condition || undefined));
+}

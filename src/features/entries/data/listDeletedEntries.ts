@@ -1,0 +1,44 @@
+import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/ledger/database';
+import { entries } from '@/ledger/schema/entryTables';
+
+import type { EntrySummary } from '../domain/entryGroups';
+import { selectEntrySummaries } from './selectEntrySummaries';
+
+export interface DeletedEntry extends EntrySummary {
+  deletedAt: number;
+}
+
+function isRestorableIn(homeId: string): SQL | undefined {
+  return and(eq(entries.homeId, homeId), isNotNull(entries.deletedAt), eq(entries.isPurged, false));
+}
+
+/** Lists the first `limit` entries that can be restored, most recently deleted first. */
+export function listDeletedEntries(
+  database: Database,
+  homeId: string,
+  limit: number,
+): DeletedEntry[] {
+  const order = [desc(entries.deletedAt), desc(entries.date)];
+  const condition = isRestorableIn(homeId);
+  return selectEntrySummaries(database, homeId, { condition, order, limit }).map((entry) => ({
+    ...entry,
+    deletedAt: entry.deletedAt ?? 0,
+  }));
+}
+
+/** Lists every restorable id or, given `deletedAt`, those that were deleted together then. */
+export function listDeletedEntryIds(
+  database: Database,
+  homeId: string,
+  deletedAt: number | null,
+): string[] {
+  const isDeletedThen = deletedAt === null ? undefined : eq(entries.deletedAt, deletedAt);
+  return database
+    .select({ id: entries.id })
+    .from(entries)
+    .where(and(isRestorableIn(homeId), isDeletedThen))
+    .all()
+    .map((row) => row.id);
+}
