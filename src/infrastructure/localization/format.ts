@@ -30,10 +30,15 @@ export function formatTimestamp(timestamp: number): string {
   return formatInLanguage(timestamp, 'D MMM YYYY HH:mm');
 }
 
-/** Returns `33.3%` in English and `33,3 %` in Swedish, with at most one decimal. */
-export function formatPercentage(percentage: number): string {
-  const digits = String(Number(percentage.toFixed(1)));
-  return getLanguage() === 'sv' ? `${digits.replace('.', ',')}\u00a0%` : `${digits}%`;
+/** Returns `33.3` in English and `33,3` in Swedish, without trailing zeros. */
+export function formatDecimal(value: number, maxDecimalCount: number): string {
+  const digits = String(Number(value.toFixed(maxDecimalCount)));
+  return getLanguage() === 'sv' ? digits.replace('.', ',') : digits;
+}
+
+/** Returns `33.3%` in English and `33,3 %` in Swedish. */
+export function formatPercentage(percentage: number, maxDecimalCount = 1): string {
+  return formatDecimal(percentage, maxDecimalCount) + (getLanguage() === 'sv' ? '\u00a0%' : '%');
 }
 
 /** Joins the non-empty parts of a subtitle with a middle dot. */

@@ -1,3 +1,62 @@
-export function OverviewScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { DeviceOwnerQuestion } from '@/features/homes/presentation/DeviceOwnerQuestion';
+import { t } from '@/infrastructure/localization/translate';
+import { useLedgerQuery } from '@/ledger/useLedger';
+
+import { loadOverview } from '../data/loadOverview';
+import { SpendingContent } from './SpendingContent';
+
+export function OverviewScreen(): ReactElement {
+  const navigation = useNavigation();
+  const home = useCurrentHome();
+  const summary = useLedgerQuery(loadOverview, home.id);
+  const isEmpty = summary.entryCount === 0;
+  const needsPurchaseDetails = home.purchaseDate === null && !home.isReadOnly;
+  return (
+    <Screen>
+      {home.deviceOwnerId === null && !home.isReadOnly && <DeviceOwnerQuestion />}
+      {isEmpty ? (
+        <EmptyOverview isReadOnly={home.isReadOnly} />
+      ) : (
+        <SpendingContent summary={summary} />
+      )}
+      {!isEmpty && needsPurchaseDetails && (
+        <Banner
+          tone="info"
+          icon="home-edit-outline"
+          title={t('homes.setUp.title')}
+          message={t('homes.setUp.message')}
+          onPress={() => navigation.navigate('HomeForm', { homeId: home.id })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function EmptyOverview({ isReadOnly }: { isReadOnly: boolean }): ReactElement {
+  const navigation = useNavigation();
+  if (isReadOnly) {
+    return <EmptyState title={t('overview.empty.title')} message={t('common.readOnly')} />;
+  }
+  return (
+    <EmptyState title={t('overview.empty.title')} message={t('overview.empty.message')}>
+      <Button
+        icon="camera"
+        label={t('overview.empty.capture')}
+        onPress={() => navigation.navigate('Capture')}
+      />
+      <Button
+        variant="plain"
+        label={t('overview.empty.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
+  );
 }

@@ -1,1 +1,70 @@
-export default {};
+export default {
+  since: 'since %{year}',
+  switchLabel: '%{name}, switch home',
+  switcherTitle: 'Your homes',
+  addHome: 'Add home',
+  editHome: 'Edit %{name}',
+  readOnlyBadge: 'Read-only',
+  deviceOwner: {
+    question: 'Who uses this phone?',
+    hint: 'New entries are recorded as paid by this owner.',
+  },
+  setUp: {
+    title: 'Tell us about your home',
+    message: 'The purchase date and price decide what you can deduct.',
+  },
+  form: {
+    newTitle: 'New home',
+    editTitle: 'Home and owners',
+    name: 'Name',
+    namePlaceholder: 'For example the street address',
+    type: 'Type of home',
+    purchase: 'Purchase',
+    purchaseDate: 'Contract date',
+    purchasePrice: 'Purchase price',
+    inheritedNote:
+      'If you inherited the home or received it as a gift, enter the previous owner’s purchase date and price.',
+    owners: 'Owners',
+    ownerName: 'Owner %{number}',
+    ownerShare: 'Share',
+    ownerShareLabel: 'Share of owner %{number}',
+    addOwner: 'Add owner',
+    removeOwner: 'Remove owner %{number}',
+    shareInvalid: 'Enter 0–100.',
+    shareTotalInvalid: 'The shares total %{total}. They must total 100%.',
+    forSale: 'For the sale',
+    purchaseCosts: 'Costs of buying',
+    purchaseCostsHint: 'Title registration (lagfart), mortgage deeds (pantbrev) and survey.',
+    propertyDesignation: 'Property designation',
+    flatDesignation: 'Association and flat number',
+    wasNewAtPurchase: 'Newly built when bought',
+    wasNewAtPurchaseHint: 'Then no repairs are deductible.',
+    isUnqualifiedAssociation: 'Non-genuine association (oäkta förening)',
+    isUnqualifiedAssociationHint: 'A larger part of the gain is taxed.',
+    deferredGain: 'Earlier deferred gain, %{name}',
+    deferredGainHint: 'Uppskov from the sale of a previous home. It is added to the gain.',
+    hasErrors: 'Check the marked fields.',
+  },
+  removeOwner: {
+    title: 'Who takes over the payments?',
+    message: {
+      one: '%{name} has paid for 1 entry. The payment is kept, with the owner you choose.',
+      other:
+        '%{name} has paid for %{count} entries. The payments are kept, with the owner you choose.',
+    },
+  },
+  delete: {
+    action: 'Delete home',
+    title: 'Delete %{name}?',
+    message: {
+      one: 'Its entry and all receipts are deleted, here and on your other devices. This cannot be undone.',
+      other:
+        'Its %{count} entries and all receipts are deleted, here and on your other devices. This cannot be undone.',
+    },
+    sharedNote:
+      'If you have shared the home, the sharing ends and co-owners keep a read-only copy. If you were invited, you only leave it.',
+    typeName: 'Type “%{name}” to confirm',
+    exportFirst: 'Export first',
+    confirm: 'Delete permanently',
+  },
+};

@@ -1,1 +1,22 @@
-export default {};
+export default {
+  home: 'This home',
+  rooms: 'Rooms',
+  companies: 'Companies',
+  projects: 'Projects',
+  payers: 'Payers',
+  sale: 'Sale',
+  saleSubtitle: 'Deductions, tax and the basis as a PDF',
+  homeAndOwners: 'Home and owners',
+  sharing: 'Sharing',
+  sharingSubtitle: 'Invite a co-owner, or join a home',
+  data: 'Your data',
+  import: 'Import old receipts',
+  importHistory: 'Earlier imports',
+  export: 'Export',
+  restore: 'Restore from export',
+  sync: 'Sync',
+  recentlyDeleted: 'Recently deleted',
+  app: 'Stomme',
+  help: 'What is deductible?',
+  about: 'About Stomme',
+};

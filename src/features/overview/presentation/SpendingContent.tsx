@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { BarChart } from '@/components/BarChart';
+import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { SummaryCard } from '@/components/SummaryCard';
+import { t } from '@/infrastructure/localization/translate';
+import { formatMoney } from '@/lib/money';
+
+import type { SpendingSummary } from '../domain/summarizeSpending';
+import { SpendingBreakdown } from './SpendingBreakdown';
+
+export function SpendingContent({ summary }: { summary: SpendingSummary }): ReactElement {
+  const navigation = useNavigation();
+
+  function openYear(year: number | null): void {
+    const title = year === null ? t('common.noDate') : String(year);
+    navigation.navigate('FilteredEntries', { title, filter: { year } });
+  }
+
+  function openIncomplete(): void {
+    navigation.navigate('Tabs', { screen: 'Entries', params: { filter: { isIncomplete: true } } });
+  }
+
+  return (
+    <>
+      <SummaryCard
+        label={t('overview.total')}
+        figure={formatMoney(summary.amount)}
+        statistics={[
+          { label: t('overview.ofWhichRot'), value: formatMoney(summary.rotAmount) },
+          { label: t('overview.afterRot'), value: formatMoney(summary.amount - summary.rotAmount) },
+          { label: t('overview.entries'), value: String(summary.entryCount) },
+        ]}
+      />
+      {summary.incompleteCount > 0 && (
+        <Banner
+          title={t('overview.incomplete', { count: summary.incompleteCount })}
+          onPress={openIncomplete}
+        />
+      )}
+      {summary.years.length > 0 && (
+        <BarChart
+          title={t('overview.perYear')}
+          bars={summary.years.map(({ year, amount }, index) => ({
+            label: String(year),
+            amount,
+            isHighlighted: index === summary.years.length - 1,
+            onPress: () => openYear(year),
+          }))}
+        />
+      )}
+      <RowGroup>
+        {summary.undatedAmount !== null && (
+          <ListRow
+            icon="calendar-question-outline"
+            title={t('common.noDate')}
+            titleVariant="body"
+            value={formatMoney(summary.undatedAmount)}
+            onPress={() => openYear(null)}
+          />
+        )}
+        <ListRow
+          icon="scale-balance"
+          title={t('overview.sale.title')}
+          subtitle={t('overview.sale.subtitle')}
+          onPress={() => navigation.navigate('Sale')}
+        />
+      </RowGroup>
+      <SpendingBreakdown summary={summary} />
+    </>
+  );
+}
