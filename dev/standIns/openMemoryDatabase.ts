@@ -11,7 +11,8 @@ export interface MemoryDatabase {
 
 /** Opens SQLite in memory, empty or from the bytes of a database file. */
 export async function openMemoryDatabase(fileBytes?: Uint8Array): Promise<MemoryDatabase> {
-  const { Database: SqlJs } = await initSqlJs();
+  // sql.js otherwise replaces some of SQLite's functions with variants that the phone lacks.
+  const { Database: SqlJs } = await initSqlJs({ useOldExtensionFunctions: false });
   const client = new SqlJs(fileBytes);
   return { database: drizzle(client), client };
 }

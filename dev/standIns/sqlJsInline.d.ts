@@ -1,3 +1,7 @@
 declare module 'sql.js/dist/sql-wasm-inline.js' {
-  export { default } from 'sql.js';
+  import type { SqlJsStatic } from 'sql.js';
+
+  export default function initSqlJs(options: {
+    useOldExtensionFunctions: boolean;
+  }): Promise<SqlJsStatic>;
 }
