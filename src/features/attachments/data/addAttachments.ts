@@ -5,8 +5,10 @@ import { listRecordsByIds } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
 import { type Attachment, MAX_NAME_LENGTH } from '@/ledger/records';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
+import { truncateText } from '@/lib/text';
 
 import { type AttachmentTarget, getTargetEntryId } from '../domain/attachmentTarget';
+import { UnreadableFileError } from '../domain/unreadableFile';
 import { listAttachments } from './listAttachments';
 import { type AttachmentServices, storeIncomingFile } from './storeIncomingFile';
 
@@ -39,7 +41,7 @@ function writeAttachment(
     id: ledger.createId(),
     purpose: target.purpose,
     entryId,
-    originalName: fileName.normalize().slice(0, MAX_NAME_LENGTH),
+    originalName: truncateText(fileName.normalize(), MAX_NAME_LENGTH),
     sortIndex: lastSortIndex + 1,
     createdAt,
   };
@@ -69,7 +71,7 @@ async function addAttachment(
 
 /**
  * Saves `files` one at a time, so each is durable before the next starts and a failure does not
- * stop the rest. The temporary copy of a file is deleted once its attachment is committed.
+ * stop the rest. A temporary copy is deleted unless a retry could still save it.
  */
 export async function addAttachments(
   ledger: Ledger,
@@ -84,10 +86,11 @@ export async function addAttachments(
       destination === 'newEntries' ? { purpose: 'entry', entryId: ledger.createId() } : destination;
     try {
       result.attachments.push(await addAttachment(ledger, services, homeId, target, file));
-      services.files.deleteTemporaryFile(file.uri);
     } catch (error) {
       result.failures.push({ file, error });
+      if (!(error instanceof UnreadableFileError)) continue;
     }
+    services.files.deleteTemporaryFile(file.uri);
   }
   return result;
 }

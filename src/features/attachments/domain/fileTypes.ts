@@ -1,7 +1,5 @@
 export type FileType = 'pdf' | 'image' | 'spreadsheet' | 'unknown';
 
-export const ATTACHMENT_MIME_TYPES = ['application/pdf', 'image/*'];
-
 /** PDF readers accept a header that starts anywhere in the first kilobyte. */
 const PDF_HEADER_SEARCH_LENGTH = 1024;
 

@@ -3,7 +3,6 @@ export default {
   addFirst: 'Add a receipt',
   addFirstHint: 'A photo or a PDF',
   none: 'No attachment',
-  saving: 'Saving',
   position: 'Attachment %{number} of %{total}',
   source: {
     camera: 'Take a photo',
@@ -21,7 +20,6 @@ export default {
     share: 'Share attachment',
     sharedFileName: 'Receipt',
     delete: 'Delete attachment',
-    zoomHint: 'Pinch or double-tap to zoom',
     deleteTitle: 'Delete this attachment?',
     deleteMessage: 'It is deleted on all devices and cannot be brought back.',
   },
@@ -40,7 +38,10 @@ export default {
   },
   failure: {
     title: { one: 'The file was not saved', other: '%{count} files were not saved' },
-    othersSaved: { one: 'The other file was saved.', other: 'The other %{count} files were saved.' },
+    othersSaved: {
+      one: 'The other file was saved.',
+      other: 'The other %{count} files were saved.',
+    },
     locked:
       'The PDF is locked with a password. Open it in Files, save an unlocked copy or take a screenshot, and add that.',
     damaged: 'The file is damaged and cannot be opened. Download it again or ask for a new copy.',

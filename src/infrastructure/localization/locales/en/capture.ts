@@ -9,20 +9,21 @@ export default {
   manual: 'Enter manually',
   manualHint: 'Add the receipt later, or save without one',
   saving: 'Saving',
-  savingHint: 'It is kept even if you close the app.',
   undo: 'Undo',
   undoLabel: 'Undo the last photo',
-  mode: { label: 'What to photograph', single: 'One', long: 'Long receipt', batch: 'Several' },
+  mode: {
+    label: 'What to photograph',
+    single: 'One photo',
+    long: 'Long receipt',
+    batch: 'Several receipts',
+  },
   hint: {
     single: 'Fit the whole receipt in the frame',
     long: 'Start at the top and let the photos overlap',
     batch: 'One photo for each receipt',
   },
-  savedCount: {
-    single: { one: '1 photo saved', other: '%{count} photos saved' },
-    long: { one: '1 photo saved', other: '%{count} photos saved' },
-    batch: { one: '1 receipt saved', other: '%{count} receipts saved' },
-  },
+  photoCount: { one: '1 photo saved', other: '%{count} photos saved' },
+  receiptCount: { one: '1 receipt saved', other: '%{count} receipts saved' },
   denied: {
     title: 'The camera is off for Stomme',
     message: 'Allow it in Settings to photograph receipts. They are read on this phone.',

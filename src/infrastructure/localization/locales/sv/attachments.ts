@@ -5,7 +5,6 @@ export default {
   addFirst: 'Lägg till kvitto',
   addFirstHint: 'Ett foto eller en pdf',
   none: 'Ingen bilaga',
-  saving: 'Sparar',
   position: 'Bilaga %{number} av %{total}',
   source: {
     camera: 'Ta ett foto',
@@ -23,7 +22,6 @@ export default {
     share: 'Dela bilagan',
     sharedFileName: 'Kvitto',
     delete: 'Radera bilagan',
-    zoomHint: 'Nyp eller tryck två gånger för att zooma',
     deleteTitle: 'Radera bilagan?',
     deleteMessage: 'Den raderas på alla enheter och går inte att få tillbaka.',
   },

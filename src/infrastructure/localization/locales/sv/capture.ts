@@ -11,20 +11,21 @@ export default {
   manual: 'Fyll i själv',
   manualHint: 'Lägg till kvittot senare, eller spara utan',
   saving: 'Sparar',
-  savingHint: 'Det finns kvar även om du stänger appen.',
   undo: 'Ångra',
   undoLabel: 'Ångra det senaste fotot',
-  mode: { label: 'Vad du fotograferar', single: 'Ett', long: 'Långt kvitto', batch: 'Flera' },
+  mode: {
+    label: 'Vad du fotograferar',
+    single: 'Ett foto',
+    long: 'Långt kvitto',
+    batch: 'Flera kvitton',
+  },
   hint: {
     single: 'Få med hela kvittot i rutan',
     long: 'Börja överst och låt fotona överlappa',
     batch: 'Ett foto för varje kvitto',
   },
-  savedCount: {
-    single: { one: '1 foto sparat', other: '%{count} foton sparade' },
-    long: { one: '1 foto sparat', other: '%{count} foton sparade' },
-    batch: { one: '1 kvitto sparat', other: '%{count} kvitton sparade' },
-  },
+  photoCount: { one: '1 foto sparat', other: '%{count} foton sparade' },
+  receiptCount: { one: '1 kvitto sparat', other: '%{count} kvitton sparade' },
   denied: {
     title: 'Stomme får inte använda kameran',
     message: 'Tillåt kameran i Inställningar för att fotografera kvitton. De läses av i telefonen.',

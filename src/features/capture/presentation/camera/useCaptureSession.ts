@@ -1,0 +1,100 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useAction } from '@/components/hooks/useAction';
+import type { AttachmentDestination } from '@/features/attachments/data/addAttachments';
+import { deleteAttachment } from '@/features/attachments/data/deleteAttachment';
+import type { AttachmentTarget } from '@/features/attachments/domain/attachmentTarget';
+import {
+  pickAttachmentFiles,
+  type PickerSource,
+} from '@/features/attachments/presentation/pickAttachmentFiles';
+import { useFileSaver } from '@/features/attachments/presentation/useFileSaver';
+import { purgeEntries } from '@/features/entries/data/deleteEntries';
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import type { CameraHandle, IncomingFile } from '@/infrastructure/services/captureServices';
+import { useServices } from '@/infrastructure/services/useServices';
+import type { Attachment } from '@/ledger/records';
+import { useLedger } from '@/ledger/useLedger';
+
+import type { CaptureMode } from '../../domain/captureMode';
+import { useCapturedEntryOpener } from '../useCapturedEntryOpener';
+
+export interface CaptureSession {
+  modes: CaptureMode[];
+  mode: CaptureMode;
+  setMode: (mode: CaptureMode) => void;
+  /** What this visit to the camera has saved, oldest first. */
+  attachments: Attachment[];
+  isBusy: boolean;
+  takePhoto: (camera: CameraHandle) => void;
+  pickFiles: (source: PickerSource) => void;
+  undoLast: () => void;
+  finish: () => void;
+  /** Null when the photos go to an existing target. */
+  enterManually: (() => void) | null;
+}
+
+/** Saves each photo as it is taken, so leaving the camera at any point loses nothing. */
+export function useCaptureSession(target: AttachmentTarget | undefined): CaptureSession {
+  const navigation = useNavigation();
+  const services = useServices();
+  const ledger = useLedger();
+  const homeId = useCurrentHome().id;
+  const saveFiles = useFileSaver(homeId);
+  const openCapturedEntries = useCapturedEntryOpener();
+  const [mode, setMode] = useState<CaptureMode>('single');
+  const [attachments, setAttachments] = useState<Attachment[]>([]);
+  // One action for all controls, so that none runs while a photo is being saved.
+  const action = useAction((perform: () => unknown) => perform());
+
+  function getDestination(): AttachmentDestination {
+    if (target) return target;
+    if (mode !== 'long') return 'newEntries';
+    return { purpose: 'entry', entryId: attachments[0]?.entryId ?? ledger.createId() };
+  }
+
+  function leaveCamera(savedAttachments: readonly Attachment[]): void {
+    if (!target) openCapturedEntries(savedAttachments);
+    else if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function addFiles(files: readonly IncomingFile[]): Promise<void> {
+    const added = await saveFiles(getDestination(), files);
+    if (mode !== 'single') setAttachments([...attachments, ...added]);
+    else if (added.length > 0) leaveCamera(added);
+  }
+
+  function undoLast(): void {
+    const last = attachments.at(-1);
+    if (!last) return;
+    const remaining = attachments.slice(0, -1);
+    const isOnlyOneOfNewEntry =
+      !target && remaining.every(({ entryId }) => entryId !== last.entryId);
+    if (isOnlyOneOfNewEntry && last.entryId !== null) {
+      purgeEntries(ledger, services.files, homeId, [last.entryId]);
+    } else {
+      deleteAttachment(ledger, services, homeId, last);
+    }
+    setAttachments(remaining);
+  }
+
+  function openBlankForm(): void {
+    navigation.dispatch(StackActions.replace('EntryForm'));
+  }
+
+  return {
+    modes: target ? ['single', 'long'] : ['single', 'long', 'batch'],
+    mode,
+    setMode: (nextMode) => action.run(() => setMode(nextMode)),
+    attachments,
+    isBusy: action.isBusy,
+    takePhoto: (camera) =>
+      action.run(async () => addFiles([{ uri: await camera.takePhoto(), name: '' }])),
+    pickFiles: (source) =>
+      action.run(async () => addFiles(await pickAttachmentFiles(services.pickers, source))),
+    undoLast: () => action.run(undoLast),
+    finish: () => action.run(() => leaveCamera(attachments)),
+    enterManually: target ? null : () => action.run(openBlankForm),
+  };
+}
