@@ -14,6 +14,12 @@ import { createSyncStandIns } from './standIns/createSyncStandIns';
 import { DialogHost } from './standIns/DialogHost';
 import { openMemoryDatabase } from './standIns/openMemoryDatabase';
 
+/** iOS draws no focus ring around text inputs, and its switches have a white thumb. */
+const IOS_LOOK_CSS = `
+  input, textarea { outline: none }
+  div:has(> input[role=switch]) > div:nth-child(2) { background-color: white !important }
+`;
+
 async function createPreviewServices(): Promise<Services> {
   const scenarioName = new URLSearchParams(location.search).get('scenario') ?? 'demo';
   const { database } = await openMemoryDatabase();
@@ -34,8 +40,7 @@ const servicesPromise = createPreviewServices();
 function Preview(): ReactElement {
   return (
     <>
-      {/* iOS draws no focus ring around text inputs. */}
-      <style>{'input, textarea { outline: none }'}</style>
+      <style>{IOS_LOOK_CSS}</style>
       <App services={use(servicesPromise)} />
       <DialogHost />
       <StandInPanel />

@@ -1,5 +1,5 @@
-import { type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { t } from '@/infrastructure/localization/translate';
@@ -8,6 +8,7 @@ import { useColors } from '@/infrastructure/theme/useTheme';
 import { formatAmount, formatMoney, ORE_PER_KRONA } from '@/lib/money';
 
 import { Card } from './Card';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,6 +26,9 @@ interface BarChartProps {
   initialEdge?: 'start' | 'end';
 }
 
+/** The screen margin, the card's padding and its border, on both sides. */
+const HORIZONTAL_INSET = 2 * (2 * spacing.margin + 1);
+const MIN_COLUMN_WIDTH = 30;
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
 const CORNER_RADIUS = 6;
@@ -37,33 +41,48 @@ function formatThousands(amount: number): string {
   return formatAmount(Math.round(rounded * ORE_PER_KRONA)).replace(/(,\d)0$/, '$1');
 }
 
-/** A card with one bar per label, in thousands of kronor. */
+/** A card with one bar per label, in thousands of kronor. Arrows page through bars that do not fit. */
 export function BarChart({ title, bars, initialEdge = 'end' }: BarChartProps): ReactElement {
-  const scrollView = useRef<ScrollView>(null);
+  const chartWidth = useWindowDimensions().width - HORIZONTAL_INSET;
+  const minColumnWidth = bars.some((bar) => bar.onPress) ? MIN_TOUCH_SIZE : MIN_COLUMN_WIDTH;
+  const visibleCount = Math.floor(chartWidth / minColumnWidth);
+  const maxStartIndex = Math.max(0, bars.length - visibleCount);
+  const [requestedIndex, setRequestedIndex] = useState(initialEdge === 'end' ? Infinity : 0);
+  const startIndex = Math.max(0, Math.min(requestedIndex, maxStartIndex));
   const maxAmount = Math.max(1, ...bars.map((bar) => bar.amount));
   return (
     <Card>
       <View style={styles.header}>
-        <Text role="heading" variant="strong">
-          {title}
-        </Text>
-        <Text variant="caption" color="secondaryText">
-          {t('common.thousandKronor')}
-        </Text>
+        <View style={styles.titles}>
+          <Text role="heading" variant="strong">
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {t('common.thousandKronor')}
+          </Text>
+        </View>
+        {maxStartIndex > 0 && (
+          <View style={styles.pager}>
+            <IconButton
+              icon="chevron-left"
+              label={t('common.earlierYears')}
+              isDisabled={startIndex === 0}
+              onPress={() => setRequestedIndex(startIndex - visibleCount)}
+            />
+            <IconButton
+              icon="chevron-right"
+              label={t('common.laterYears')}
+              isDisabled={startIndex === maxStartIndex}
+              onPress={() => setRequestedIndex(startIndex + visibleCount)}
+            />
+          </View>
+        )}
       </View>
-      <ScrollView
-        ref={scrollView}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.columns}
-        onContentSizeChange={() => {
-          if (initialEdge === 'end') scrollView.current?.scrollToEnd({ animated: false });
-        }}
-      >
-        {bars.map((bar) => (
+      <View style={styles.columns}>
+        {bars.slice(startIndex, startIndex + visibleCount).map((bar) => (
           <BarColumn key={bar.label} bar={bar} fraction={bar.amount / maxAmount} />
         ))}
-      </ScrollView>
+      </View>
     </Card>
   );
 }
@@ -101,24 +120,22 @@ function BarColumn({ bar, fraction }: { bar: Bar; fraction: number }): ReactElem
     );
   }
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={bar.onPress}
-      style={[styles.column, styles.pressableColumn]}
-    >
+    <Touchable aria-label={accessibilityLabel} onPress={bar.onPress} style={styles.column}>
       {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
+  header: { flexDirection: 'row', alignItems: 'center' },
+  titles: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    justifyContent: 'space-between',
+    columnGap: spacing.small,
   },
-  columns: { flexGrow: 1, justifyContent: 'center' },
-  column: { width: 30, maxWidth: 80, flexGrow: 1, justifyContent: 'flex-end', gap: spacing.tiny },
-  pressableColumn: { width: MIN_TOUCH_SIZE + 3 },
+  pager: { flexDirection: 'row', margin: -spacing.gap, marginLeft: 0 },
+  columns: { minHeight: MAX_BAR_HEIGHT + 36, flexDirection: 'row', justifyContent: 'center' },
+  column: { flex: 1, maxWidth: 80, justifyContent: 'flex-end', gap: spacing.tiny },
 });

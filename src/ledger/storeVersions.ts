@@ -1,4 +1,6 @@
-import { upsertRows } from './database';
+import { and, eq } from 'drizzle-orm';
+
+import { type Database, isAnyOf, upsertRows } from './database';
 import { deriveColumns, refreshCompanyEntries } from './derivedColumns';
 import { getHomeState, updateHomeState } from './homeState';
 import type { Ledger } from './ledger';
@@ -15,6 +17,26 @@ export interface RecordVersion {
 
 function getLiveCompanyName(record: LedgerRecord | undefined): string | null {
   return record?.type === 'company' && record.deletedAt === null ? record.data.name : null;
+}
+
+/** Keeps each replaced version, except that a permanent deletion removes the entry's history. */
+function updateEntryHistory(
+  database: Database,
+  homeId: string,
+  versions: readonly RecordVersion[],
+): void {
+  const historyRows = versions.flatMap(({ previous }) =>
+    previous?.type === 'entry' ? { ...previous, homeId, entryId: previous.id } : [],
+  );
+  upsertRows(database, entryVersions, historyRows);
+  const purgedIds = versions.flatMap(({ record }) =>
+    record.type === 'entry' && record.data.isPurged ? record.id : [],
+  );
+  if (purgedIds.length === 0) return;
+  database
+    .delete(entryVersions)
+    .where(and(eq(entryVersions.homeId, homeId), isAnyOf(entryVersions.entryId, purgedIds)))
+    .run();
 }
 
 /** Stores new versions of one record type. Only `writeRecords.ts` calls it, in a transaction. */
@@ -40,10 +62,7 @@ export function storeVersions(
     isPlaceholder: false,
   });
 
-  const historyRows = versions.flatMap(({ previous }) =>
-    previous?.type === 'entry' ? { ...previous, homeId, entryId: previous.id } : [],
-  );
-  upsertRows(database, entryVersions, historyRows);
+  if (type === 'entry') updateEntryHistory(database, homeId, versions);
 
   const renamedCompanyIds = versions
     .filter(({ record, previous }) => getLiveCompanyName(record) !== getLiveCompanyName(previous))

@@ -35,7 +35,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         aria-label={label}
         value={value}
         onValueChange={onChange}
-        trackColor={{ true: colors.accent }}
+        trackColor={{ false: colors.border, true: colors.accent }}
       />
     </View>
   );

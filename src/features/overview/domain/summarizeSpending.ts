@@ -1,15 +1,13 @@
-import { groupBy } from '@/lib/groupBy';
+import { getAmountAfterRot } from '@/features/entries/domain/entryAmounts';
+import type { Entry } from '@/ledger/records';
+import { getYear } from '@/lib/calendarDate';
 import { sumAmounts } from '@/lib/money';
 
-/** The entries that share a year, a room and a project. */
-export interface SpendingGroup {
-  year: number | null;
-  roomId: string | null;
-  projectId: string | null;
-  amount: number;
-  rotAmount: number;
-  entryCount: number;
-  incompleteCount: number;
+export interface SpendingEntry extends Pick<
+  Entry,
+  'amount' | 'rotAmount' | 'date' | 'roomId' | 'projectId'
+> {
+  status: 'complete' | 'incomplete';
 }
 
 export interface NamedTotal {
@@ -27,10 +25,10 @@ export interface Breakdown {
 
 export interface SpendingSummary {
   amount: number;
-  rotAmount: number;
+  amountAfterRot: number;
   entryCount: number;
   incompleteCount: number;
-  /** Every year from the first entry's to the last one's, oldest first. */
+  /** Oldest first, with the years between them. */
   years: { year: number; amount: number }[];
   /** Null when every entry has a date. */
   undatedAmount: number | null;
@@ -44,11 +42,15 @@ type Named = Pick<NamedTotal, 'id' | 'name'>;
 const MAX_EMPTY_YEAR_RUN = 5;
 
 function sumByKey<Key>(
-  groups: readonly SpendingGroup[],
-  getKey: (group: SpendingGroup) => Key,
+  entries: readonly SpendingEntry[],
+  getKey: (entry: SpendingEntry) => Key,
 ): Map<Key, number> {
-  const entries = [...groupBy(groups, getKey)];
-  return new Map(entries.map(([key, members]) => [key, sumAmounts(members.map((m) => m.amount))]));
+  const amountByKey = new Map<Key, number>();
+  for (const entry of entries) {
+    const key = getKey(entry);
+    amountByKey.set(key, (amountByKey.get(key) ?? 0) + (entry.amount ?? 0));
+  }
+  return amountByKey;
 }
 
 function listYearTotals(amountByYear: Map<number | null, number>): SpendingSummary['years'] {
@@ -64,12 +66,14 @@ function listYearTotals(amountByYear: Map<number | null, number>): SpendingSumma
 }
 
 function createBreakdown(
-  groups: readonly SpendingGroup[],
+  entries: readonly SpendingEntry[],
   field: 'roomId' | 'projectId',
   targets: readonly Named[],
 ): Breakdown {
   const liveIds = new Set<string | null>(targets.map((target) => target.id));
-  const amountById = sumByKey(groups, (group) => (liveIds.has(group[field]) ? group[field] : null));
+  const amountById = sumByKey(entries, (entry) =>
+    liveIds.has(entry[field]) ? entry[field] : null,
+  );
   const totals = targets
     .filter(({ id }) => amountById.has(id))
     .map(({ id, name }) => ({ id, name, amount: amountById.get(id) ?? 0 }))
@@ -78,19 +82,19 @@ function createBreakdown(
 }
 
 export function summarizeSpending(
-  groups: readonly SpendingGroup[],
+  entries: readonly SpendingEntry[],
   rooms: readonly Named[],
   projects: readonly Named[],
 ): SpendingSummary {
-  const amountByYear = sumByKey(groups, (group) => group.year);
+  const amountByYear = sumByKey(entries, ({ date }) => (date === null ? null : getYear(date)));
   return {
-    amount: sumAmounts(groups.map((group) => group.amount)),
-    rotAmount: sumAmounts(groups.map((group) => group.rotAmount)),
-    entryCount: sumAmounts(groups.map((group) => group.entryCount)),
-    incompleteCount: sumAmounts(groups.map((group) => group.incompleteCount)),
+    amount: sumAmounts([...amountByYear.values()]),
+    amountAfterRot: sumAmounts(entries.map(getAmountAfterRot)),
+    entryCount: entries.length,
+    incompleteCount: entries.filter((entry) => entry.status === 'incomplete').length,
     years: listYearTotals(amountByYear),
     undatedAmount: amountByYear.get(null) ?? null,
-    rooms: createBreakdown(groups, 'roomId', rooms),
-    projects: createBreakdown(groups, 'projectId', projects),
+    rooms: createBreakdown(entries, 'roomId', rooms),
+    projects: createBreakdown(entries, 'projectId', projects),
   };
 }

@@ -30,8 +30,11 @@ export function SpendingContent({ summary }: { summary: SpendingSummary }): Reac
         label={t('overview.total')}
         figure={formatMoney(summary.amount)}
         statistics={[
-          { label: t('overview.ofWhichRot'), value: formatMoney(summary.rotAmount) },
-          { label: t('overview.afterRot'), value: formatMoney(summary.amount - summary.rotAmount) },
+          {
+            label: t('overview.ofWhichRot'),
+            value: formatMoney(summary.amount - summary.amountAfterRot),
+          },
+          { label: t('overview.afterRot'), value: formatMoney(summary.amountAfterRot) },
           { label: t('overview.entries'), value: String(summary.entryCount) },
         ]}
       />

@@ -21,6 +21,8 @@ export default {
   searchOrCreate: 'Search or type a new name',
   noMatches: 'Nothing matches',
   typeFirstName: 'Type a name above to add the first one.',
+  earlierYears: 'Earlier years',
+  laterYears: 'Later years',
   thousandKronor: 'thousand kr',
   entryCount: { one: '1 entry', other: '%{count} entries' },
   deductionClass: {

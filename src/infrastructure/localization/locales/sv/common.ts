@@ -23,6 +23,8 @@ export default {
   searchOrCreate: 'Sök eller skriv ett nytt namn',
   noMatches: 'Inga träffar',
   typeFirstName: 'Skriv ett namn ovanför för att lägga till det.',
+  earlierYears: 'Tidigare år',
+  laterYears: 'Senare år',
   thousandKronor: 'tusen kr',
   entryCount: { one: '1 utgift', other: '%{count} utgifter' },
   deductionClass: {
