@@ -52,7 +52,9 @@ export function loadEntryHistory(
     .all();
   const versions = rows
     .filter(({ data }, index) =>
-      [ENTRY_DEFAULTS, current, rows[index + 1]?.data].every((other) => !isSameVersion(data, other)),
+      [ENTRY_DEFAULTS, current, rows[index + 1]?.data].every(
+        (other) => !isSameVersion(data, other),
+      ),
     )
     .map(({ changeId, updatedAt, data }) => ({
       changeId,

@@ -1,6 +1,7 @@
 import { and, asc, between, count, desc, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/ledger/database';
+import { isLiveIn } from '@/ledger/readRecords';
 import { entries } from '@/ledger/schema/entryTables';
 import { getPeriodEnd } from '@/lib/calendarDate';
 import { sumAmounts } from '@/lib/money';
@@ -86,4 +87,9 @@ export function listEntryIds(
     .where(createEntryCondition(database, homeId, filter, query))
     .all()
     .map((row) => row.id);
+}
+
+export function hasEntries(database: Database, homeId: string): boolean {
+  const query = database.select({ id: entries.id }).from(entries).where(isLiveIn(entries, homeId));
+  return query.limit(1).get() !== undefined;
 }

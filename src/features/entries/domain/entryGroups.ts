@@ -5,18 +5,17 @@ import { groupBy } from '@/lib/groupBy';
 import { sumAmounts } from '@/lib/money';
 
 /** What a list row shows of an entry. */
-export interface EntrySummary
-  extends Pick<
-    Entry,
-    | 'id'
-    | 'amount'
-    | 'rotAmount'
-    | 'date'
-    | 'datePrecision'
-    | 'description'
-    | 'partId'
-    | 'deductionClass'
-  > {
+export interface EntrySummary extends Pick<
+  Entry,
+  | 'id'
+  | 'amount'
+  | 'rotAmount'
+  | 'date'
+  | 'datePrecision'
+  | 'description'
+  | 'partId'
+  | 'deductionClass'
+> {
   companyName: string | null;
   roomName: string | null;
   missingFields: MissingField[];

@@ -1,0 +1,33 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { t } from '@/infrastructure/localization/translate';
+import { useLedgerQuery } from '@/ledger/useLedger';
+
+import { loadDuplicatePair } from '../data/loadDuplicatePair';
+import { PairComparison } from './PairComparison';
+
+type CompareDuplicatesProps = StaticScreenProps<{ entryId: string; otherEntryId?: string }>;
+
+export function CompareDuplicatesScreen({ route }: CompareDuplicatesProps): ReactElement {
+  const navigation = useNavigation();
+  const home = useCurrentHome();
+  const { entryId, otherEntryId = null } = route.params;
+  const pair = useLedgerQuery(loadDuplicatePair, home.id, entryId, otherEntryId);
+  if (pair !== null) return <PairComparison pair={pair} onResolved={navigation.goBack} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon="check"
+        title={t('duplicates.resolved.title')}
+        message={t('duplicates.resolved.message')}
+      >
+        <Button label={t('common.done')} onPress={navigation.goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import type { IconName } from '@/components/Icon';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
+import { PART_ICONS } from '@/components/partIcons';
+import { formatDayAndMonth, joinDetails } from '@/infrastructure/localization/format';
+import { t } from '@/infrastructure/localization/translate';
+import { spacing } from '@/infrastructure/theme/metrics';
+import type { DeductionClass } from '@/ledger/records';
+import { formatMoney } from '@/lib/money';
+
+import type { EntrySummary } from '../../domain/entryGroups';
+
+interface EntryRowProps extends Partial<ListRowProps> {
+  entry: EntrySummary;
+  isPossibleDuplicate?: boolean;
+}
+
+const CLASS_ICONS: Record<DeductionClass, IconName> = {
+  improvement: 'home-plus-outline',
+  repair: 'hammer-wrench',
+  none: 'shopping-outline',
+  unset: 'receipt-text-outline',
+};
+
+function isRefund(entry: EntrySummary): boolean {
+  return entry.amount !== null && entry.amount < 0;
+}
+
+export function getEntryTitle(entry: Pick<EntrySummary, 'description' | 'companyName'>): string {
+  return entry.description.trim() || entry.companyName || t('entries.untitled');
+}
+
+function getIcon(entry: EntrySummary): IconName {
+  if (isRefund(entry)) return 'cash-refund';
+  return entry.partId === null ? CLASS_ICONS[entry.deductionClass] : PART_ICONS[entry.partId];
+}
+
+/** The group's heading names the month and year, so a row adds only a known day. */
+function formatSubtitle(entry: EntrySummary): string {
+  const { companyName, roomName, date, datePrecision } = entry;
+  const day = datePrecision === 'day' && date && formatDayAndMonth(date).replace(' ', '\u00a0');
+  return joinDetails([companyName !== getEntryTitle(entry) && companyName, roomName, day]);
+}
+
+function formatDetail(entry: EntrySummary): string | undefined {
+  if (isRefund(entry)) return t('entries.refund');
+  if (entry.rotAmount > 0) return t('entries.rot', { amount: formatMoney(entry.rotAmount) });
+  if (entry.deductionClass === 'unset') return undefined;
+  return t(`common.deductionClassShort.${entry.deductionClass}`);
+}
+
+export function EntryRow({ entry, isPossibleDuplicate, ...rowProps }: EntryRowProps): ReactElement {
+  const fields = entry.missingFields.map((field) => t(`common.missingField.${field}`)).join(', ');
+  return (
+    <ListRow
+      title={getEntryTitle(entry)}
+      subtitle={formatSubtitle(entry)}
+      icon={getIcon(entry)}
+      value={entry.amount === null ? undefined : formatMoney(entry.amount)}
+      valueColor={isRefund(entry) ? 'success' : undefined}
+      detail={formatDetail(entry)}
+      trailingIcon={null}
+      {...rowProps}
+    >
+      {(fields !== '' || isPossibleDuplicate) && (
+        <View style={styles.badges}>
+          {fields !== '' && <Badge label={t('entries.missing', { fields })} />}
+          {isPossibleDuplicate && <Badge tone="info" label={t('duplicates.badge')} />}
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny },
+});

@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useContext } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/Text';
+import { t } from '@/infrastructure/localization/translate';
+import { spacing } from '@/infrastructure/theme/metrics';
+import { createThemedStyles } from '@/infrastructure/theme/useTheme';
+
+import { BulkEditButtons } from './BulkEditButtons';
+import { MoveButton } from './MoveButton';
+import { TextButton } from './TextButton';
+import { ToolbarButton } from './ToolbarButton';
+import { useEntryDeletion } from './useEntryDeletion';
+import type { EntrySelection } from './useEntrySelection';
+
+/** The count of selected entries and what can be done with them. */
+export function SelectionBar({ selection }: { selection: EntrySelection }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const deletion = useEntryDeletion(selection.stop);
+  const entryIds = [...selection.selectedIds];
+  const count = entryIds.length;
+  const paddingBottom = Math.max(isAboveTabBar ? 0 : insets.bottom, spacing.margin);
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      <View style={styles.status}>
+        <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.count}>
+          {count === 0 ? t('entries.selection.none') : t('entries.selection.count', { count })}
+        </Text>
+        <TextButton
+          label={t(selection.isAllSelected ? 'entries.selection.clear' : 'entries.selection.all')}
+          onPress={selection.toggleAll}
+        />
+        <TextButton label={t('common.done')} onPress={selection.stop} />
+      </View>
+      <View role="toolbar" style={styles.toolbar}>
+        <BulkEditButtons entryIds={entryIds} />
+        <MoveButton entryIds={entryIds} onMoved={selection.stop} />
+        <ToolbarButton
+          icon="trash-can-outline"
+          label={t('common.delete')}
+          isDestructive
+          isDisabled={count === 0}
+          onPress={() => deletion.run(entryIds)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingLeft: spacing.margin + spacing.tiny,
+    paddingRight: spacing.margin,
+  },
+  count: { flex: 1 },
+  toolbar: { flexDirection: 'row', paddingHorizontal: spacing.tiny },
+}));
