@@ -1,4 +1,5 @@
 import type { ReceiptReading } from '@/features/capture/domain/reading/receiptReading';
+import { markDistinct } from '@/features/duplicates/data/markDistinct';
 import { patchRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import { findEntity } from '@/ledger/readRecords';
@@ -16,6 +17,8 @@ export interface EntrySave {
   draft: EntryDraft;
   /** What was read from the entry's attachments while the form was open. */
   reading: ReceiptReading | null;
+  /** Saved entries that matched the receipt, but that the user says are other costs. */
+  distinctEntryIds: readonly string[];
 }
 
 /** Fills in what the company lacks. A saved company gets nothing from another seller's receipt. */
@@ -27,7 +30,9 @@ function saveCompanyDetails(
 ): void {
   const company = findEntity(ledger.database, homeId, 'company', id);
   if (company === null) return;
-  const sellerKeys = [reading.company ?? '', ...reading.candidates.company].map(normalizeCompanyName);
+  const sellerKeys = [reading.company ?? '', ...reading.candidates.company].map(
+    normalizeCompanyName,
+  );
   if (!isNew && !sellerKeys.includes(normalizeCompanyName(company.name))) return;
   const orgNumber = company.orgNumber ?? reading.orgNumber;
   const phone = company.phone ?? reading.phone;
@@ -39,7 +44,7 @@ function saveCompanyDetails(
 export function saveEntry(
   ledger: Ledger,
   homeId: string,
-  { entryId, draft, reading }: EntrySave,
+  { entryId, draft, reading, distinctEntryIds }: EntrySave,
 ): void {
   const stored = findStoredEntry(ledger.database, homeId, entryId);
   const isUnchanged = stored?.isDeleted === false && !listChangedGroups(stored.draft, draft).length;
@@ -68,6 +73,7 @@ export function saveEntry(
   const isNewCompany = resolver.changes.some((change) => change.type === 'company');
   ledger.runTransaction(() => {
     writeRecords(ledger, homeId, [...resolver.changes, { type: 'entry', id: entryId, data }]);
+    for (const otherId of distinctEntryIds) markDistinct(ledger, homeId, entryId, otherId);
     if (reading === null) return;
     saveCompanyDetails(ledger, homeId, { id: data.companyId, isNew: isNewCompany }, reading);
   });

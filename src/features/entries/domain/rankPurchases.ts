@@ -2,8 +2,10 @@ import type { Entry } from '@/ledger/records';
 
 export type Refund = Pick<Entry, 'id' | 'amount' | 'date' | 'companyId'>;
 
-export interface Purchase
-  extends Pick<Entry, 'id' | 'date' | 'datePrecision' | 'companyId' | 'description'> {
+export interface Purchase extends Pick<
+  Entry,
+  'id' | 'date' | 'datePrecision' | 'companyId' | 'description'
+> {
   amount: number;
   companyName: string | null;
 }

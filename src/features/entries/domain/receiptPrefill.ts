@@ -13,13 +13,7 @@ export interface Prefill {
   sources: FieldSources;
 }
 
-const READING_FIELDS: ReadingField[] = [
-  'amount',
-  'rotAmount',
-  'otherReductionAmount',
-  'date',
-  'company',
-];
+const AMOUNT_FIELDS: ReadingField[] = ['amount', 'rotAmount', 'otherReductionAmount'];
 
 function createFieldPatch(reading: ReceiptReading, field: ReadingField): Partial<EntryDraft> {
   if (field === 'company') return { companyName: reading.company ?? '' };
@@ -54,15 +48,21 @@ export function listFillableFields(
       : sources[field] !== 'user';
   // A typed amount that differs may be after ROT already, and ROT must not be subtracted twice.
   const isAmountFromReading = isFillable('amount') || draft.amount === reading.amount;
-  return READING_FIELDS.filter(
-    (field) => isFillable(field) && (isAmountFromReading || field === 'date' || field === 'company'),
-  );
+  const amountFields = isAmountFromReading ? AMOUNT_FIELDS : [];
+  return [...amountFields, 'date' as const, 'company' as const].filter(isFillable);
 }
 
-/** Lists the amounts and the date where the receipt states something other than the draft. */
-export function listDifferingFields(draft: EntryDraft, reading: ReceiptReading): ReadingField[] {
-  return READING_FIELDS.filter((field) => {
-    if (field === 'company' || !reading[field]) return false;
-    return listChangedGroups(draft, { ...draft, ...createFieldPatch(reading, field) }).length > 0;
-  });
+/** Lists the saved amounts and date that the receipt contradicts and the user has not edited. */
+export function listDifferingFields(
+  saved: EntryDraft,
+  sources: FieldSources,
+  reading: ReceiptReading,
+): ReadingField[] {
+  const isDiffering = (field: ReadingField): boolean =>
+    sources[field] === undefined &&
+    reading[field] !== null &&
+    !isEmptyField(saved, field) &&
+    listChangedGroups(saved, { ...saved, ...createFieldPatch(reading, field) }).length > 0;
+  const amountFields = isDiffering('amount') ? AMOUNT_FIELDS : [];
+  return isDiffering('date') ? [...amountFields, 'date'] : amountFields;
 }

@@ -1,5 +1,10 @@
 export default {
-  title: { new: 'New entry', edit: 'Edit entry', view: 'Entry', step: 'Receipt %{number} of %{total}' },
+  title: {
+    new: 'New entry',
+    edit: 'Edit entry',
+    view: 'Entry',
+    step: 'Receipt %{number} of %{total}',
+  },
   label: {
     amount: 'Amount incl. VAT, before ROT',
     rotAmount: 'ROT',
@@ -37,10 +42,10 @@ export default {
     change: 'Change to %{value}',
     differs: 'The receipt says something else',
     useValues: 'Use the receipt’s values',
-    amount: 'Amount',
   },
   lastUsed: 'As last time: %{values}',
   part: {
+    none: 'None',
     suggestion: 'Link to %{part}?',
     maintenanceSuggestion: 'Link to %{part} as maintenance?',
     maintenanceOnly: 'Maintenance only',
@@ -55,6 +60,7 @@ export default {
   },
   deduction: {
     help: 'Help me choose',
+    followsPurchase: 'As the purchase',
     chooseDirectly: 'Or choose directly',
     improvementQuestion: 'Did it add something new or raise the standard?',
     improvementExamples:
@@ -108,7 +114,6 @@ export default {
   },
   condition: {
     scale: '0 is very poor and 5 is new',
-    value: '%{value} of 5',
     range: '%{atPurchase} at purchase, %{atSale} at sale',
   },
   match: {

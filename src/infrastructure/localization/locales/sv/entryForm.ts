@@ -1,7 +1,12 @@
 import type en from '../en/entryForm';
 
 export default {
-  title: { new: 'Ny utgift', edit: 'Ändra utgift', view: 'Utgift', step: 'Kvitto %{number} av %{total}' },
+  title: {
+    new: 'Ny utgift',
+    edit: 'Ändra utgift',
+    view: 'Utgift',
+    step: 'Kvitto %{number} av %{total}',
+  },
   label: {
     amount: 'Belopp inkl. moms, före ROT',
     rotAmount: 'ROT-avdrag',
@@ -39,10 +44,10 @@ export default {
     change: 'Ändra till %{value}',
     differs: 'Det står något annat på kvittot',
     useValues: 'Använd kvittots uppgifter',
-    amount: 'Belopp',
   },
   lastUsed: 'Som förra gången: %{values}',
   part: {
+    none: 'Ingen',
     suggestion: 'Koppla till %{part}?',
     maintenanceSuggestion: 'Koppla till %{part} som underhåll?',
     maintenanceOnly: 'Bara underhåll',
@@ -57,6 +62,7 @@ export default {
   },
   deduction: {
     help: 'Hjälp mig välja',
+    followsPurchase: 'Som köpet',
     chooseDirectly: 'Eller välj själv',
     improvementQuestion: 'Tillförde det något nytt eller höjde det standarden?',
     improvementExamples:
@@ -110,7 +116,6 @@ export default {
   },
   condition: {
     scale: '0 är mycket dåligt och 5 är nyskick',
-    value: '%{value} av 5',
     range: '%{atPurchase} vid köpet, %{atSale} vid försäljningen',
   },
   match: {
@@ -128,7 +133,8 @@ export default {
     keepStored: 'Behåll deras',
     empty: 'tomt',
     deletedTitle: 'Utgiften har raderats',
-    deletedMessage: 'Den raderades eller flyttades medan du hade den öppen. Sparar du kommer den tillbaka.',
+    deletedMessage:
+      'Den raderades eller flyttades medan du hade den öppen. Sparar du kommer den tillbaka.',
     restore: 'Återställ och spara',
   },
   close: {

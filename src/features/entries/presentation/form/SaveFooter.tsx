@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { FooterCaption } from '@/components/Footer';
+import { t } from '@/infrastructure/localization/translate';
+import { listMissingFields } from '@/ledger/entryStatus';
+import { useLedger } from '@/ledger/useLedger';
+
+import { saveEntry } from '../../data/saveEntry';
+import { useDraft, useEntryForm } from './entryFormContext';
+import { useSubmitEntry } from './useSubmitEntry';
+
+export function SaveFooter({ hasNextEntry }: { hasNextEntry: boolean }): ReactElement {
+  const ledger = useLedger();
+  const { home } = useEntryForm();
+  const save = useSubmitEntry((entrySave) => saveEntry(ledger, home.id, entrySave));
+  return (
+    <>
+      <StatusCaption />
+      <Button
+        label={t(hasNextEntry ? 'entryForm.saveAndNext' : 'common.save')}
+        isBusy={save.isBusy}
+        onPress={save.run}
+      />
+    </>
+  );
+}
+
+function StatusCaption(): ReactElement | null {
+  const { form } = useEntryForm();
+  const { errors } = useFormState({ control: form.control });
+  const missingFields = useDraft((draft) => listMissingFields(draft, draft.companyName !== ''));
+  if (Object.keys(errors).length > 0)
+    return <FooterCaption>{t('entryForm.fixErrors')}</FooterCaption>;
+  if (missingFields.length === 0) return null;
+  const fields = missingFields.map((field) => t(`common.missingField.${field}`)).join(', ');
+  return <FooterCaption>{t('entryForm.leftToComplete', { fields })}</FooterCaption>;
+}
