@@ -1,6 +1,6 @@
 import type { PartKind } from '@/ledger/records';
 
-export interface EntryFormParams {
+export type EntryFormParams = {
   /** Without it, the form creates an entry. */
   entryId?: string;
   /** True when `entryId` is the blank entry of a receipt that was just captured. */
@@ -14,4 +14,4 @@ export interface EntryFormParams {
   projectId?: string;
   partId?: PartKind;
   companyId?: string;
-}
+};
