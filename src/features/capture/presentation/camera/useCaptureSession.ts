@@ -10,13 +10,13 @@ import {
   type PickerSource,
 } from '@/features/attachments/presentation/pickAttachmentFiles';
 import { useFileSaver } from '@/features/attachments/presentation/useFileSaver';
-import { purgeEntries } from '@/features/entries/data/deleteEntries';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import type { CameraHandle, IncomingFile } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
 import type { Attachment } from '@/ledger/records';
 import { useLedger } from '@/ledger/useLedger';
 
+import { discardCapturedAttachment } from '../../data/discardCapturedAttachment';
 import type { CaptureMode } from '../../domain/captureMode';
 import { useCapturedEntryOpener } from '../useCapturedEntryOpener';
 
@@ -68,15 +68,9 @@ export function useCaptureSession(target: AttachmentTarget | undefined): Capture
   function undoLast(): void {
     const last = attachments.at(-1);
     if (!last) return;
-    const remaining = attachments.slice(0, -1);
-    const isOnlyOneOfNewEntry =
-      !target && remaining.every(({ entryId }) => entryId !== last.entryId);
-    if (isOnlyOneOfNewEntry && last.entryId !== null) {
-      purgeEntries(ledger, services.files, homeId, [last.entryId]);
-    } else {
-      deleteAttachment(ledger, services, homeId, last);
-    }
-    setAttachments(remaining);
+    if (target) deleteAttachment(ledger, services, homeId, last);
+    else discardCapturedAttachment(ledger, services, homeId, last);
+    setAttachments(attachments.slice(0, -1));
   }
 
   function openBlankForm(): void {
@@ -86,7 +80,9 @@ export function useCaptureSession(target: AttachmentTarget | undefined): Capture
   return {
     modes: target ? ['single', 'long'] : ['single', 'long', 'batch'],
     mode,
-    setMode: (nextMode) => action.run(() => setMode(nextMode)),
+    setMode: (nextMode) => {
+      if (!action.isBusy) setMode(nextMode);
+    },
     attachments,
     isBusy: action.isBusy,
     takePhoto: (camera) =>

@@ -47,6 +47,7 @@ export default {
     unnamedFile: 'Shared file',
     type: { pdf: 'PDF', image: 'Image', spreadsheet: 'Spreadsheet', unknown: 'File' },
     home: 'Save in',
+    changeHome: 'Change',
     chooseHome: 'Choose a home',
     save: { one: 'Save as a receipt', other: 'Save as %{count} receipts' },
     saveAsOne: 'Save as one receipt',

@@ -49,6 +49,7 @@ export default {
     unnamedFile: 'Delad fil',
     type: { pdf: 'Pdf', image: 'Bild', spreadsheet: 'Kalkylblad', unknown: 'Fil' },
     home: 'Sparas i',
+    changeHome: 'Byt',
     chooseHome: 'Välj bostad',
     save: { one: 'Spara som kvitto', other: 'Spara som %{count} kvitton' },
     saveAsOne: 'Spara som ett kvitto',
