@@ -216,3 +216,64 @@ CREATE TABLE `rooms` (
 	`importBatchId` text,
 	PRIMARY KEY(`homeId`, `id`)
 );
+--> statement-breakpoint
+CREATE TABLE `cloudChangeFiles` (
+	`homeId` text NOT NULL,
+	`fileName` text NOT NULL,
+	`isOwn` integer NOT NULL,
+	PRIMARY KEY(`homeId`, `fileName`)
+);
+--> statement-breakpoint
+CREATE TABLE `cloudContainers` (
+	`marker` text PRIMARY KEY NOT NULL,
+	`connectedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `declinedMoves` (
+	`homeId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `quarantinedRecords` (
+	`homeId` text NOT NULL,
+	`transport` text NOT NULL,
+	`direction` text NOT NULL,
+	`recordKey` text NOT NULL,
+	`reason` text NOT NULL,
+	`content` text NOT NULL,
+	PRIMARY KEY(`homeId`, `transport`, `direction`, `recordKey`)
+);
+--> statement-breakpoint
+CREATE TABLE `serverDeletions` (
+	`homeId` text NOT NULL,
+	`serverHomeId` text NOT NULL,
+	`shareId` text NOT NULL,
+	`role` text NOT NULL,
+	PRIMARY KEY(`homeId`, `shareId`)
+);
+--> statement-breakpoint
+CREATE TABLE `shareStates` (
+	`homeId` text PRIMARY KEY NOT NULL,
+	`share` text,
+	`updatedAt` integer NOT NULL,
+	`isPublished` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `transportStates` (
+	`homeId` text NOT NULL,
+	`transport` text NOT NULL,
+	`remoteId` text NOT NULL,
+	`epoch` text,
+	`cursor` text DEFAULT '' NOT NULL,
+	`acknowledgedSequence` integer DEFAULT 0 NOT NULL,
+	`resendThroughSequence` integer NOT NULL,
+	`pausedSchemaVersion` integer,
+	`isDeletedElsewhere` integer DEFAULT false NOT NULL,
+	PRIMARY KEY(`homeId`, `transport`)
+);
+--> statement-breakpoint
+CREATE TABLE `uploadedFiles` (
+	`homeId` text NOT NULL,
+	`transport` text NOT NULL,
+	`sha256` text NOT NULL,
+	PRIMARY KEY(`homeId`, `transport`, `sha256`)
+);

@@ -1,1 +1,7 @@
-export const syncScreens = {};
+import { SyncDetailsScreen } from '@/features/sync/presentation/SyncDetailsScreen';
+
+import { createDetailOptions } from '../screenOptions';
+
+export const syncScreens = {
+  SyncDetails: { screen: SyncDetailsScreen, options: createDetailOptions('sync.title') },
+};

@@ -1,3 +1,93 @@
 import type en from '../en/sync';
 
-export default {} satisfies typeof en;
+export default {
+  title: 'Synkning',
+  syncNow: 'Synka nu',
+  deviceOnly: 'Sparas bara på den här enheten',
+  updateTitle: 'Uppdatera Stomme för att synka',
+  state: { synced: 'Synkat', waiting: 'Väntar', failed: 'Inte synkat' },
+  buttonLabel: {
+    synced: 'Synkstatus: synkat',
+    waiting: 'Synkstatus: väntar',
+    failed: 'Synkstatus: inte synkat',
+  },
+  transport: {
+    icloud: {
+      title: 'Dina enheter, via iCloud',
+      synced: 'Dina ändringar är lämnade till iCloud, som laddar upp dem i bakgrunden.',
+    },
+    server: {
+      title: 'Dina delägare',
+      synced: 'Dina ändringar finns på servern, där dina delägare hämtar dem.',
+    },
+  },
+  problem: {
+    cloudOff:
+      'iCloud är avstängt. Öppna Inställningar, tryck på ditt namn och slå på iCloud Drive för Stomme, så får du en kopia av dina kvitton.',
+    cloudFailed:
+      'Det gick inte att använda iCloud just nu. Kontrollera att det finns ledigt utrymme i telefonen och i iCloud. Stomme försöker igen.',
+    containerChanged: 'Inget laddas upp förrän du har bekräftat iCloud-kontot.',
+    deletedElsewhere: 'Bostaden har raderats på en annan enhet. Välj om du vill behålla den.',
+    needsUpdate:
+      'Bostaden har ändringar från en nyare version. Uppdatera appen i App Store. Dina egna ändringar finns kvar.',
+    serverUnavailable: 'Servern svarar inte. Dina ändringar skickas när den är igång igen.',
+    serverFull:
+      'Lagringsutrymmet för den delade bostaden är fullt. Radera bilagor som du inte behöver, så skickas resten.',
+    serverFailed:
+      'Ändringarna kunde inte synkas. Kontrollera att det finns ledigt utrymme i telefonen. Stomme försöker igen.',
+    missingToken:
+      'Telefonen saknar nyckeln till den delade bostaden. Slå på iCloud för att hämta den, eller dela bostaden på nytt.',
+    accessDenied:
+      'Du har inte längre åtkomst till den delade bostaden. Din kopia är skrivskyddad, och ändringar som inte har skickats finns kvar.',
+  },
+  details: {
+    offline: 'Ingen anslutning. Synkningen fortsätter när telefonen är uppkopplad igen.',
+    sending: 'Dina senaste ändringar skickas strax.',
+    receiving: 'Några ändringar eller bilagor har inte kommit fram än.',
+    rejected: 'Servern tog inte emot alla ändringar. De finns kvar här, och Stomme försöker igen.',
+    skipped:
+      'Några ändringar från en annan enhet var skadade och har hoppats över. Spara dem igen på den enheten, så skickas de på nytt.',
+    unsentCount: 'Ändringar att skicka',
+    pendingFileCount: 'Bilagor att överföra',
+    rejectedCount: 'Avvisade ändringar',
+    skippedCount: 'Överhoppade ändringar',
+    lastSync: 'Senast synkat',
+    savedLocally: 'Allt sparas först i telefonen, så Stomme fungerar även utan uppkoppling.',
+    private: 'Bostaden finns bara på dina enheter och i ditt eget iCloud.',
+    shared: 'Bostaden är delad och lagras därför också på Stommes server.',
+  },
+  searching: {
+    title: 'Letar i iCloud',
+    message: 'Har du använt Stomme förut dyker dina bostäder upp här.',
+  },
+  move: {
+    title: { one: '1 utgift ligger i ”%{name}”', other: '%{count} utgifter ligger i ”%{name}”' },
+    message: {
+      one: 'Du sparade den innan dina andra bostäder hade hämtats till telefonen.',
+      other: 'Du sparade dem innan dina andra bostäder hade hämtats till telefonen.',
+    },
+    accept: 'Flytta till %{name}',
+    decline: 'Flytta inte',
+  },
+  readOnly: {
+    title: 'Bostaden är skrivskyddad',
+    message: 'Din åtkomst har upphört. Du kan exportera bostaden eller behålla den som din egen.',
+  },
+  container: {
+    message: 'iCloud-kontot verkar ha bytts, eller så har Stommes data tagits bort från det.',
+    action: 'Använd det här iCloud-kontot',
+    confirmTitle: 'Ladda upp till det här iCloud-kontot?',
+    confirmMessage:
+      'Alla bostäder och kvitton i telefonen kopieras till kontot som är inloggat nu. Gör det bara om kontot är ditt.',
+    confirm: 'Ladda upp',
+  },
+  deleted: {
+    title: '%{name} har raderats på en annan enhet',
+    message: 'Den här telefonen har ändringar som den andra enheten inte hade fått.',
+    keep: 'Behåll bostaden',
+    delete: 'Radera även här',
+    confirmTitle: 'Radera %{name}?',
+    confirmMessage:
+      'Det här är sista kopian av bostadens utgifter och kvitton. Det går inte att ångra.',
+  },
+} satisfies typeof en;

@@ -1,0 +1,103 @@
+import type { TaskControl } from '@/lib/task';
+
+import { DISCOVERY_TARGET, type JobTarget } from '../domain/syncJob';
+import { createJobQueue } from './createJobQueue';
+import { listSyncTargets, type SyncTarget } from './listSyncTargets';
+import type { JobResult } from './runJob';
+import { exchangeServerRecords } from './server/runServerJob';
+import type { SyncContext } from './syncContext';
+import { createSyncStore, type SyncStore } from './syncStore';
+
+export interface SyncEngine extends SyncContext {
+  store: SyncStore;
+  /** Loads the queue and starts reacting to writes, reconnects and the poll timer. */
+  start: () => Promise<void>;
+  /** Cancels every timer. A running attempt finishes, and nothing follows it. */
+  stop: () => void;
+  /** Syncs everything soon, ignoring backoff. */
+  requestSync: () => void;
+  /** Makes one attempt at everything and resolves after it. Problems go to the store. */
+  syncNow: () => Promise<void>;
+  /**
+   * Exchanges a shared home's rows, and rejects when that fails; files follow in the background.
+   * For a read-only home it is the retry that makes it editable if the token works again.
+   */
+  syncWithServer: (homeId: string, task: TaskControl) => Promise<void>;
+}
+
+/** Lets a burst of writes leave as one batch. */
+const WRITE_DELAY_MS = 1_000;
+export const POLL_INTERVAL_MS = 30_000;
+
+export function createSyncEngine(context: SyncContext): SyncEngine {
+  const { ledger, services } = context;
+  const store = createSyncStore(services.keyValueStorage);
+  const queue = createJobQueue(context, store, handleJobEnd);
+  const listTargets = (): SyncTarget[] => listSyncTargets(ledger.database);
+  let session: AbortController | null = null;
+  let cancelPoll: (() => void) | undefined;
+
+  function enqueueWork(): void {
+    for (const target of listTargets()) if (target.hasWork) queue.enqueue(target, WRITE_DELAY_MS);
+  }
+
+  function handleJobEnd({ homeId }: JobTarget, result: JobResult): void {
+    // A new file concerns the home's other transport, and a discovery concerns its new homes.
+    for (const target of result.outcome === 'hasMore' ? listTargets() : []) {
+      if (homeId === null || target.homeId === homeId) queue.enqueue(target, 0);
+    }
+    enqueueWork();
+  }
+
+  function schedulePoll(): void {
+    cancelPoll = services.startTimer(() => {
+      schedulePoll();
+      for (const target of listTargets()) queue.enqueue(target, 0);
+    }, POLL_INTERVAL_MS);
+  }
+
+  function requestSync(): void {
+    const storedJobs = Object.values(store.getState().jobs);
+    for (const target of [...listTargets(), ...storedJobs]) queue.expedite(target);
+  }
+
+  function handleConnectivity(isConnected: boolean): void {
+    if (isConnected === store.getState().isConnected) return;
+    store.setState({ isConnected });
+    if (isConnected) requestSync();
+  }
+
+  async function start(): Promise<void> {
+    session = new AbortController();
+    const { signal } = session;
+    await store.persist.rehydrate();
+    if (signal.aborted) return;
+    queue.setRunning(true);
+    signal.addEventListener('abort', ledger.subscribe(enqueueWork));
+    signal.addEventListener('abort', services.subscribeToConnectivity(handleConnectivity));
+    requestSync();
+    schedulePoll();
+  }
+
+  function stop(): void {
+    session?.abort();
+    cancelPoll?.();
+    queue.setRunning(false);
+  }
+
+  async function syncNow(): Promise<void> {
+    await queue.run(DISCOVERY_TARGET);
+    const homeTargets = listTargets().filter((target) => target.homeId !== null);
+    await Promise.all(homeTargets.map(queue.run));
+  }
+
+  async function syncWithServer(homeId: string, task: TaskControl): Promise<void> {
+    try {
+      await queue.runExclusively(homeId, () => exchangeServerRecords(context, homeId, task));
+    } finally {
+      queue.expedite({ homeId, transport: 'server' });
+    }
+  }
+
+  return { ...context, store, start, stop, requestSync, syncNow, syncWithServer };
+}

@@ -1,0 +1,45 @@
+import type { Database } from '@/ledger/database';
+import { deletedHomes, homeStates } from '@/ledger/schema/homeTables';
+import { serverDeletions, shareStates, transportStates } from '@/ledger/schema/syncTables';
+
+import { DISCOVERY_TARGET, type JobTarget, type TransportName } from '../domain/syncJob';
+
+export interface SyncTarget extends JobTarget {
+  /** False when a job would only look for changes from others. */
+  hasWork: boolean;
+}
+
+/** Lists the jobs that the database calls for. A home that is not shared has no server job. */
+export function listSyncTargets(database: Database): SyncTarget[] {
+  const homes = database.select().from(homeStates).all();
+  const states = database.select().from(transportStates).all();
+  const shares = database.select().from(shareStates).all();
+  const deletions = database.select().from(serverDeletions).all();
+  const deleted = database.select().from(deletedHomes).all();
+
+  function listHomeTargets(homeId: string): SyncTarget[] {
+    const isInHome = (row: { homeId: string }): boolean => row.homeId === homeId;
+    const home = homes.find(isInHome);
+    const shareState = shares.find(isInHome);
+    const isShared = Boolean(shareState?.share);
+    const isDeleted = deleted.some(isInHome);
+    const findAcknowledgedSequence = (transport: TransportName): number | undefined =>
+      states.find((row) => isInHome(row) && row.transport === transport)?.acknowledgedSequence;
+    const isBehind = (transport: TransportName): boolean =>
+      findAcknowledgedSequence(transport) !== (home?.lastChangeSequence ?? 0);
+
+    const targets: SyncTarget[] = [];
+    if (isDeleted ? findAcknowledgedSequence('icloud') !== undefined : !home?.isPlaceholder) {
+      const hasWork = isDeleted || isBehind('icloud') || shareState?.isPublished === false;
+      targets.push({ homeId, transport: 'icloud', hasWork });
+    }
+    const hasDeletion = deletions.some(isInHome) || (isDeleted && isShared);
+    if (hasDeletion || (isShared && !home?.isReadOnly)) {
+      targets.push({ homeId, transport: 'server', hasWork: hasDeletion || isBehind('server') });
+    }
+    return targets;
+  }
+
+  const homeIds = new Set([...homes, ...states, ...shares].map((row) => row.homeId));
+  return [{ ...DISCOVERY_TARGET, hasWork: false }, ...[...homeIds].flatMap(listHomeTargets)];
+}

@@ -1,0 +1,18 @@
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import type { Attachment } from '@/ledger/records';
+import type { TaskControl } from '@/lib/task';
+
+import { downloadAttachments } from '../data/downloadAttachments';
+import { useSyncEngine } from './SyncProvider';
+
+type AttachmentDownloader = (
+  attachments: readonly Pick<Attachment, 'kind' | 'sha256'>[],
+  task: TaskControl,
+) => Promise<void>;
+
+/** Fetches the current home's missing files. Resolves also when some cannot be had. */
+export function useAttachmentDownloader(): AttachmentDownloader {
+  const engine = useSyncEngine();
+  const home = useCurrentHome();
+  return (attachments, task) => downloadAttachments(engine, home.id, attachments, task);
+}
