@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -26,6 +27,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     @asynccontextmanager
     async def provide_state(_: FastAPI) -> AsyncIterator[dict[str, object]]:
         async with open_database(settings) as session_factory:
+            # Without this, each full garbage collection scans all modules and stalls every request.
+            gc.freeze()
             yield {"settings": settings, "session_factory": session_factory}
 
     app = FastAPI(

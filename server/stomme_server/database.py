@@ -12,6 +12,7 @@ from stomme_server.settings import Settings
 
 CONNECT_TIMEOUT_SECONDS = 3
 QUERY_TIMEOUT_MS = 20_000
+IDLE_TRANSACTION_TIMEOUT_MS = 60_000
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -46,7 +47,10 @@ async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": QUERY_TIMEOUT_MS,
-            "options": f"-c statement_timeout={QUERY_TIMEOUT_MS}",
+            "client_encoding": "utf8",
+            # The idle timeout releases a home's lock when the worker that holds it is unreachable.
+            "options": f"-c statement_timeout={QUERY_TIMEOUT_MS} "
+            f"-c idle_in_transaction_session_timeout={IDLE_TRANSACTION_TIMEOUT_MS}",
         },
     )
     try:

@@ -69,7 +69,10 @@ def install_error_handlers(app: FastAPI) -> None:
         return create_error_response(error)
 
     @app.exception_handler(HTTPException)
-    async def handle_framework_error(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a full disk during form parsing as a 400, which no client would retry.
+        if isinstance(error.__cause__, OSError):
+            return await handle_storage_error(request, error.__cause__)
         code = CODE_BY_FRAMEWORK_STATUS[error.status_code]
         return create_error_response(ApiError(code, error.detail, error.headers))
 
@@ -80,6 +83,7 @@ def install_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.InterfaceError)
+    @app.exception_handler(exc.InternalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_error(_: Request, error: exc.SQLAlchemyError) -> JSONResponse:
         logger.error("The database is unavailable: %s", error)
@@ -89,7 +93,7 @@ def install_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OSError)
     async def handle_storage_error(_: Request, error: OSError) -> JSONResponse:
-        logger.error("The attachment directory is unavailable: %s", error)
+        logger.error("File storage is unavailable: %s", error)
         return create_error_response(
             ApiError(ErrorCode.STORAGE_UNAVAILABLE, "File storage is unavailable.", RETRY_HEADERS)
         )

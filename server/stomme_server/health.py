@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from stomme_server.database import SessionDependency
 from stomme_server.errors import ErrorCode, describe_errors
+from stomme_server.homes.models import Home
 from stomme_server.schemas import ResponseModel
 
 router = APIRouter(tags=["health"])
@@ -14,6 +15,6 @@ class Health(ResponseModel):
 
 @router.get("/health", responses=describe_errors(ErrorCode.DATABASE_UNAVAILABLE))
 async def get_health(session: SessionDependency) -> Health:
-    """Succeeds when the database answers."""
-    await session.execute(select(1))
+    """Succeeds when the database answers and has the server's tables."""
+    await session.execute(select(Home.id).limit(1))
     return Health(status="ok")

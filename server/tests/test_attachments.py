@@ -113,6 +113,12 @@ def test_range_request_gets_the_standard_status(inviter, byte_range, expected_st
     assert inviter.send_request("GET", PATH, {"Range": byte_range}).status_code == expected_status
 
 
+def test_failure_to_spool_an_upload_gives_503(inviter, monkeypatch, tmp_path):
+    monkeypatch.setattr("tempfile.tempdir", str(tmp_path / "missing"))
+
+    assert get_error(inviter.upload_file(b"x" * 2_000_000)) == (503, "storage_unavailable")
+
+
 def test_unwritable_directory_gives_503(inviter, settings):
     settings.attachment_directory.write_text("a file in place of the directory")
 

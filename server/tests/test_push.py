@@ -157,6 +157,14 @@ def test_home_past_its_quotas_accepts_an_edit_that_does_not_grow_it(inviter, set
     assert get_statuses(response) == ["applied"]
 
 
+def test_byte_quota_counts_bytes_and_not_characters(inviter, settings):
+    settings.max_record_bytes_per_home = 2000
+
+    response = inviter.push_records([create_record(data={"description": "å" * 1000})])
+
+    assert get_error(response) == (409, "record_quota_exceeded")
+
+
 def test_replaced_versions_do_not_count_towards_the_quotas(inviter, settings):
     settings.max_records_per_home = 2
     settings.max_record_bytes_per_home = 1000

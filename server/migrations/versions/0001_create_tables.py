@@ -59,9 +59,6 @@ def upgrade() -> None:
         sa.Column("change_id", sa.Text(), nullable=False),
         sa.Column("file_sha256", sa.Text(), nullable=True),
         sa.Column("body", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["home_id"], ["homes.id"], name=op.f("fk_records_home_id"), ondelete="CASCADE"
-        ),
         sa.PrimaryKeyConstraint("home_id", "type", "id", name=op.f("pk_records")),
     )
     op.create_index(

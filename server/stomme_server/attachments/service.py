@@ -4,7 +4,7 @@ from uuid import UUID
 
 import aiofiles.os
 from fastapi import UploadFile
-from sqlalchemy import delete, exists, func, select, update
+from sqlalchemy import delete, exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stomme_server.attachments.models import StoredFile
@@ -67,11 +67,17 @@ async def remove_orphaned_files(session: AsyncSession, settings: Settings, home_
 
     The period covers a device that is offline with a record for a file that it knows is uploaded.
     """
-    # The lock excludes a push that adds a reference, and an upload of the same file.
-    await session.execute(select(Home.id).where(Home.id == home_id).with_for_update())
     is_referenced = exists().where(
         Record.home_id == home_id, Record.file_sha256 == StoredFile.sha256
     )
+    is_candidate = or_(~is_referenced, StoredFile.orphaned_at.is_not(None))
+    if not await session.scalar(
+        select(exists().where(StoredFile.home_id == home_id, is_candidate))
+    ):
+        return
+
+    # The lock excludes a push that adds a reference, and an upload of the same file.
+    await session.execute(select(Home.id).where(Home.id == home_id).with_for_update())
     update_files = update(StoredFile).where(StoredFile.home_id == home_id)
     await session.execute(
         update_files.where(StoredFile.orphaned_at.is_not(None), is_referenced).values(

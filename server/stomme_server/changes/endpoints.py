@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from stomme_server.changes.cursor import CURSOR_PATTERN
+from stomme_server.changes.json_codec import OrjsonRoute
 from stomme_server.changes.pull import read_page
 from stomme_server.changes.push import push_records
 from stomme_server.changes.schemas import MAX_BATCH_BYTES, ChangePage, PushRequest, PushResponse
@@ -10,11 +11,9 @@ from stomme_server.cleanup import CleanupDependency
 from stomme_server.database import SessionDependency
 from stomme_server.errors import ErrorCode, describe_errors
 from stomme_server.settings import SettingsDependency
-from stomme_server.shares.auth import HOME_ROUTE_ERRORS, AuthenticateBeforeBodyRoute, HomeCaller
+from stomme_server.shares.auth import HOME_ROUTE_ERRORS, HomeCaller
 
-router = APIRouter(
-    prefix="/homes/{id}/changes", tags=["changes"], route_class=AuthenticateBeforeBodyRoute
-)
+router = APIRouter(prefix="/homes/{id}/changes", tags=["changes"], route_class=OrjsonRoute)
 
 
 @router.get("", response_model=ChangePage, responses=describe_errors(*HOME_ROUTE_ERRORS))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stomme_server.database import Base
@@ -15,9 +15,9 @@ class Record(Base):
         Index(None, "home_id", "file_sha256", postgresql_where=text("file_sha256 IS NOT NULL")),
     )
 
-    home_id: Mapped[UUID] = mapped_column(
-        ForeignKey("homes.id", ondelete="CASCADE"), primary_key=True
-    )
+    # Not a foreign key: its check per row takes a quarter of a bulk insert's time, and the home's
+    # row lock, which every write holds, already proves that the home exists.
+    home_id: Mapped[UUID] = mapped_column(primary_key=True)
     type: Mapped[str] = mapped_column(primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)
     revision: Mapped[int]
@@ -25,6 +25,6 @@ class Record(Base):
     change_id: Mapped[str]
     # Set on a live attachment record, and protects that file from cleanup.
     file_sha256: Mapped[str | None]
-    # The whole record as ASCII JSON, which a pull returns without parsing. The jsonb type would
+    # The whole record as JSON text, which a pull returns without parsing. The jsonb type would
     # refuse U+0000 and unpaired surrogates, and both occur in recognized text.
     body: Mapped[str]

@@ -1,10 +1,15 @@
 from collections.abc import Collection, Sequence
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stomme_server.changes.bulk import (
+    RecordKey,
+    StoredVersion,
+    delete_versions,
+    insert_records,
+    read_versions,
+)
 from stomme_server.changes.schemas import (
     MAX_BATCH_RECORD_COUNT,
     AcceptedRecord,
@@ -17,35 +22,8 @@ from stomme_server.homes.models import Home
 from stomme_server.homes.service import lock_home
 from stomme_server.settings import Settings
 
-RecordKey = tuple[str, str]
-
 APPLIED = AcceptedRecord(status="applied")
 UNCHANGED = AcceptedRecord(status="unchanged")
-
-# Both statements take one array per column, so their text is the same for every batch size.
-SELECT_VERSIONS = text("""
-    SELECT type, id, updated_at, change_id, octet_length(body)
-    FROM unnest(CAST(:type AS text[]), CAST(:id AS text[])) AS batch (type, id)
-    JOIN records USING (type, id)
-    WHERE home_id = :home_id
-""")
-UPSERT_RECORDS = text("""
-    INSERT INTO records (home_id, type, id, updated_at, change_id, file_sha256, body, revision)
-    SELECT :home_id, type, id, updated_at, change_id, file_sha256, body, :revision + position
-    FROM unnest(
-        CAST(:type AS text[]), CAST(:id AS text[]), CAST(:updated_at AS bigint[]),
-        CAST(:change_id AS text[]), CAST(:file_sha256 AS text[]), CAST(:body AS text[])
-    ) WITH ORDINALITY AS batch (type, id, updated_at, change_id, file_sha256, body, position)
-    ON CONFLICT (home_id, type, id) DO UPDATE SET
-        updated_at = excluded.updated_at, change_id = excluded.change_id,
-        file_sha256 = excluded.file_sha256, body = excluded.body, revision = excluded.revision
-""")
-
-
-class StoredVersion(NamedTuple):
-    updated_at: int
-    change_id: str
-    byte_count: int
 
 
 def is_newer(record: ValidRecord, other: ValidRecord | StoredVersion | None) -> bool:
@@ -74,7 +52,7 @@ async def push_records(
     winners: dict[RecordKey, ValidRecord] = {}
     results: list[AcceptedRecord | RejectedRecord] = []
     for record in records:
-        if isinstance(record, RejectedRecord):
+        if not isinstance(record, ValidRecord):
             results.append(record)
             continue
         key = (record.type, record.id)
@@ -84,29 +62,14 @@ async def push_records(
         else:
             results.append(UNCHANGED)
 
+    replaced = [stored[key] for key in winners if key in stored]
+    update_usage(home, settings, winners.values(), replaced)
+    if replaced:
+        await delete_versions(session, home, replaced)
     if winners:
-        replaced = [stored[key] for key in winners if key in stored]
-        update_usage(home, settings, winners.values(), replaced)
-        await write_records(session, home, winners.values())
+        await insert_records(session, home, winners.values())
     await session.commit()
     return PushResponse(epoch=home.epoch, results=results)
-
-
-async def read_versions(
-    session: AsyncSession, home: Home, records: Sequence[ValidRecord]
-) -> dict[RecordKey, StoredVersion]:
-    rows = await session.execute(
-        SELECT_VERSIONS,
-        {
-            "home_id": home.id,
-            "type": [record.type for record in records],
-            "id": [record.id for record in records],
-        },
-    )
-    return {
-        (record_type, record_id): StoredVersion(*version)
-        for record_type, record_id, *version in rows
-    }
 
 
 def update_usage(
@@ -117,7 +80,7 @@ def update_usage(
 ) -> None:
     """Raises if the write grows the home past a quota. A full home can still shrink."""
     added_count = len(written) - len(replaced)
-    added_bytes = sum(len(record.body) for record in written) - sum(
+    added_bytes = sum(len(record.body.encode()) for record in written) - sum(
         version.byte_count for version in replaced
     )
     home.record_count += added_count
@@ -130,12 +93,3 @@ def update_usage(
             f"A home holds at most {settings.max_records_per_home} records "
             f"of {settings.max_record_bytes_per_home} bytes in total.",
         )
-
-
-async def write_records(
-    session: AsyncSession, home: Home, records: Collection[ValidRecord]
-) -> None:
-    columns = dict(zip(ValidRecord._fields, map(list, zip(*records, strict=True)), strict=True))
-    parameters = {"home_id": home.id, "revision": home.revision, **columns}
-    home.revision += len(records)
-    await session.execute(UPSERT_RECORDS, parameters)

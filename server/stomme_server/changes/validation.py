@@ -1,14 +1,13 @@
-import json
 from typing import NamedTuple
 
 from pydantic import TypeAdapter, ValidationError
 
+from stomme_server.changes.json_codec import serialize_json
 from stomme_server.changes.records import SCHEMA_VERSION, LedgerRecord
 from stomme_server.changes.schemas import RejectedRecord, RejectionCode
 from stomme_server.errors import format_validation_errors
 
 RECORD_ADAPTER: TypeAdapter[LedgerRecord] = TypeAdapter(LedgerRecord)
-RECORD_ENCODER = json.JSONEncoder(separators=(",", ":"))
 
 
 class ValidRecord(NamedTuple):
@@ -54,5 +53,5 @@ def validate_record(value: object) -> ValidRecord | RejectedRecord:
         updated_at=record.updated_at,
         change_id=record.change_id,
         file_sha256=record.data.sha256 if record.type == "attachment" and is_live else None,
-        body=RECORD_ENCODER.encode(value),
+        body=serialize_json(value),
     )

@@ -9,7 +9,7 @@ from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from stomme_server.database import SessionDependency, get_session_factory
+from stomme_server.database import SessionFactoryDependency, get_session_factory
 from stomme_server.errors import ApiError, ErrorCode, InvalidTokenError
 from stomme_server.shares.models import IS_VALID, Role, Share
 from stomme_server.shares.tokens import hash_token
@@ -31,16 +31,21 @@ bearer_scheme = HTTPBearer(auto_error=False)
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def authenticate(session: SessionDependency, credentials: Credentials) -> Share:
-    """Returns the share of an inviter's or member's token, with its home loaded."""
+async def authenticate(
+    session_factory: SessionFactoryDependency, credentials: Credentials
+) -> Share:
+    """Returns the share of an inviter's or member's token, with its home, both detached."""
     if credentials is None:
         raise InvalidTokenError
     token_hash = hash_token(credentials.credentials)
-    share = await session.scalar(SELECT_SHARE_BY_TOKEN, {"token_hash": token_hash})
-    if share is None:
-        raise InvalidTokenError
-    if share.joined_at is None:
-        await end_invitation(session, token_hash)
+    async with session_factory() as session:
+        # An empty poll runs only this query, and a transaction would add two round trips to it.
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        share = await session.scalar(SELECT_SHARE_BY_TOKEN, {"token_hash": token_hash})
+        if share is None:
+            raise InvalidTokenError
+        if share.joined_at is None:
+            await end_invitation(session, token_hash)
     return share
 
 
@@ -54,7 +59,6 @@ async def end_invitation(session: AsyncSession, token_hash: bytes) -> None:
     if share_id is None:
         # A concurrent redemption of the same invitation replaced the token.
         raise InvalidTokenError
-    await session.commit()
 
 
 Caller = Annotated[Share, Depends(authenticate)]
@@ -86,9 +90,7 @@ class AuthenticateBeforeBodyRoute(APIRoute):
         handle_request = super().get_route_handler()
 
         async def authenticate_and_handle(request: Request) -> Response:
-            session_factory = await get_session_factory(request)
-            async with session_factory() as session:
-                await authenticate(session, await bearer_scheme(request))
+            await authenticate(await get_session_factory(request), await bearer_scheme(request))
             return await handle_request(request)
 
         return authenticate_and_handle if self.body_field else handle_request

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Request
 
 from stomme_server.cleanup import CleanupDependency
-from stomme_server.database import SessionDependency
+from stomme_server.database import SessionDependency, SessionFactoryDependency
 from stomme_server.errors import ErrorCode, describe_errors
 from stomme_server.settings import SettingsDependency
 from stomme_server.shares import service
@@ -35,6 +35,7 @@ async def create_share(
     request: Request,
     credentials: Credentials,
     session: SessionDependency,
+    session_factory: SessionFactoryDependency,
     settings: SettingsDependency,
     cleanup: CleanupDependency,
     body: ShareRequest | None = None,
@@ -52,7 +53,7 @@ async def create_share(
         return await service.create_home(session, settings, client_address, label)
     if credentials and (token := await service.redeem_invitation(session, credentials.credentials)):
         return token
-    caller = await authenticate(session, credentials)
+    caller = await authenticate(session_factory, credentials)
     return await service.create_invitation(session, settings, caller, label)
 
 

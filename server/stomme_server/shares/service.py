@@ -75,18 +75,16 @@ async def redeem_invitation(session: AsyncSession, invitation_token: str) -> Iss
         .values(token_hash=hash_token(token))
         .returning(Share)
     )
+    # Also without a match, so that a request never holds two pooled connections.
+    await session.commit()
     if share is None:
         return None
-    await session.commit()
     return IssuedToken(home_id=share.home_id, share_id=share.id, token=token, expires_at=None)
 
 
 async def list_shares(session: AsyncSession, home_id: UUID) -> Sequence[Share]:
     shares = await session.scalars(
-        select(Share)
-        .where(Share.home_id == home_id, IS_VALID)
-        .order_by(Share.created_at)
-        .execution_options(populate_existing=True)
+        select(Share).where(Share.home_id == home_id, IS_VALID).order_by(Share.created_at)
     )
     return shares.all()
 
