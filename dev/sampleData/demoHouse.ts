@@ -70,6 +70,8 @@ const ENTRIES: SampleEntry[] = [
   { id: 'heat-pump', date: '2026-10-27', amount: 94_000_00, rotAmount: 9_870_00, company: 'Norr VVS AB', description: 'Bergvärmepump', partId: 'heating', deductionClass: 'improvement', replacementCost: 0 },
   { id: 'unclassed', date: '2026-11-09', amount: 3_027_00, company: 'Bauhaus', room: 'Kök', payer: ANNA },
   { id: 'roof', date: '2026-11-12', amount: 46_500_00, rotAmount: 8_100_00, company: 'Söders Tak AB', description: 'Takomläggning, förråd', partId: 'roof', deductionClass: 'repair', conditionAtPurchase: 1, conditionAtSale: 5 },
+  // The roof invoice once more, as a spreadsheet had it: after ROT and on the payment date.
+  { date: '2026-12-10', amount: 38_400_00, company: 'Söders Tak AB', description: 'Taket', deductionClass: 'repair' },
   { amount: 1_240_00, company: 'Hornbach', description: 'Hyllplan', room: 'Källare', deductionClass: 'improvement', payer: ERIK },
   { date: '2026-06-15', amount: 5_600_00, description: 'Stubbfräsning', room: 'Utomhus', deductionClass: 'none', payer: ANNA },
 ];

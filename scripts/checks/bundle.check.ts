@@ -1,0 +1,39 @@
+/** Builds the production bundle for iOS and checks what went into it. */
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { before, test } from 'node:test';
+
+import { runExpo } from './runExpo';
+
+const BUNDLE_DIRECTORY = 'dist/_expo/static/js/ios';
+
+let sourcePaths: string[] = [];
+
+before(() => {
+  // React Native ships no Hermes compiler for Linux on Arm.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  runExpo([
+    'export',
+    '--platform',
+    'ios',
+    '--source-maps',
+    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+  ]);
+  sourcePaths = readdirSync(BUNDLE_DIRECTORY)
+    .filter((name) => name.endsWith('.map'))
+    .flatMap((name) => JSON.parse(readFileSync(join(BUNDLE_DIRECTORY, name), 'utf8')).sources);
+});
+
+test('the bundle holds the iOS adapters', () => {
+  assert.ok(sourcePaths.includes('/src/infrastructure/native/createNativeServices.ts'));
+});
+
+test('the bundle holds nothing from dev/, test/ or their packages', () => {
+  const devOnlyPattern = /^\/(dev|test|e2e|scripts|node_modules\/(sql\.js|react-native-web))\//;
+
+  assert.deepEqual(
+    sourcePaths.filter((path) => devOnlyPattern.test(path)),
+    [],
+  );
+});
