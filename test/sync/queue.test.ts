@@ -1,0 +1,114 @@
+import { reconcilePlaceholderHome } from '@/features/homes/data/placeholderHome';
+import { createSyncEngine } from '@/features/sync/data/createSyncEngine';
+
+import { createSyncDevice, findBacklog, findJob, syncDevices } from '../createSyncDevice';
+import { addEntry } from '../factories';
+import { createCoOwners } from './createDevicePairs';
+
+const MINUTE_MS = 60_000;
+
+test('sends a burst of writes as one batch within a second', async () => {
+  const { server, inviter, homeId } = await createCoOwners();
+  server.requestLog.length = 0;
+
+  addEntry(inviter.ledger, homeId);
+  addEntry(inviter.ledger, homeId);
+  await inviter.services.advanceTimers(1_000);
+
+  expect(server.requestLog.filter((line) => line.startsWith('POST'))).toHaveLength(1);
+  expect(findBacklog(inviter, homeId, 'server')?.unsentCount).toBe(0);
+});
+
+test('backs off from a failing server, whatever the poll interval', async () => {
+  const { server, inviter, homeId } = await createCoOwners();
+  server.switches.failure = 'unavailable';
+  server.requestLog.length = 0;
+
+  addEntry(inviter.ledger, homeId);
+  await inviter.services.advanceTimers(30 * MINUTE_MS);
+
+  expect(server.requestLog.length).toBeGreaterThanOrEqual(13);
+  expect(server.requestLog.length).toBeLessThanOrEqual(20);
+});
+
+test('a reconnect ends the backoff', async () => {
+  const { inviter, homeId } = await createCoOwners();
+  inviter.services.setConnected(false);
+  addEntry(inviter.ledger, homeId);
+  await inviter.services.advanceTimers(30 * MINUTE_MS);
+
+  inviter.services.setConnected(true);
+  await inviter.services.advanceTimers(0);
+
+  expect(findBacklog(inviter, homeId, 'server')?.unsentCount).toBe(0);
+});
+
+test('a restart keeps the attempt count and the problem', async () => {
+  const { server, inviter, homeId } = await createCoOwners();
+  server.switches.failure = 'unavailable';
+  await inviter.engine.syncNow();
+  inviter.engine.stop();
+
+  inviter.engine = createSyncEngine(inviter);
+  await inviter.engine.start();
+
+  const expectedJob = { attemptCount: 1, problem: 'serverUnavailable' };
+  expect(findJob(inviter, homeId, 'server')).toMatchObject(expectedJob);
+});
+
+test('start-up sends what is unsent even if the stored queue is damaged', async () => {
+  const { inviter, homeId } = await createCoOwners();
+  inviter.engine.stop();
+  addEntry(inviter.ledger, homeId);
+  await inviter.services.keyValueStorage.setItem('syncQueue', '{"state":');
+
+  await createSyncEngine(inviter).start();
+  await inviter.services.advanceTimers(0);
+
+  expect(findBacklog(inviter, homeId, 'server')?.unsentCount).toBe(0);
+});
+
+test('runs one sync at a time for a home', async () => {
+  const { server, inviter, homeId } = await createCoOwners();
+  server.switches.delayMs = 1;
+  server.requestLog.length = 0;
+  addEntry(inviter.ledger, homeId);
+
+  await Promise.all([inviter.engine.syncNow(), inviter.engine.syncNow()]);
+
+  expect(server.requestLog.filter((line) => line.startsWith('POST'))).toHaveLength(1);
+});
+
+test('a poll that finds nothing commits nothing, so no screen reruns its queries', async () => {
+  const { inviter } = await createCoOwners();
+  await syncDevices(inviter);
+  const commitCount = inviter.ledger.getCommitCount();
+
+  await syncDevices(inviter);
+
+  expect(inviter.ledger.getCommitCount()).toBe(commitCount);
+});
+
+test('never syncs an untouched placeholder', async () => {
+  const account = new Map<string, Uint8Array>();
+  const device = await createSyncDevice({ account });
+
+  reconcilePlaceholderHome(device.ledger);
+  await syncDevices(device);
+
+  expect([...account.keys()].filter((path) => path.startsWith('homes/'))).toEqual([]);
+});
+
+test('leaves no timer when it is stopped during a failing attempt', async () => {
+  const { inviter } = await createCoOwners();
+  inviter.services.setServer({
+    async fetch() {
+      inviter.engine.stop();
+      throw new TypeError('The connection was lost');
+    },
+  });
+
+  await inviter.engine.syncNow();
+
+  expect(inviter.services.getTimerCount()).toBe(0);
+});
