@@ -5,6 +5,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import {
+  AttachmentThumbnail,
+  THUMBNAIL_SIZE,
+} from '@/features/attachments/presentation/AttachmentThumbnail';
 import { t } from '@/infrastructure/localization/translate';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/infrastructure/theme/metrics';
 import { createThemedStyles } from '@/infrastructure/theme/useTheme';
@@ -31,6 +35,7 @@ export function CandidateCard({ name, entry, isKept, onKeep }: CandidateCardProp
   const styles = useStyles();
   const navigation = useNavigation();
   const origin = describeOrigin(entry);
+  const [attachment] = entry.attachments;
   return (
     <View style={[styles.card, onKeep && isKept && styles.keptCard]}>
       <Touchable
@@ -38,9 +43,13 @@ export function CandidateCard({ name, entry, isKept, onKeep }: CandidateCardProp
         onPress={() => navigation.navigate('EntryForm', { entryId: entry.id })}
         style={styles.preview}
       >
-        <View style={styles.placeholder}>
-          <Icon name="receipt-text-remove-outline" size={28} color="secondaryText" />
-        </View>
+        {attachment ? (
+          <AttachmentThumbnail attachment={attachment} />
+        ) : (
+          <View style={styles.placeholder}>
+            <Icon name="receipt-text-remove-outline" size={28} color="secondaryText" />
+          </View>
+        )}
         <View style={styles.link}>
           <Text
             variant="caption"
@@ -89,8 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
   keptCard: { borderColor: colors.primary, backgroundColor: colors.tint },
   preview: { flexGrow: 1, alignItems: 'center', gap: spacing.small, padding: spacing.gap },
   placeholder: {
-    width: 64,
-    height: 80,
+    ...THUMBNAIL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.field,

@@ -1,13 +1,9 @@
-import { and, eq } from 'drizzle-orm';
-
 import type { FileStore } from '@/infrastructure/services/coreServices';
 import { getLocalPath, removeUnreferencedFiles } from '@/ledger/attachmentFiles';
-import { isAnyOf } from '@/ledger/database';
 import { deleteRecords, undeleteRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import { listRecordsByIds } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
-import { entryVersions } from '@/ledger/schema/entryTables';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 
 import { listEntryAttachments } from './listEntryAttachments';
@@ -42,19 +38,16 @@ export function purgeEntries(
     .map((record) => record.id);
   const attachments = listEntryAttachments(database, homeId, purgedIds);
   const emptyEntry = { ...ENTRY_DEFAULTS, createdAt: 0, isPurged: true };
-  ledger.runTransaction(() => {
-    writeRecords(ledger, homeId, [
-      ...purgedIds.map((id): RecordChange => {
-        return { type: 'entry', id, data: emptyEntry, isDeleted: true };
-      }),
-      ...attachments.map(({ id, ...data }): RecordChange => {
-        return { type: 'attachment', id, data: { ...data, originalName: '' }, isDeleted: true };
-      }),
-    ]);
-    database
-      .delete(entryVersions)
-      .where(and(eq(entryVersions.homeId, homeId), isAnyOf(entryVersions.entryId, purgedIds)))
-      .run();
-  });
+  writeRecords(ledger, homeId, [
+    ...purgedIds.map((id): RecordChange => ({
+      type: 'entry',
+      id,
+      data: emptyEntry,
+      isDeleted: true,
+    })),
+    ...attachments.map(({ id, ...data }): RecordChange => {
+      return { type: 'attachment', id, data: { ...data, originalName: '' }, isDeleted: true };
+    }),
+  ]);
   removeUnreferencedFiles(database, files, attachments.map(getLocalPath));
 }

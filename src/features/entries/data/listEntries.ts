@@ -3,6 +3,7 @@ import { and, asc, between, count, desc, eq, isNull, ne, type SQL, sql } from 'd
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import { entries } from '@/ledger/schema/entryTables';
+import { selectRows } from '@/ledger/selectRows';
 import { getPeriodEnd } from '@/lib/calendarDate';
 import { sumAmounts } from '@/lib/money';
 
@@ -81,12 +82,8 @@ export function listEntryIds(
   filter: EntryFilter,
   query: string,
 ): string[] {
-  return database
-    .select({ id: entries.id })
-    .from(entries)
-    .where(createEntryCondition(database, homeId, filter, query))
-    .all()
-    .map((row) => row.id);
+  const condition = createEntryCondition(database, homeId, filter, query);
+  return selectRows(database, entries, { id: entries.id }, condition).map((row) => row.id);
 }
 
 export function hasEntries(database: Database, homeId: string): boolean {
