@@ -6,6 +6,7 @@ import { useSheet } from '@/components/hooks/useSheet';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { SyncStatusButton } from '@/features/sync/presentation/SyncStatusButton';
 import { t } from '@/infrastructure/localization/translate';
 import { MIN_TOUCH_SIZE, spacing } from '@/infrastructure/theme/metrics';
 import { createThemedStyles } from '@/infrastructure/theme/useTheme';
@@ -47,6 +48,7 @@ export function HomeHeader(): ReactElement {
           </View>
         </View>
       </Touchable>
+      <SyncStatusButton />
       <HomeSwitcherSheet controller={switcher} />
     </View>
   );

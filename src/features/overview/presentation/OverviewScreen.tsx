@@ -7,6 +7,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { DeviceOwnerQuestion } from '@/features/homes/presentation/DeviceOwnerQuestion';
+import { SyncBanners } from '@/features/sync/presentation/SyncBanners';
+import { useSyncRefreshControl } from '@/features/sync/presentation/useSyncRefreshControl';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
@@ -17,10 +19,12 @@ export function OverviewScreen(): ReactElement {
   const navigation = useNavigation();
   const home = useCurrentHome();
   const summary = useLedgerQuery(loadOverview, home.id);
+  const refreshControl = useSyncRefreshControl();
   const isEmpty = summary.entryCount === 0;
   const needsPurchaseDetails = home.purchaseDate === null && !home.isReadOnly;
   return (
-    <Screen>
+    <Screen refreshControl={refreshControl}>
+      <SyncBanners />
       {home.deviceOwnerId === null && !home.isReadOnly && <DeviceOwnerQuestion />}
       {isEmpty ? (
         <EmptyOverview isReadOnly={home.isReadOnly} />
