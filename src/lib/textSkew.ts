@@ -6,8 +6,17 @@ const SLOPE_STEP = 0.002;
 const ZERO_SLOPE_INDEX = MAX_SLOPE / SLOPE_STEP;
 const SLOPE_COUNT = 2 * ZERO_SLOPE_INDEX + 1;
 /** Bounds the number of pairs, so that the estimate is linear in the number of boxes. */
-const MAX_ANCHOR_COUNT = 48;
-const MARGIN_WEIGHT = 0.15;
+const MAX_ANCHOR_COUNT = 40;
+/** In steps. Close neighbors are aligned at almost any slope, and do not vote. */
+const MAX_VOTE_RADIUS = 60;
+/** Exceeds the rounding error of the sums, so that a page without pairs is taken as straight. */
+const MIN_SCORE = 0.01;
+/** The share by which the margin, and the boxes' heights, each raise a slope's score. */
+const SUPPORT_WEIGHT = 0.25;
+/** How far a slope may lie from the one that the heights imply and still be supported by them. */
+const INFLATION_TOLERANCE = 0.025;
+/** The votes that an unsupported slope loses at `MAX_SLOPE`, so that one chance pair is not enough. */
+const MAX_SLOPE_PENALTY = 4;
 
 /** A box projected on an axis: its extent along the axis and its offset across it. */
 interface Segment {
@@ -16,26 +25,38 @@ interface Segment {
   offset: number;
 }
 
-/** Each pair of disjoint segments votes for the slopes that align it to within `tolerance`. */
-function countAlignmentVotes(segments: Segment[], tolerance: number): Float64Array {
-  const votes = new Float64Array(SLOPE_COUNT);
+/**
+ * Each pair of disjoint segments votes for the slopes that align it to within `tolerance`. A vote
+ * is a triangle around the pair's own slope, recorded as three second differences.
+ */
+function countAlignmentVotes(segments: Segment[], tolerance: number): number[] {
+  const padding = 2 * MAX_VOTE_RADIUS;
+  const differences = new Float64Array(SLOPE_COUNT + 2 * padding);
+  const addDifference = (index: number, difference: number): void => {
+    differences[padding + index] = (differences[padding + index] ?? 0) + difference;
+  };
   const stride = Math.ceil(segments.length / MAX_ANCHOR_COUNT);
-  const anchors = segments.filter((_, index) => index % stride === 0);
-  for (const anchor of anchors) {
+  for (const anchor of segments.filter((_, index) => index % stride === 0)) {
     for (const other of segments) {
       if (other.start < anchor.end && anchor.start < other.end) continue;
       const distance = (other.start + other.end - anchor.start - anchor.end) / 2;
-      const radius = tolerance / Math.abs(distance) / SLOPE_STEP;
-      // Close neighbors are aligned at almost any slope.
-      if (!(radius < ZERO_SLOPE_INDEX / 2)) continue;
-      const center = ZERO_SLOPE_INDEX + (other.offset - anchor.offset) / distance / SLOPE_STEP;
-      const lastIndex = Math.min(SLOPE_COUNT - 1, center + radius);
-      for (let index = Math.max(0, Math.ceil(center - radius)); index <= lastIndex; index += 1) {
-        votes[index] = (votes[index] ?? 0) + 1 - Math.abs(index - center) / radius;
-      }
+      const radius = Math.ceil(tolerance / Math.abs(distance) / SLOPE_STEP);
+      const step = Math.round((other.offset - anchor.offset) / distance / SLOPE_STEP);
+      if (!(radius > 0 && radius < MAX_VOTE_RADIUS && Math.abs(step) < ZERO_SLOPE_INDEX + radius))
+        continue;
+      addDifference(ZERO_SLOPE_INDEX + step - radius + 1, 1 / radius);
+      addDifference(ZERO_SLOPE_INDEX + step + 1, -2 / radius);
+      addDifference(ZERO_SLOPE_INDEX + step + radius + 1, 1 / radius);
     }
   }
-  return votes;
+  let gradient = 0;
+  let voteCount = 0;
+  const votes = Array.from(differences, (difference) => {
+    gradient += difference;
+    voteCount += gradient;
+    return voteCount;
+  });
+  return votes.slice(padding, padding + SLOPE_COUNT);
 }
 
 /** Returns the lower quartile of the heights, since skew inflates the height of wide boxes. */
@@ -44,9 +65,23 @@ export function estimateTextHeight(boxes: readonly TextBox[]): number {
   return heights[Math.floor(heights.length / 4)] ?? 0;
 }
 
+function getMedian(values: number[]): number {
+  return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+}
+
+/** Returns the unsigned slope at which wide boxes would be as much taller than narrow ones as they are. */
+function estimateInflation({ boxes, aspectRatio }: TextPage): number {
+  const boxesByWidth = [...boxes].sort((a, b) => a.width - b.width);
+  const count = Math.ceil(boxes.length / 3);
+  const getDifference = (key: 'width' | 'height'): number =>
+    getMedian(boxesByWidth.slice(-count).map((box) => box[key])) -
+    getMedian(boxesByWidth.slice(0, count).map((box) => box[key]));
+  return Math.max(0, getDifference('height') / (getDifference('width') * aspectRatio) || 0);
+}
+
 /**
  * Returns the tangent of the page's clockwise rotation. Evenly spaced rows also align when one
- * column is shifted by a row, so the direction of the left margin settles near ties.
+ * column is shifted by a row, so the left margin and the boxes' heights settle near ties.
  */
 export function estimateSkew({ boxes, aspectRatio }: TextPage): number {
   const tolerance = estimateTextHeight(boxes) * 0.4;
@@ -68,13 +103,19 @@ export function estimateSkew({ boxes, aspectRatio }: TextPage): number {
     tolerance * 2,
   );
   const maxMarginVotes = Math.max(1, ...marginVotes);
-  let best = { slope: 0, score: 0 };
+  const inflation = estimateInflation({ boxes, aspectRatio });
+  let best = { slope: 0, score: MIN_SCORE };
   rowVotes.forEach((voteCount, index) => {
     const slope = (index - ZERO_SLOPE_INDEX) * SLOPE_STEP;
     const marginSupport = (marginVotes[index] ?? 0) / maxMarginVotes;
-    // A steep slope needs more evidence than a single accidental pair.
-    const evidence = voteCount - (4 * Math.abs(slope) * (1 - marginSupport)) / MAX_SLOPE;
-    const score = evidence * (1 + MARGIN_WEIGHT * marginSupport);
+    const heightSupport = Math.max(
+      0,
+      1 - Math.abs(Math.abs(slope) - inflation) / INFLATION_TOLERANCE,
+    );
+    const doubt = (1 - Math.max(marginSupport, heightSupport)) * (Math.abs(slope) / MAX_SLOPE);
+    const score =
+      (voteCount - MAX_SLOPE_PENALTY * doubt) *
+      (1 + SUPPORT_WEIGHT * (marginSupport + heightSupport));
     if (score > best.score) best = { slope, score };
   });
   return best.slope;

@@ -32,7 +32,7 @@ const UNIT =
 const CURRENCY_AFTER = /^ {0,2}(?:kr|sek|eur|usd|nok|dkk|gbp|€|[:,.]-)/;
 const CURRENCY_BEFORE = /(?:\b(?:kr|sek|eur|usd|nok|dkk|gbp)\.?|[€$£]) {0,2}$/;
 const MINUS_BEFORE = /(?:^|[^-.\d])- ?(?:kr|sek|[€$£])? ?$/;
-const MINUS_AFTER = /^ ?-(?![-\d]| \S)/;
+const MINUS_AFTER = /^-(?![-\d])|^ -$/;
 
 function createToken(text: string, match: RegExpExecArray): AmountToken | null {
   const [printed, kronor = '', twoDecimals, oneDecimal] = match;

@@ -17,14 +17,17 @@ export function correctVatTableRow(amounts: PrintedAmount[]): void {
   if (net.value + vat.value !== gross.value || !isVatOnNet(vat.value, net.value)) return;
   net.role = 'net';
   vat.role = 'vat';
-  const isRateRow = amounts.length > 3 || (amounts[0]?.start ?? 0) > 0;
-  if (isRateRow || !isTotalRole(gross.role)) gross.role = 'rateGross';
+  // "Totalt" as a column title covers one rate; as the row's label it covers them all.
+  const isSumRow = isTotalRole(gross.role) && gross.label === net.label;
+  if (!isSumRow) gross.role = 'rateGross';
 }
 
 /** Returns true when discounts and fees printed after the total at `index` lead to a later total. */
 function isAdjustedLater(amounts: PrintedAmount[], index: number): boolean {
   const [total, ...following] = amounts.slice(index, index + MAX_ADJUSTMENT_COUNT);
-  const endIndex = following.findIndex(({ role }) => isTotalRole(role) || role === 'net');
+  const endIndex = following.findIndex(
+    ({ role }) => isTotalRole(role) || role === 'net' || role === 'payment',
+  );
   const nextTotal = following[endIndex];
   if (!total || !nextTotal) return false;
   const between = following.slice(0, endIndex);
@@ -41,11 +44,12 @@ function isAdjustedLater(amounts: PrintedAmount[], index: number): boolean {
   return matches && !isEqualWhenRounded(adjustment, 0);
 }
 
-/** Corrects totals that the arithmetic shows to be a net amount, the VAT or a subtotal. */
+/** Corrects totals that the arithmetic shows to be something other than their labels say. */
 export function correctTotalRoles(amounts: PrintedAmount[]): PrintedAmount[] {
   const vats = listValues(amounts, 'vat');
   const totals = listValues(amounts, 'gross', 'total', 'payable', 'payment');
-  const hasReduction = amounts.some(({ role }) => isReductionRole(role));
+  const payables = listValues(amounts, 'payable');
+  const reductions = listValues(amounts, 'rot', 'otherReduction', 'reduction');
 
   function isNet(value: number): boolean {
     if (vats.some((vat) => isVatOnNet(vat, value - vat, STANDARD_VAT_RATE))) return false;
@@ -57,10 +61,12 @@ export function correctTotalRoles(amounts: PrintedAmount[]): PrintedAmount[] {
   function getRole({ role, value, label }: PrintedAmount, index: number): AmountRole {
     const isVatNote = role === 'gross' && /^in[kc]/.test(label);
     if (isVatNote && totals.some((total) => isVatOnNet(value, total - value))) return 'vat';
+    if (role === 'payable' && reductions.some((reduction) => payables.includes(value - reduction)))
+      return 'gross';
     const mayBeNet =
       role === 'total' ||
       role === 'subtotal' ||
-      (!hasReduction && (role === 'payable' || role === 'payment'));
+      (reductions.length === 0 && (role === 'payable' || role === 'payment'));
     if (mayBeNet && isNet(value)) return 'net';
     const isTotal = role === 'total' || role === 'gross';
     return isTotal && isAdjustedLater(amounts, index) ? 'subtotal' : role;

@@ -5,6 +5,7 @@ import {
   isEqualWhenRounded,
   isVatOnNet,
   listValues,
+  STANDARD_GROSS_PER_VAT,
   sumParts,
   type PrintedAmount,
 } from './printedAmount';
@@ -40,6 +41,8 @@ export interface TotalCandidate {
   /** The number of calculations that give this total. */
   checkCount: number;
   matchesVat: boolean;
+  /** True when the figures agree on the kronor only, and rounding does not explain the öre. */
+  hasDisputedOre: boolean;
 }
 
 /** The figures that a total can be calculated from. */
@@ -67,7 +70,7 @@ function listVatTotals(amounts: readonly PrintedAmount[], vats: number[]): numbe
   const rateGrosses = listValues(amounts, 'rateGross');
   // The total's label may be unreadable while its figure is not.
   const unlabelled = listValues(amounts, 'item').filter((value) =>
-    vats.includes(Math.round(value / 5)),
+    vats.includes(Math.round(value / STANDARD_GROSS_PER_VAT)),
   );
   return [...(rateGrosses.length > 0 ? [sumParts(rateGrosses)] : []), ...sums, ...unlabelled];
 }
@@ -82,7 +85,10 @@ function listItemSums(amounts: readonly PrintedAmount[]): number[] {
         .filter((row) => row.role === role)
         .map(({ value, isNegative }) => (isNegative || role === 'discount' ? -value : value)),
     );
-  return [sumRole('item'), sumRole('item') + sumRole('discount')].map(Math.abs);
+  const nets = listValues(amounts, 'net');
+  return [sumRole('item'), sumRole('item') + sumRole('discount')]
+    .map(Math.abs)
+    .filter((sum) => !nets.includes(sum));
 }
 
 /** What was handed over less the change, and what was paid earlier plus what is left. */
@@ -182,8 +188,11 @@ function scoreTotal(
       ? TENDER_WEIGHT
       : 0,
   ].filter((weight) => weight > 0);
+  const exactTotal = selectExactTotal(statements, total);
   return {
-    total: selectExactTotal(statements, total),
+    total: exactTotal,
+    hasDisputedOre:
+      exactTotal % 100 !== 0 && statements.some((statement) => statement.total !== exactTotal),
     reduction,
     score: sumStatementWeights(statements) + sumAmounts(checkWeights) + reduction.weight,
     sources: statements.map(({ source }) => source),

@@ -1,12 +1,12 @@
-import type { ReceiptLine } from '../text/receiptLines';
-
 import { isTotalRole } from './amountRoles';
 import type { PrintedAmount } from './printedAmount';
+import type { ReceiptLine } from '../text/receiptLines';
 
 const FOREIGN_CURRENCY =
   /(?<![a-z])(?:eur|euro|usd|gbp|nok|dkk|pln|chf|cny)(?![a-z])|[€$£] ?\d|\d ?€/;
 const FOREIGN_DOCUMENT =
   /\b(?:valuta|currency|amounts? in|belopp i)[: ]{1,4}(?:eur|usd|gbp|nok|dkk|pln|chf)\b|\b(?:mva|cvr)\b/;
+const FOREIGN_COLUMN = /\((?:eur|usd|gbp|€)\)|(?:pris|price|belopp|amount) (?:eur|usd|gbp)\b/;
 const SWEDISH_CURRENCY = /(?<![a-z])(?:sek|kr)(?![a-z])/;
 const CONTEXT_LENGTH = 7;
 
@@ -26,13 +26,11 @@ export function selectAmountsInKronor(
   const foreignAmounts = amounts.filter((amount) => FOREIGN_CURRENCY.test(getContext(amount)));
   const foreignValues = new Set(foreignAmounts.map(({ value }) => value));
   const firstTotal = amounts.find(({ role }) => isTotalRole(role) || role === 'payment');
+  const text = lines.map(({ folded }) => folded).join('\n');
   const isForeign =
     (firstTotal !== undefined && foreignValues.has(firstTotal.value)) ||
-    lines.some(({ folded }) => FOREIGN_DOCUMENT.test(folded)) ||
-    (lines.some(({ folded }) =>
-      /\((?:eur|usd|gbp|€)\)|(?:pris|price|belopp|amount) (?:eur|usd|gbp)\b/.test(folded),
-    ) &&
-      !lines.some(({ folded }) => SWEDISH_CURRENCY.test(folded)));
+    FOREIGN_DOCUMENT.test(text) ||
+    (FOREIGN_COLUMN.test(text) && !SWEDISH_CURRENCY.test(text));
   const isInKronor = (amount: PrintedAmount): boolean =>
     isForeign
       ? /sek/.test(getContext(amount)) && !foreignValues.has(amount.value)

@@ -1,11 +1,10 @@
 import { combineAmountDigits, MAX_AMOUNT } from '@/lib/money';
 
-import type { ReceiptLine } from '../text/receiptLines';
-
 import { correctTotalRoles, correctVatTableRow } from './correctRoles';
 import { applyLabelsAbove, type AmountLine } from './labelsAbove';
 import { readAmountsWithLabels } from './labelsBeside';
 import type { PrintedAmount } from './printedAmount';
+import type { ReceiptLine } from '../text/receiptLines';
 
 const VAT_RATE_PREFIX = /^(?:25|12|6) (\d{3})[.,](\d\d)$/;
 const REMINDER_TITLE =
@@ -22,7 +21,9 @@ function findAlternativeValue(amount: PrintedAmount, { folded }: ReceiptLine): n
   const [, kronor, ore] = (amount.role === 'vat' && VAT_RATE_PREFIX.exec(printed)) || [];
   if (kronor) return combineAmountDigits(kronor, ore);
   const leadingDigits = LEADING_DIGITS.exec(folded.slice(0, amount.start))?.[0];
-  if (!leadingDigits || !/[.,] ?\d\d$/.test(printed)) return null;
+  const isGrouped = /\d[ .]\d{3}/.test(printed);
+  if (!leadingDigits || (isGrouped && leadingDigits.length > 2) || !/[.,] ?\d\d$/.test(printed))
+    return null;
   const value = Number((leadingDigits + printed).replace(/\D/g, ''));
   return value <= MAX_AMOUNT ? value : null;
 }

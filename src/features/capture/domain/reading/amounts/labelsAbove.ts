@@ -1,8 +1,8 @@
+import { isReductionRole } from './amountRoles';
+import { classifyLabel, REDUCTION_PATTERN } from './labelRules';
+import type { PrintedAmount } from './printedAmount';
 import { findHeaderCell, getCellAt, type ReceiptLine } from '../text/receiptLines';
 import { normalizeLabel } from '../text/spelling';
-
-import { classifyLabel, isReductionRole } from './amountRoles';
-import type { PrintedAmount } from './printedAmount';
 
 const MAX_TABLE_ROW_COUNT = 4;
 const MAX_STACK_HEIGHT = 8;
@@ -11,6 +11,9 @@ const ITEM_HEADER =
 /** One column title of a header row whose titles are only a space apart. */
 const COLUMN_TITLE =
   /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp )?att betala|(?:rot|rut) avdrag|\b(?!sek\b|kr\b|i\b)\w+/g;
+
+const RATE_TITLE = /^(?:moms|vat) ?(?:%|sats)/;
+const MAX_LEAD_IN_LENGTH = 40;
 
 export interface AmountLine {
   line: ReceiptLine;
@@ -54,20 +57,16 @@ function applyStackedLabels(rows: AmountLine[], firstIndex: number): boolean {
 }
 
 function applyHeaderByCell(header: ReceiptLine, { line, amounts }: AmountLine): void {
-  for (const amount of amounts) {
+  for (const amount of amounts.filter(({ role }) => role === 'item')) {
     const cell = getCellAt(line, amount.start);
-    const isAloneInCell = cell && !/[a-z]{4}/.test(cell.folded);
-    // A label further left on the line heads another column unless it has a role.
-    if (!isAloneInCell || amount.role !== 'item') continue;
-    const headerCell = findHeaderCell(header, line, cell);
-    const label = normalizeLabel(headerCell?.folded ?? '');
-    const isRate = headerCell !== undefined && /^(?:moms|vat) ?(?:%|sats)/.test(headerCell.folded);
+    const isAloneInCell = cell !== undefined && !/[a-z]{4}/.test(cell.folded);
+    const title = (isAloneInCell && findHeaderCell(header, line, cell)?.folded) || '';
+    const label = normalizeLabel(title);
+    // A heading such as "Köp" stands above the first item, and is not the label of its price.
     const isItemPrice =
-      amount.label !== '' &&
-      header.cells.length === 1 &&
-      amount.start > 0 &&
-      !/betala|due/.test(label);
-    if (!isRate && !isItemPrice && classifyLabel(label) !== 'item') applyLabel(amount, label);
+      amount.label !== '' && header.cells.length === 1 && classifyLabel(label) !== 'payable';
+    if (RATE_TITLE.test(title) || isItemPrice || classifyLabel(label) === 'item') continue;
+    applyLabel(amount, label);
   }
 }
 
@@ -92,8 +91,8 @@ function applyHeader(header: ReceiptLine, rows: AmountLine[]): void {
 
 /** Continues a sentence such as `… en skattereduktion om` that wraps before its amount. */
 function applyWrappedSentence(previous: ReceiptLine, [amount]: PrintedAmount[]): void {
-  if (amount?.role !== 'item' || amount.isBare) return;
-  const label = normalizeLabel(`${previous.folded.slice(-40)} ${amount.label}`);
+  if (amount?.role !== 'item' || amount.isBare || !REDUCTION_PATTERN.test(previous.folded)) return;
+  const label = normalizeLabel(`${previous.folded.slice(-MAX_LEAD_IN_LENGTH)} ${amount.label}`);
   const isLeadIn = /\b(?:om|med|pa|till|ar)$/.test(label);
   if (isLeadIn && isReductionRole(classifyLabel(label))) applyLabel(amount, label);
 }

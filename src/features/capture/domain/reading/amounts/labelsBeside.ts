@@ -1,9 +1,9 @@
+import { isReductionRole, isTotalRole } from './amountRoles';
+import { findAmountTokens, type AmountToken } from './amountTokens';
+import { classifyLabel, REDUCTION_PATTERN } from './labelRules';
+import { isVatOnNet, type PrintedAmount } from './printedAmount';
 import { CELL_SEPARATOR, type ReceiptLine } from '../text/receiptLines';
 import { normalizeLabel } from '../text/spelling';
-
-import { classifyLabel, isReductionRole, isTotalRole, REDUCTION_PATTERN } from './amountRoles';
-import { findAmountTokens, type AmountToken } from './amountTokens';
-import { isVatOnNet, type PrintedAmount } from './printedAmount';
 
 const MAX_LABEL_WORD_COUNT = 14;
 /** A new cell, or the full stop of a sentence as opposed to an abbreviation. */
@@ -16,6 +16,10 @@ const CONNECTOR =
   /^(?:(?:kr|sek|eur|usd|st|av|pa|x|a|of|on|ger|tim|arbetskostnad\w*|inkl moms|[a-z])(?: |$))*$/;
 const VAT_QUALIFIER =
   /^ ?(?:kr|sek|:-)?\.? {0,2}\(?((?:in|ex)[kc]?l?[a-z]*\.? (?:moms|vat))\)?(?:[.,]|$)/;
+/** As in `Totalt (inkl. 399 kr moms) 1 995 kr`, where it separates a label from its amount. */
+const VAT_ASIDE = /\((?:in[kc]l|varav)(?=[^()]{0,24}(?:moms|vat))[^()]{6,30}\)(?=:? {0,2}\d)/g;
+const VAT_LEAD_IN = /^(?:inkluderar|inklusive|varav|includes)$/;
+const MIN_TRAILING_LENGTH = ' moms'.length;
 const TRAILING_LABEL = /^ ?(?:kr|sek|:-)?\.? (?:i|in|som|avser) ([a-z -]{3,30})/;
 
 function isBlankLabel(label: string): boolean {
@@ -24,19 +28,23 @@ function isBlankLabel(label: string): boolean {
 
 /** Returns the nearest cell's words, since cells further left may belong to another column. */
 function readLabel(text: string): string {
+  if (!/[a-z]/.test(text)) return '';
   const labels = text.split(LABEL_BOUNDARY).map(normalizeLabel);
   const [nearest = '', previous = ''] = labels.filter((label) => !isBlankLabel(label)).reverse();
   const isContinuation =
     /\b(?:inkl|exkl|att|efter|fore|for)$/.test(previous) ||
-    (REDUCTION_PATTERN.test(previous) && classifyLabel(nearest) === 'item');
+    (previous !== '' && REDUCTION_PATTERN.test(previous) && classifyLabel(nearest) === 'item');
   const label = isContinuation ? `${previous} ${nearest}` : nearest;
   return label.split(' ').slice(-MAX_LABEL_WORD_COUNT).join(' ');
 }
 
+/** Completes a label with words after the amount: `1 000 kr exkl. moms`, `3 000 kr i ROT-avdrag`. */
 function addTrailingWords(label: string, textAfter: string): string {
-  const role = classifyLabel(label);
+  if (textAfter.length < MIN_TRAILING_LENGTH) return label;
   const qualifier = VAT_QUALIFIER.exec(textAfter)?.[1];
-  if (qualifier && isTotalRole(role)) return `${label} ${normalizeLabel(qualifier)}`;
+  const isQualifiedTotal = qualifier !== undefined && isTotalRole(classifyLabel(label));
+  if (isQualifiedTotal) return `${label} ${normalizeLabel(qualifier)}`;
+  if (VAT_LEAD_IN.test(label) && /^\D{0,6}(?:moms|vat)/.test(textAfter)) return 'varav moms';
   const trailingLabel = normalizeLabel(TRAILING_LABEL.exec(textAfter)?.[1] ?? '');
   const trailingRole = classifyLabel(trailingLabel);
   return isReductionRole(trailingRole) || trailingRole === 'vat' ? trailingLabel : label;
@@ -46,9 +54,11 @@ function addTrailingWords(label: string, textAfter: string): string {
 function groupByLabel(line: ReceiptLine): { label: string; tokens: AmountToken[] }[] {
   const runs: { label: string; tokens: AmountToken[] }[] = [];
   let labelStart = 0;
-  for (const token of findAmountTokens(line.folded)) {
-    const label = readLabel(line.folded.slice(labelStart, token.start));
+  const text = line.folded.replace(VAT_ASIDE, (aside) => ' inkl moms'.padEnd(aside.length, '#'));
+  for (const token of findAmountTokens(text)) {
+    const label = readLabel(text.slice(labelStart, token.start));
     const run = runs.at(-1);
+    // In "Gipsskiva 13 vit 438,00" the number is part of the name.
     const isNameAfterNumber =
       run?.tokens.every(({ isBare }) => isBare) && classifyLabel(label) === 'item';
     if (run && (label === '' || isNameAfterNumber)) run.tokens.push(token);
@@ -61,7 +71,7 @@ function groupByLabel(line: ReceiptLine): { label: string; tokens: AmountToken[]
 /** Picks the amount that a label means in a row such as `ROT 30 % av 10 000,00  -3 000,00`. */
 function selectLabelledToken(label: string, tokens: AmountToken[]): AmountToken | undefined {
   const moneyTokens = tokens.filter((token) => !token.isBare);
-  const role = classifyLabel(label);
+  const role = moneyTokens.length > 1 ? classifyLabel(label) : 'item';
   if (role === 'vat' || isReductionRole(role)) {
     const [largest, ...others] = moneyTokens.sort((a, b) => b.value - a.value);
     const share = others.find(

@@ -6,6 +6,8 @@ import type { AmountToken } from './amountTokens';
 /** Öresavrundning moves a total by less than one krona. */
 const MAX_ROUNDING = 99;
 const VAT_RATES = [0.25, 0.12, 0.06];
+/** At 25 % VAT. */
+export const STANDARD_GROSS_PER_VAT = 5;
 /** Tills round the VAT of each item, so the sum can be a few öre off. */
 const MAX_VAT_ERROR = 15;
 /** Bounds the cross-check, which combines the values of several roles. */

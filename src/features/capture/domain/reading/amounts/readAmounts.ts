@@ -2,8 +2,7 @@ import { MAX_AMOUNT } from '@/lib/money';
 
 import { createFieldReading, type FieldReading } from '../fieldReading';
 import type { ReceiptDocument } from '../firstDocument';
-
-import { isTotalRole } from './amountRoles';
+import type { AmountRole } from './amountRoles';
 import { rankTotals, type TotalCandidate } from './crossCheck';
 import { selectAmountsInKronor } from './currency';
 import { isEqualWhenRounded, listValues, type PrintedAmount } from './printedAmount';
@@ -12,6 +11,8 @@ import { readRefund } from './refund';
 
 /** The lead over every other reading that makes a value certain: about one agreeing figure. */
 const MIN_CERTAIN_MARGIN = 2;
+
+const NO_REDUCTION: Reduction = { rot: 0, other: 0, weight: 0, isPrinted: true };
 
 export interface AmountReadings {
   amount: FieldReading<number>;
@@ -33,21 +34,26 @@ function hasCloseRival(
   return rival !== undefined && best !== undefined && best.score - rival.score < MIN_CERTAIN_MARGIN;
 }
 
+function isConfirmed({ sources, checkCount }: TotalCandidate): boolean {
+  return sources.length + checkCount > 1;
+}
+
+/** Returns true when `best` rests on weak figures, or leaves a figure that should agree unexplained. */
 function isDoubtful(best: TotalCandidate, amounts: readonly PrintedAmount[]): boolean {
-  const sources = best.sources.filter(({ role, isBare }) => role !== 'subtotal' && !isBare);
-  const isConfirmed = best.sources.length + best.checkCount > 1;
-  const unexplained = amounts.filter(
-    (amount) => amount.value > 0 && !best.sources.includes(amount),
+  const firmSources = best.sources.filter(({ role, isBare }) => role !== 'subtotal' && !isBare);
+  const unexplained = amounts.filter((amount) => !amount.isBare && !best.sources.includes(amount));
+  const hasUnexplained = (...roles: AmountRole[]): boolean =>
+    listValues(unexplained, ...roles).length > 0;
+  const hasOneRole = new Set(firmSources.map(({ role }) => role)).size < 2;
+  return (
+    best.sources.length === 0 ||
+    best.hasDisputedOre ||
+    hasUnexplained('payable', 'lateFee') ||
+    listValues(unexplained, 'gross', 'total').some((total) => total > best.total) ||
+    (hasOneRole && !best.matchesVat && hasUnexplained('vat')) ||
+    (!isConfirmed(best) &&
+      (firmSources.length === 0 || hasUnexplained('gross', 'total', 'payment', 'item')))
   );
-  const hasOtherPayable = unexplained.some(({ role, isBare }) => role === 'payable' && !isBare);
-  const hasOtherTotal = unexplained.some(({ role }) => isTotalRole(role) || role === 'payment');
-  const contradictsVat = !best.matchesVat && unexplained.some(({ role }) => role === 'vat');
-  const hasLateFee = unexplained.some(({ role }) => role === 'lateFee');
-  const hasOtherOre =
-    new Set(sources.map(({ value }) => value % 100).filter((ore) => ore > 0)).size > 1;
-  if (hasOtherPayable || hasLateFee || hasOtherOre || best.sources.length === 0) return true;
-  if (contradictsVat && new Set(sources.map(({ role }) => role)).size < 2) return true;
-  return !isConfirmed && (sources.length === 0 || hasOtherTotal);
 }
 
 function readReduction(
@@ -57,25 +63,17 @@ function readReduction(
 ): FieldReading<number> {
   const [best] = ranking;
   const byWeight = [...reductions].sort((a, b) => b.weight - a.weight);
-  const chosen = best?.reduction ?? byWeight[0];
-  const value = chosen?.[kind] ?? 0;
-  const isPrintedButUnused =
-    value === 0 &&
-    byWeight.some((other) => other[kind] > 0 && other.weight > 0 && (chosen?.weight ?? 0) <= 0);
-  const isUnconfirmed =
-    value > 0 && (!best || !chosen?.isPrinted || best.sources.length + best.checkCount < 2);
-  const isUncertain =
-    isPrintedButUnused ||
-    isUnconfirmed ||
-    hasCloseRival(ranking, ({ reduction }) => reduction[kind]);
-  const values = [...ranking.map(({ reduction }) => reduction), ...byWeight].map(
-    (reduction) => reduction[kind],
-  );
-  return createFieldReading(
-    value,
-    isUncertain,
-    values.filter((other) => other > 0 || isUncertain),
-  );
+  const chosen = best?.reduction ?? byWeight[0] ?? NO_REDUCTION;
+  const isClearlyPrinted = byWeight.some((other) => other[kind] > 0 && other.weight > 0);
+  const isUnsupported =
+    chosen[kind] > 0
+      ? !(best && chosen.isPrinted && isConfirmed(best))
+      : isClearlyPrinted && chosen.weight <= 0;
+  const isUncertain = isUnsupported || hasCloseRival(ranking, ({ reduction }) => reduction[kind]);
+  const plausibleValues = [...ranking.map(({ reduction }) => reduction), ...byWeight]
+    .filter((reduction) => isUncertain || reduction.weight > 0)
+    .map((reduction) => reduction[kind]);
+  return createFieldReading(chosen[kind], isUncertain, plausibleValues);
 }
 
 /** Reads the total and the tax reductions together, since each is the check of the other. */

@@ -1,10 +1,12 @@
-import { sumAmounts } from '@/lib/money';
+import { roundToKronor, sumAmounts } from '@/lib/money';
 
-import { isReductionRole, REDUCTION_PATTERN, ROT_PATTERN } from './amountRoles';
+import { isReductionRole } from './amountRoles';
+import { REDUCTION_PATTERN, ROT_PATTERN } from './labelRules';
 import {
   isEqualWhenRounded,
   isVatOnNet,
   listValues,
+  STANDARD_GROSS_PER_VAT,
   sumParts,
   type PrintedAmount,
 } from './printedAmount';
@@ -13,6 +15,10 @@ const MAX_PRINTED_COUNT = 6;
 const MAX_PLAIN_LABEL_WORD_COUNT = 7;
 /** RUT and grön teknik are at most half of the cost, and so was ROT at its highest. */
 const MAX_REDUCTION_SHARE = 0.5;
+/** Just outweighs the payable amount that the gap explains, which offers the gap as a candidate. */
+const UNMENTIONED_GAP_WEIGHT = -4.5;
+/** A smaller gap is rounding. */
+const MIN_GAP = 1_000;
 const OTHER_WORK = /stadning|flyttstad|fonsterputs|snoskottning|solcell|laddbox|batterilag/;
 const CONDITIONAL = /\b(?:mojlig\w*|kan|om du|eventuell\w*|ev|vid|ej|inte|sjalv)\b/;
 const PER_BUYER = /kopare|sokande|pers|agare/;
@@ -67,18 +73,15 @@ function listUnexplainedGaps(amounts: readonly PrintedAmount[]): number[] {
     'otherReduction',
     'reduction',
   );
-  const vatTotals = listValues(amounts, 'net').flatMap((net) =>
-    listValues(amounts, 'vat')
-      .filter((vat) => isVatOnNet(vat, net))
-      .map((vat) => net + vat),
-  );
-  return [...new Set([...listValues(amounts, 'gross', 'total'), ...vatTotals])]
+  const printedTotals = listValues(amounts, 'gross', 'total');
+  const totalsFromVat = listValues(amounts, 'vat').map((vat) => vat * STANDARD_GROSS_PER_VAT);
+  return (printedTotals.length > 0 ? printedTotals : totalsFromVat)
     .flatMap((total) =>
       listValues(amounts, 'payable')
-        .map((payable) => total - payable)
-        .filter((gap) => gap > 0 && gap <= total * MAX_REDUCTION_SHARE),
+        .map((payable) => roundToKronor(total - payable))
+        .filter((gap) => gap >= MIN_GAP && gap <= total * MAX_REDUCTION_SHARE),
     )
-    .filter((gap) => ![0, ...explained].some((value) => isEqualWhenRounded(value, gap)))
+    .filter((gap) => !explained.some((value) => isEqualWhenRounded(value, gap)))
     .slice(0, MAX_PRINTED_COUNT);
 }
 
@@ -105,10 +108,10 @@ export function listReductions(amounts: readonly PrintedAmount[], foldedText: st
     })),
   );
   const isMentioned = printed.length > 0 || REDUCTION_PATTERN.test(foldedText);
-  const gaps = (isMentioned ? listUnexplainedGaps(amounts) : []).map((gap) => ({
+  const gaps = listUnexplainedGaps(amounts).map((gap) => ({
     rot: isOtherByDefault ? 0 : gap,
     other: isOtherByDefault ? gap : 0,
-    weight: -1,
+    weight: isMentioned ? -1 : UNMENTIONED_GAP_WEIGHT,
     isPrinted: false,
   }));
   return [...readings, ...gaps];

@@ -1,12 +1,11 @@
+import type { PrintedAmount } from './printedAmount';
 import type { ReceiptLine } from '../text/receiptLines';
 import { normalizeLabel } from '../text/spelling';
-
-import type { PrintedAmount } from './printedAmount';
 
 const MAX_TITLE_LENGTH = 48;
 const CREDIT_TITLE =
   /^(?:kopia )?(?:kredit ?(?:faktura|nota)|kreditering|retur ?kvitto|kvitto (?:retur|aterkop)|aterkops?kvitto|credit (?:note|invoice|memo)|refund receipt)(?: (?:nr|no|nummer|kopia|sida|av|datum))*$|\b(?:ab|hb) kredit(?:faktura|nota)\b/;
-const RETURN_TITLE = /^(?:retur|aterkop|aterbetalning|kredit|refund|returbekraftelse)$/;
+const RETURN_TITLE = /^(?:retur|aterbetalning|refund|returbekraftelse|tillgodo(?:kvitto|nota))$/;
 const REFUND_LABEL =
   /aterfa|erhalla|aterbetal|tillgodo$|tillbaka|aterkop|refund|krediter|(?:summa|totalt?) (?:retur|kredit)/;
 
@@ -18,11 +17,7 @@ export interface RefundReading {
 function listTitles(lines: readonly ReceiptLine[]): string[] {
   return lines
     .flatMap(({ cells }) => cells)
-    .filter(
-      ({ folded }) =>
-        folded.length <= MAX_TITLE_LENGTH &&
-        /kr[a-z]d|cred|r[a-z]tur|ter[kb]|refund|k r e/.test(folded),
-    )
+    .filter(({ folded }) => folded.length <= MAX_TITLE_LENGTH && !/\d[.,]\d\d\b/.test(folded))
     .map(({ folded }) => normalizeLabel(folded));
 }
 
@@ -39,14 +34,18 @@ export function readRefund(
   }
   // Some tills print every payment with a minus, so only the totals' signs count.
   const totals = sources.filter(({ role }) => role !== 'payment');
-  const hasNegativeRow = amounts.some(({ role, isNegative }) => role === 'item' && isNegative);
-  const hasReturnTitle = titles.some((title) => RETURN_TITLE.test(title));
+  const items = amounts.filter(({ role }) => role === 'item');
+  const negativeCount = items.filter(({ isNegative }) => isNegative).length;
+  // Further down, "Retur" heads the return policy.
+  const headerTitles = listTitles(lines.slice(0, amounts.find(({ isBare }) => !isBare)?.lineIndex));
+  const hasReturnTitle =
+    titles.includes('aterkop') || headerTitles.some((title) => RETURN_TITLE.test(title));
   if (totals.length > 0 && totals.every(({ isNegative }) => isNegative)) {
-    const isSupported = hasNegativeRow || hasReturnTitle || totals.length > 1;
+    const isSupported = negativeCount > items.length / 2 || hasReturnTitle || totals.length > 1;
     return { isRefund: true, isUncertain: !isSupported };
   }
   // On an exchange, "Retur" heads the returned rows, and the total's own sign holds.
-  const isUnsignedReturn = hasReturnTitle && !hasNegativeRow;
+  const isUnsignedReturn = hasReturnTitle && negativeCount === 0;
   const isNegativeSlip = totals.length === 0 && sources.some(({ isNegative }) => isNegative);
   return { isRefund: isUnsignedReturn, isUncertain: isUnsignedReturn || isNegativeSlip };
 }

@@ -3,7 +3,7 @@ import type { KnownCompany } from '../receiptReading';
 const ORG_NUMBER_BY_NAME: Record<string, string> = {
   Ahlsell: '556012-9206',
   Bauhaus: '969630-6944',
-  'Beijer Byggmaterial': '556012-5220',
+  Beijer: '556012-5220',
   Biltema: '556297-3320',
   Byggmax: '556645-6215',
   'Clas Ohlson': '556035-8672',
@@ -38,11 +38,11 @@ const NAMES = [
   'Marbodal',
   'MediaMarkt',
   'NetOnNet',
-  'Nordsjö Idé & Design',
+  'Nordsjö',
   'Optimera',
   'Plantagen',
   'Vedum',
-  'Woody Bygghandel',
+  'Woody',
   'XL-BYGG',
 ];
 

@@ -1,9 +1,9 @@
-import { findHeaderCell, type Cell, type ReceiptLine } from '../text/receiptLines';
-
 import { getParty } from './parties';
+import { findHeaderCell, type Cell, type ReceiptLine } from '../text/receiptLines';
 
 /** The height of an address block, in lines. */
 const MAX_BLOCK_HEIGHT = 4;
+const MAX_LABEL_LENGTH = 40;
 
 const ORG_NUMBER = /(?<![\d-])(?:se ?)?(\d{6})( ?- ?| )?(\d{4})( ?-?01)?(?![\d-])/g;
 const ORG_LABEL = /\b[o0]rg|moms ?reg|moms ?n|\bvat\b|f-skatt/;
@@ -12,7 +12,7 @@ const PHONE_NUMBER =
 const PHONE_LABEL =
   /\b(?:tel\w*|tfn|tlf|mob\w*|phone|vaxel|vx|ring\w*|kundtjanst|kundservice)\b[^\d]{0,16}$/;
 const OTHER_NUMBER_LABEL =
-  /(?:fax|giro|\bbg|\bpg|konto|ocr|kundn|order|faktura|kvitto|ref|term|pers|art)[a-z]*[.: ]{0,4}$/;
+  /(?:fax|giro|\bbg|\bpg|konto|ocr|kundn|order|faktura|kvitto|ref|term|pers|art)[a-z]*[.: ]{0,4}$|^(?:kundens|ert?) /;
 const DOMAIN =
   /(?:w{3} ?[.-] ?|@|https?:\/\/(?:www\.)?|^)([a-z][a-z\d-]{2,40})(?: ?\. ?| (?=se$))(?:se|com|nu|net|eu|de)\b/;
 const SHARED_DOMAIN =
@@ -28,47 +28,52 @@ function hasValidCheckDigit(digits: string): boolean {
   return terms.reduce((sum, term) => sum + (term > 9 ? term - 9 : term), 0) % 10 === 0;
 }
 
+/** Returns the text in front of the match at `offset`, or the column title above it. */
+function findLabel(
+  header: ReceiptLine | undefined,
+  line: ReceiptLine,
+  cell: Cell,
+  offset: number,
+): string {
+  if (offset > 0) return cell.folded.slice(0, offset).slice(-MAX_LABEL_LENGTH);
+  const left = line.cells[line.cells.indexOf(cell) - 1]?.folded ?? '';
+  const above = findHeaderCell(header, line, cell)?.folded ?? '';
+  const labels = /[:.]$|nr$|nummer$|^tel/.test(left) ? [left] : [above, left];
+  return labels.find((label) => label !== '' && !/\d/.test(label)) ?? '';
+}
+
 /** Calls `getValue` with each match outside the buyer's and third parties' details, and its label. */
 function findIdentifiers(
   lines: readonly ReceiptLine[],
   pattern: RegExp,
-  getValue: (match: RegExpExecArray, label: string, cell: Cell) => string | null,
+  getValue: (match: RegExpExecArray, label: string) => string | null,
 ): Identifier[] {
-  return lines.flatMap((line, lineIndex) =>
-    line.cells.flatMap((cell, cellIndex) =>
-      [...cell.folded.matchAll(pattern)].flatMap((match) => {
-        const leftText = line.cells[cellIndex - 1]?.folded ?? '';
-        const labelBeside =
-          cell.folded.slice(0, match.index) || (/\d/.test(leftText) ? '' : leftText);
-        const labelAbove = findHeaderCell(lines[lineIndex - 1], line, cell)?.folded ?? '';
-        const isHeaderLabel =
-          match.index === 0 &&
-          !/\d/.test(labelAbove) &&
-          !/[:.]$|nr$|nummer$|^tel/.test(labelBeside);
-        const label = (isHeaderLabel && labelAbove) || labelBeside;
-        const value = getValue(match, label.slice(-40), cell);
-        if (value === null || /^kund(?:n|ens)|^ert? /.test(label)) return [];
+  const identifiers: Identifier[] = [];
+  lines.forEach((line, lineIndex) => {
+    if (line.folded.search(pattern) < 0) return;
+    for (const cell of line.cells) {
+      for (const match of cell.folded.matchAll(pattern)) {
+        const label = findLabel(lines[lineIndex - 1], line, cell, match.index);
+        const value = getValue(match, label);
+        if (value === null || OTHER_NUMBER_LABEL.test(label)) continue;
         const party = getParty(lines, lineIndex, cell, match.index, MAX_BLOCK_HEIGHT);
-        return party === 'buyer' || party === 'thirdParty' ? [] : [{ value, lineIndex }];
-      }),
-    ),
-  );
+        if (party !== 'buyer' && party !== 'thirdParty') identifiers.push({ value, lineIndex });
+      }
+    }
+  });
+  return identifiers;
 }
 
 /** Finds organisationsnummer with a valid check digit, also inside a VAT number. */
 export function findOrgNumbers(lines: readonly ReceiptLine[]): Identifier[] {
-  return findIdentifiers(
-    lines,
-    ORG_NUMBER,
-    ([printed, head = '', separator, tail = '', suffix], label) => {
-      if (!hasValidCheckDigit(head + tail) || /^0+$/.test(head) || OTHER_NUMBER_LABEL.test(label))
-        return null;
-      // A sole trader's number is a personnummer, so only a label tells it from the buyer's.
-      const isLegalEntity = Number(head[2]) >= 2 && separator?.includes('-');
-      const isVatNumber = printed.startsWith('se') && suffix !== undefined;
-      return isLegalEntity || isVatNumber || ORG_LABEL.test(label) ? `${head}-${tail}` : null;
-    },
-  );
+  return findIdentifiers(lines, ORG_NUMBER, (match, label) => {
+    const [printed, head = '', separator, tail = '', suffix] = match;
+    if (!hasValidCheckDigit(head + tail) || Number(head) === 0) return null;
+    // A sole trader's number is a personnummer, so only a label tells it from the buyer's.
+    const isLegalEntity = Number(head[2]) >= 2 && separator?.includes('-');
+    const isVatNumber = printed.startsWith('se') && suffix !== undefined;
+    return isLegalEntity || isVatNumber || ORG_LABEL.test(label) ? `${head}-${tail}` : null;
+  });
 }
 
 /** Finds labelled organisationsnummer whose check digit shows that a digit was misread. */
@@ -81,7 +86,7 @@ export function findMisreadOrgNumbers(lines: readonly ReceiptLine[]): Identifier
 export function findPhoneNumbers(lines: readonly ReceiptLine[]): Identifier[] {
   return findIdentifiers(lines, PHONE_NUMBER, ([printed], label) => {
     const digitCount = printed.replace(/^\+46 ?(?:\(0\))?/, '0').replace(/\D/g, '').length;
-    if (digitCount < 8 || digitCount > 10 || OTHER_NUMBER_LABEL.test(label)) return null;
+    if (digitCount < 8 || digitCount > 10) return null;
     const hasPhoneFormat = /^\+46|^0\d{1,3} ?- ?\d{2,3} \d/.test(printed);
     return hasPhoneFormat || PHONE_LABEL.test(label) ? printed : null;
   });

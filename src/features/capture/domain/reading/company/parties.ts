@@ -1,17 +1,28 @@
+import { anyOf } from '../text/patterns';
 import { findCellInColumn, type Cell, type ReceiptLine } from '../text/receiptLines';
 
 /** Whom a cell is about, as far as the labels around it tell. */
 export type Party = 'seller' | 'buyer' | 'thirdParty' | 'unknown';
 
-const BUYER_WORDS =
-  'kund(?:namn|uppgifter|information)?|kopare(?:ns?)?(?: namn| kontakt)?|bestallare|(?:faktura|leverans|fakturerings)(?:adress|mottagare)|mottagare|(?:faktureras|levereras|skickas) till|dina uppgifter|(?:bill(?:ed)?|ship|sold|invoice) to|(?:billing|shipping|delivery) address|customer|buyer';
-const SELLER_WORDS =
-  'saljare(?:ns?)?(?: kontakt)?|saljs av|sald av|pa uppdrag av|betalningsmottagare|leverantor|butik|handlare|foretag|avsandare|utstallare|utforare|fran|seller|sold by|merchant|supplier|from';
-const BUYER_LABEL = new RegExp(`^(?:${BUYER_WORDS}) ?(?::|$)`);
-const SELLER_LABEL = new RegExp(`^(?:${SELLER_WORDS}) ?(?::|$)`);
+const { raw } = String;
+
+const BUYER_WORDS = anyOf(`kund(?:namn|uppgifter|information)?, kopare(?:ns?)?(?: namn| kontakt)?,
+  bestallare, (?:faktura|leverans|fakturerings)(?:adress|mottagare), mottagare, dina uppgifter,
+  (?:faktureras|levereras|skickas) till, (?:bill|billed|ship|sold|invoice) to, to, customer, buyer,
+  (?:billing|shipping|delivery) address`);
+const SELLER_WORDS = anyOf(`saljare(?:ns?)?(?: kontakt)?, saljs av, sald av, pa uppdrag av, butik,
+  betalningsmottagare, leverantor, handlare, foretag, avsandare, utstallare, utforare, fran, seller,
+  sold by, merchant, supplier, from`);
+const INTERMEDIARIES = anyOf(raw`bank(?:en)?, klarna, svea ekonomi, svea$, swish$, resurs, qliro,
+  walley, collector, payex, wasa kredit, swedbank, nordea, handelsban\w*, nets, bambora, worldline,
+  i?zettle, sumup, paypal, stripe, postnord, dhl, schenker, fortnox, visma, bokio, spiris,
+  skatteverket`);
+const INTERMEDIARY_TERMS = anyOf(`overlat, pantsatt, factoring, (?<!frilans )finans, fakturakop,
+  inkasso, powered by, skapad (?:med|i|av)`);
+const BUYER_LABEL = new RegExp(`^${BUYER_WORDS} ?(?::|$)`);
+const SELLER_LABEL = new RegExp(`^${SELLER_WORDS} ?(?::|$)`);
 const BUYER_FIELD = /^(?:ert?|your|c\/o|att:|kundens|kundnr|kundnummer|personn\w*|pnr)\b/;
-const THIRD_PARTY =
-  /overlat|pantsatt|factoring|finans|fakturakop|inkasso|\bbank(?:en)?\b|\bklarna\b|\b(?:svea(?: ekonomi|$)|swish$|resurs|qliro|walley|collector|payex|wasa kredit|swedbank|nordea|handelsban\w*|nets|bambora|worldline|[i]?zettle|sumup|paypal|stripe|postnord|dhl|schenker|fortnox|visma|bokio|spiris|skatteverket)\b|powered by|skapad (?:med|i|av)/;
+const THIRD_PARTY = new RegExp(raw`${INTERMEDIARY_TERMS}|\b${INTERMEDIARIES}\b`);
 
 /**
  * Tells whom the value that ends at `valueEnd` of `cell` belongs to, from a label in the cell, to

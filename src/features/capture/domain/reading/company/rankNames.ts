@@ -1,16 +1,19 @@
 import { normalizeCompanyName } from '@/lib/text';
 
 import type { KnownCompany } from '../receiptReading';
-import { getLookAlikeKey, isWithinOneEdit } from '../text/spelling';
-
 import { CHAINS } from './chains';
 import type { Identifier } from './identifiers';
 import type { NameMention } from './nameMentions';
+import { getLookAlikeKey, isWithinOneEdit } from '../text/spelling';
 
 const MAX_MENTION_COUNT = 60;
 const MIN_INEXACT_KEY_LENGTH = 7;
 const MIN_PREFIX_LENGTH = 4;
+const MIN_LOGO_SCALE = 1.4;
 const MAX_ORG_NUMBER_DISTANCE = 3;
+/** The endings of common Swedish surnames. A person on an invoice is most often the buyer. */
+const PERSONAL_NAME =
+  /^\S+ (?:\S+ )?\S+(?:son|berg|str[öo]m|gren|[qk]vist|lund|dahl|holm|man|[eé]n)$/i;
 
 export interface NameCandidate {
   name: string;
@@ -21,7 +24,8 @@ export interface NameCandidate {
 export interface NameEvidence {
   orgNumbers: readonly Identifier[];
   domainNames: readonly string[];
-  knownCompanies: readonly KnownCompany[];
+  /** The `getNameKey` of each of the home's companies. */
+  knownKeys: readonly string[];
 }
 
 export function getNameKey(name: string): string {
@@ -100,7 +104,8 @@ function scoreName(
     [new Set(prominent.map(({ lineIndex }) => lineIndex)).size > 1, 2],
     [evidence.domainNames.some((domain) => sharesPrefix(getNameKey(domain), key)), 4],
     [isChain && prominent.length > 0, isFirst ? 8 : 3],
-    [evidence.knownCompanies.some((company) => isSameKey(getNameKey(company.name), key)), 3],
+    [evidence.knownKeys.some((knownKey) => isSameKey(knownKey, key)), 3],
+    [PERSONAL_NAME.test(name), -2],
     [hasParty('seller'), 5],
     [hasParty('buyer'), -8],
     [
@@ -125,7 +130,8 @@ export function rankNames(
     ({ isInHeader, party }) => isInHeader && party !== 'buyer' && party !== 'thirdParty',
   );
   // The logo is the first name, unless a later one is set much larger.
-  const logo = header.find(({ height }) => height > (header[0]?.height ?? 0) * 1.4) ?? header[0];
+  const logo =
+    header.find(({ height }) => height > (header[0]?.height ?? 0) * MIN_LOGO_SCALE) ?? header[0];
   return groupMentions(mentions, evidence)
     .map((group) => ({ ...group, score: scoreName(group, evidence, logo) }))
     .sort((a, b) => b.score - a.score);

@@ -3,8 +3,6 @@ import { truncateText } from '@/lib/text';
 
 import { createFieldReading, type FieldReading } from '../fieldReading';
 import type { KnownCompany } from '../receiptReading';
-import type { ReceiptLine } from '../text/receiptLines';
-
 import { CHAINS } from './chains';
 import {
   findDomainNames,
@@ -13,16 +11,19 @@ import {
   findPhoneNumbers,
   type Identifier,
 } from './identifiers';
-import { findNameMentions } from './nameMentions';
+import { findNameMentions, type NameMention } from './nameMentions';
 import { findChain, getNameKey, isSameKey, rankNames, type NameCandidate } from './rankNames';
+import type { ReceiptLine } from '../text/receiptLines';
+import { countSubstitutions } from '../text/spelling';
 
 const MIN_SCORE = 1;
 const MIN_CERTAIN_SCORE = 5;
 const MIN_CERTAIN_MARGIN = 2;
 const MAX_MISREAD_DIGIT_COUNT = 2;
+const MAX_NAME_COUNT = 5;
 const MAX_IDENTIFIER_COUNT = 20;
-/** A number this many lines below a name still belongs to that name's block. */
-const MAX_BLOCK_HEIGHT = 9;
+/** A number fewer lines below a name than this belongs to that name's block. */
+const MAX_BLOCK_HEIGHT = 10;
 
 export interface SellerReading {
   company: FieldReading<string>;
@@ -30,30 +31,29 @@ export interface SellerReading {
   phone: string | null;
 }
 
-/** Returns the identifiers that do not stand in the block of the buyer or a third party. */
-function selectOwn(identifiers: Identifier[], [seller, ...others]: NameCandidate[]): Identifier[] {
-  const strangers = others
+/** Returns how many lines below the nearest of `mentions` the line at `lineIndex` is. */
+function getDistance(lineIndex: number, mentions: readonly NameMention[]): number {
+  const distances = mentions.map((mention) => lineIndex - mention.lineIndex);
+  return Math.min(MAX_BLOCK_HEIGHT, ...distances.filter((distance) => distance >= 0));
+}
+
+/** Returns the identifier nearest the seller's name that is not in another company's block. */
+function selectOwn(
+  allIdentifiers: Identifier[],
+  [seller, ...others]: NameCandidate[],
+): string | null {
+  const identifiers = allIdentifiers.slice(0, MAX_IDENTIFIER_COUNT);
+  const otherMentions = others
     .filter(({ score }) => score < 0)
     .flatMap(({ mentions }) => mentions)
     .filter(({ hasLegalForm }) => hasLegalForm);
-  const getDistance = (lineIndex: number, mentions: NameCandidate['mentions']): number =>
-    Math.min(
-      MAX_BLOCK_HEIGHT + 1,
-      ...mentions
-        .map((mention) => lineIndex - mention.lineIndex)
-        .filter((distance) => distance >= 0),
-    );
-  return identifiers
-    .map((identifier) => ({
-      ...identifier,
-      distance: getDistance(identifier.lineIndex, seller?.mentions ?? []),
-    }))
-    .filter(
-      ({ lineIndex, distance }) =>
-        distance <= getDistance(lineIndex, strangers) ||
-        (identifiers.length === 1 && getDistance(lineIndex, strangers) > 1),
-    )
-    .sort((a, b) => a.distance - b.distance);
+  const ownIdentifiers = identifiers.flatMap(({ value, lineIndex }) => {
+    const distance = getDistance(lineIndex, seller?.mentions ?? []);
+    const otherDistance = getDistance(lineIndex, otherMentions);
+    const isOwn = distance <= otherDistance || (identifiers.length === 1 && otherDistance > 1);
+    return isOwn ? { value, distance } : [];
+  });
+  return ownIdentifiers.sort((a, b) => a.distance - b.distance)[0]?.value ?? null;
 }
 
 function findByOrgNumber(
@@ -71,17 +71,25 @@ function findByMisreadOrgNumber(
   lines: readonly ReceiptLine[],
 ): KnownCompany | undefined {
   const misread = findMisreadOrgNumbers(lines)[0]?.value ?? '';
-  const countErrors = (orgNumber: string): number =>
-    [...orgNumber].filter((digit, index) => digit !== misread[index]).length;
   return companies.find(
-    ({ orgNumber }) => orgNumber && countErrors(orgNumber) <= MAX_MISREAD_DIGIT_COUNT,
+    ({ orgNumber }) =>
+      orgNumber && countSubstitutions(orgNumber, misread) <= MAX_MISREAD_DIGIT_COUNT,
   );
 }
 
-function getSavedName(name: string, knownCompanies: readonly KnownCompany[]): string {
+/** Returns the saved spelling of `name`, unless the org.nr shows a similar name to be another company's. */
+function getSavedName(
+  name: string,
+  orgNumber: string | null,
+  knownCompanies: readonly KnownCompany[],
+): string {
   const key = getNameKey(name);
-  const saved = knownCompanies.find((company) => isSameKey(getNameKey(company.name), key));
-  return truncateText(saved?.name ?? name, MAX_NAME_LENGTH);
+  const saved =
+    knownCompanies.find((company) => getNameKey(company.name) === key) ??
+    knownCompanies.find(
+      (company) => isSameKey(getNameKey(company.name), key) && !(orgNumber && company.orgNumber),
+    );
+  return saved?.name ?? truncateText(name, MAX_NAME_LENGTH);
 }
 
 /** Reads who sold the goods or the work, as opposed to the buyer or a factoring firm. */
@@ -91,10 +99,10 @@ export function readSeller(
 ): SellerReading {
   const orgNumbers = findOrgNumbers(lines).slice(0, MAX_IDENTIFIER_COUNT);
   const domainNames = findDomainNames(lines).slice(0, MAX_IDENTIFIER_COUNT);
-  const ranking = rankNames(findNameMentions(lines), { orgNumbers, domainNames, knownCompanies });
-  const orgNumber = selectOwn(orgNumbers, ranking)[0]?.value ?? null;
-  const phone =
-    selectOwn(findPhoneNumbers(lines).slice(0, MAX_IDENTIFIER_COUNT), ranking)[0]?.value ?? null;
+  const knownKeys = knownCompanies.map(({ name }) => getNameKey(name));
+  const ranking = rankNames(findNameMentions(lines), { orgNumbers, domainNames, knownKeys });
+  const orgNumber = selectOwn(orgNumbers, ranking);
+  const phone = selectOwn(findPhoneNumbers(lines), ranking);
 
   const [best, rival] = ranking.filter(({ score }) => score >= MIN_SCORE);
   const isBestCertain =
@@ -111,7 +119,9 @@ export function readSeller(
     ...(likeliest ? [likeliest.name] : []),
     ...ranking.filter(({ score }) => score >= MIN_SCORE).map(({ name }) => name),
     ...(best ? [] : domainNames.map((name) => name.charAt(0).toUpperCase() + name.slice(1))),
-  ].map((name) => getSavedName(name, knownCompanies));
+  ]
+    .slice(0, MAX_NAME_COUNT)
+    .map((name) => getSavedName(name, orgNumber, knownCompanies));
   const isUncertain = !identified && !isBestCertain;
   return { company: createFieldReading(names[0] ?? null, isUncertain, names), orgNumber, phone };
 }

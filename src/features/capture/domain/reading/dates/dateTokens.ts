@@ -34,8 +34,8 @@ const MONTH_PREFIXES = [
   'dec',
 ];
 const MONTH_PATTERNS = MONTH_PREFIXES.map((prefix) => new RegExp(`^${prefix}`));
-const MONTH = `((?:${MONTH_PREFIXES.join('|')})(?:uar[iy]|ruar[iy]|s|ch|il|[iey]|usti?|t|tember|ober|ember)?)\\b\\.?`;
-const DAY = '(\\d{1,2})(?::?[ae]|st|nd|rd|th)?';
+const MONTH = `((?:${MONTH_PREFIXES.join('|')})(?:r?uar[ily]|s|ch|[il][il1]|[iely]|ust[il]?|t|ober|t?e(?:m|rn)ber)?)\\b\\.?`;
+const DAY = '(\\d{1,2}|\\bll?)(?::?[ae]|st|nd|rd|th)?';
 const YEAR = '((?:19|20)\\d\\d)';
 const TIME = '(?:[01]?\\d|2[0-3])[:.][0-5]\\d';
 const START = '(?<!\\d|\\d[-./,])';
@@ -45,6 +45,11 @@ const TIME_AFTER = new RegExp(
   `^(?:[ ,t/-]{0,4}|\\s{1,2}(?:kl|tid|at)[.: ]{0,3})${TIME}(?!\\d| ?kr)`,
 );
 const TIME_BEFORE = /\d:\d\d[ ,]{1,3}$/;
+
+/** Rules out most lines before the formats are tried one by one. */
+const DATE_HINT = new RegExp(
+  `${START}\\d{1,4}[-./ ]{1,3}\\d{1,2}[-./ ]{1,3}\\d|\\d{6}|\\d{4}[- ]\\d{4}|${MONTH}`,
+);
 
 function createFormat(source: string, orders: string[], needsContext?: true): DateFormat {
   return { pattern: new RegExp(START + source, 'g'), orders, needsContext };
@@ -56,7 +61,7 @@ const FORMATS = [
   createFormat(`(\\d{1,2})/(\\d{1,2})/${YEAR}${END}`, ['dmy', 'mdy']),
   createFormat(`(\\d{1,2}) ?[-./] ?(\\d{1,2})(?: ?[-./] ?| )${YEAR}${END}`, ['dmy']),
   createFormat(`${DAY}[-. ]{0,2}(?:of )?${MONTH}[-, ]{0,2}${YEAR}${END}`, ['dmy']),
-  createFormat(`\\b${MONTH} ${DAY},? ${YEAR}${END}`, ['mdy']),
+  createFormat(`\\b${MONTH} ${DAY}[,.]? ${YEAR}${END}`, ['mdy']),
   createFormat(`${YEAR}[- ]${MONTH}[- ](\\d{1,2})${END}`, ['ymd']),
   createFormat(`${DAY}[-. ]{0,2}${MONTH}[-'’ ]{0,2}(\\d\\d)(?![:.,]?\\d)`, ['dmy']),
   createFormat(`(\\d\\d)-(\\d\\d)-(\\d\\d)${END}`, ['ymd', 'dmy']),
@@ -80,14 +85,15 @@ function createReading(groups: string[], order: string): CalendarDate | null {
   const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
   const month = Number(monthText) || MONTH_PATTERNS.findIndex((name) => name.test(monthText)) + 1;
   if (year < MIN_YEAR || year > MAX_YEAR) return null;
-  return createCalendarDate(year, month, Number(dayText));
+  return createCalendarDate(year, month, Number(dayText.replaceAll('l', '1')));
 }
 
 /** Finds what may be dates in a folded line, from left to right. */
 export function findDateTokens(foldedLine: string): DateToken[] {
-  if (!/\d\d[-./ ]{0,3}\d|\d[-. /]{0,2}[a-z\d]/.test(foldedLine)) return [];
+  if (!DATE_HINT.test(foldedLine)) return [];
   const tokens: DateToken[] = [];
   for (const { pattern, orders, needsContext = false } of FORMATS) {
+    if (foldedLine.search(pattern) < 0) continue;
     for (const match of foldedLine.matchAll(pattern)) {
       const start = match.index;
       const end = start + match[0].length;

@@ -1,9 +1,9 @@
 import { addDays, getEpochDay, getYear, type CalendarDate } from '@/lib/calendarDate';
 
 import { createFieldReading, type FieldReading } from '../fieldReading';
+import type { DateRole } from './dateRoles';
+import { findPrintedDates, type PrintedDate } from './printedDates';
 import type { ReceiptLine } from '../text/receiptLines';
-
-import { findPrintedDates, type DateRole, type PrintedDate } from './printedDates';
 
 const WEIGHT_BY_ROLE: Record<DateRole, number> = {
   issue: 10,
@@ -11,6 +11,7 @@ const WEIGHT_BY_ROLE: Record<DateRole, number> = {
   order: 5,
   unlabelled: 3,
   secondary: 2,
+  due: 0,
   excluded: 0,
 };
 const TIME_WEIGHT = 2.5;
@@ -21,8 +22,8 @@ const MIN_CERTAIN_SCORE = 3;
 const MIN_CERTAIN_MARGIN = 2;
 /** Due dates and return periods end within about a year of the purchase. */
 const MAX_RELATED_DAY_COUNT = 370;
-/** A reading with a two-digit year that is older than this gives way to a newer one. */
-const MAX_AMBIGUOUS_AGE_YEARS = 15;
+/** An older date is more often a misreading than an old receipt. */
+const MAX_USUAL_AGE_YEARS = 15;
 const MIN_TERM_DAY_COUNT = 7;
 const MAX_TERM_DAY_COUNT = 100;
 const MAX_COMPARED_DATE_COUNT = 20;
@@ -41,6 +42,25 @@ function prefer(
 ): CalendarDate[] {
   const preferred = dates.filter(isPreferred);
   return preferred.length > 0 ? preferred : dates;
+}
+
+function isRecent(date: CalendarDate, latestDate: CalendarDate): boolean {
+  return getYear(latestDate) - getYear(date) <= MAX_USUAL_AGE_YEARS;
+}
+
+/** Detects a misread digit from a due date out of range, or a till's other time stamp. */
+function isContradicted(date: CalendarDate, printedDates: readonly PrintedDate[]): boolean {
+  const dueDates = printedDates
+    .filter(({ role }) => role === 'due')
+    .flatMap(({ readings }) => readings);
+  const lastDueDate = addDays(date, MAX_TERM_DAY_COUNT);
+  const isDueInTerm = dueDates.some((dueDate) => dueDate >= date && dueDate <= lastDueDate);
+  if (dueDates.length > 0) return !isDueInTerm;
+  const timeStamps = printedDates.filter(
+    ({ role, hasTime }) => hasTime && WEIGHT_BY_ROLE[role] >= WEIGHT_BY_ROLE.unlabelled,
+  );
+  const agreeingCount = timeStamps.filter(({ readings }) => readings.includes(date)).length;
+  return agreeingCount === 1 && timeStamps.length > 1;
 }
 
 function isRelated(date: CalendarDate, printed: PrintedDate, other: PrintedDate): boolean {
@@ -65,9 +85,19 @@ function narrowReadings(
     (date: CalendarDate) => date <= latestDate,
     (date: CalendarDate) => others.some(({ readings }) => readings.includes(date)),
     (date: CalendarDate) => others.some((other) => isRelated(date, printed, other)),
-    (date: CalendarDate) => getYear(latestDate) - getYear(date) <= MAX_AMBIGUOUS_AGE_YEARS,
+    (date: CalendarDate) => isRecent(date, latestDate),
   ];
   return criteria.reduce(prefer, printed.readings);
+}
+
+function scoreDate(date: CalendarDate, printed: PrintedDate, latestDate: CalendarDate): number {
+  const { role, hasTime, isInRunningText } = printed;
+  return (
+    WEIGHT_BY_ROLE[role] +
+    (hasTime && role !== 'secondary' ? TIME_WEIGHT : 0) +
+    (role === 'unlabelled' && isInRunningText && !hasTime ? RUNNING_TEXT_WEIGHT : 0) +
+    (date > latestDate ? FUTURE_WEIGHT : 0)
+  );
 }
 
 function rankDates(
@@ -76,24 +106,15 @@ function rankDates(
 ): DateCandidate[] {
   const comparedDates = printedDates.slice(0, MAX_COMPARED_DATE_COUNT);
   const candidateByDate = new Map<CalendarDate, DateCandidate>();
-  for (const printed of printedDates.filter(({ role }) => role !== 'excluded')) {
+  for (const printed of printedDates.filter(({ role }) => WEIGHT_BY_ROLE[role] > 0)) {
     const [date, ...otherReadings] = narrowReadings(printed, comparedDates, latestDate);
     if (!date) continue;
-    const isUnlabelledText =
-      printed.role === 'unlabelled' && printed.isInRunningText && !printed.hasTime;
-    const score =
-      WEIGHT_BY_ROLE[printed.role] +
-      (printed.hasTime && printed.role !== 'secondary' ? TIME_WEIGHT : 0) +
-      (isUnlabelledText ? RUNNING_TEXT_WEIGHT : 0) +
-      (date > latestDate ? FUTURE_WEIGHT : 0);
+    const score = scoreDate(date, printed, latestDate);
     const earlier = candidateByDate.get(date);
     candidateByDate.set(date, {
       date,
       otherReadings: earlier?.otherReadings.length === 0 ? [] : otherReadings,
-      score:
-        earlier && !isUnlabelledText
-          ? Math.max(earlier.score, score + REPEAT_WEIGHT)
-          : Math.max(score, earlier?.score ?? score),
+      score: earlier ? Math.max(earlier.score, score + REPEAT_WEIGHT) : score,
     });
   }
   const candidates = [...candidateByDate.values()].filter(({ score }) => score > 0);
@@ -107,12 +128,15 @@ export function readDate(
 ): FieldReading<CalendarDate> {
   // A web shop in an eastern time zone is a day ahead.
   const latestDate = addDays(today, 1);
-  const ranking = rankDates(findPrintedDates(lines), latestDate);
+  const printedDates = findPrintedDates(lines);
+  const ranking = rankDates(printedDates, latestDate);
   const [best, rival] = ranking;
   if (!best) return createFieldReading<CalendarDate>(null, false, []);
   const isUncertain =
     best.otherReadings.length > 0 ||
     best.date > latestDate ||
+    !isRecent(best.date, latestDate) ||
+    isContradicted(best.date, printedDates) ||
     best.score < MIN_CERTAIN_SCORE ||
     best.score - (rival?.score ?? 0) < MIN_CERTAIN_MARGIN;
   const dates = ranking.flatMap(({ date, otherReadings }) => [date, ...otherReadings]);

@@ -2,20 +2,25 @@ import { foldText, truncateText } from '@/lib/text';
 import type { TextBox, TextPage } from '@/lib/textBox';
 import { groupBoxesIntoLines, mergeAdjacentBoxes } from '@/lib/textLines';
 
-import { repairDigits } from './repairDigits';
+import { repairLookAlikes } from './repairLookAlikes';
 
 /** No printed line is longer. The limits bound the work of every pattern that scans a line. */
 const MAX_CELL_LENGTH = 300;
 const MAX_CELL_COUNT = 24;
+/** In character widths. */
+const MAX_THOUSANDS_GAP = 2.5;
 const MIN_OVERLAP_LINE_COUNT = 2;
 const MAX_OVERLAP_LINE_COUNT = 60;
+
+/** A printed rule, which may stand between a title and its value. */
+const RULER = /^[-=_*.~ ]*$/;
 
 export const CELL_SEPARATOR = '  ';
 
 /** A phrase that stands apart from its neighbors on the line. */
 export interface Cell {
   text: string;
-  /** `text` in lower case, without diacritics and with misread digits repaired. */
+  /** `text` in lower case and without diacritics. */
   folded: string;
   /** The index of `folded` in the line's `folded`. */
   start: number;
@@ -28,18 +33,41 @@ export interface ReceiptLine {
   cells: Cell[];
   text: string;
   folded: string;
-  pageIndex: number;
 }
 
-function createLine(boxes: TextBox[], pageIndex: number): ReceiptLine {
+/** Rejoins `Totalt 12` and `500,00`, which a wide thousands separator made two phrases. */
+function joinSplitThousands(phrases: TextBox[]): TextBox[] {
+  const joined: TextBox[] = [];
+  for (const phrase of phrases) {
+    const previous = joined.at(-1);
+    const maxGap = (MAX_THOUSANDS_GAP * phrase.width) / phrase.text.length;
+    const isSplit =
+      previous !== undefined &&
+      /^\d{3}[.,]\d\d/.test(phrase.text) &&
+      (phrase.text.startsWith('0') ? /(?:^|[ -])\d{1,3}$/ : /[^\d.,] -?\d{1,3}$/).test(
+        previous.text,
+      ) &&
+      phrase.x - previous.x - previous.width < maxGap;
+    if (!isSplit) joined.push(phrase);
+    else
+      Object.assign(previous, {
+        text: `${previous.text} ${phrase.text}`,
+        width: phrase.x + phrase.width - previous.x,
+      });
+  }
+  return joined;
+}
+
+function createLine(boxes: TextBox[]): ReceiptLine {
   let start = 0;
-  const cells = boxes.slice(-MAX_CELL_COUNT).map((box) => {
-    const text = truncateText(box.text, MAX_CELL_LENGTH)
+  const cells = joinSplitThousands(boxes.slice(-MAX_CELL_COUNT)).map((box) => {
+    const printedText = truncateText(box.text, MAX_CELL_LENGTH)
       .normalize('NFKC')
       .replace(/[\u2010-\u2015\u2212]/g, '-')
       .replace(/\s+/g, ' ')
       .trim();
-    const folded = foldText(repairDigits(text));
+    const text = repairLookAlikes(printedText);
+    const folded = foldText(text);
     const cell = { text, folded, start, left: box.x, right: box.x + box.width, height: box.height };
     start += folded.length + CELL_SEPARATOR.length;
     return cell;
@@ -48,7 +76,6 @@ function createLine(boxes: TextBox[], pageIndex: number): ReceiptLine {
     cells,
     text: cells.map((cell) => cell.text).join(CELL_SEPARATOR),
     folded: cells.map((cell) => cell.folded).join(CELL_SEPARATOR),
-    pageIndex,
   };
 }
 
@@ -69,8 +96,10 @@ function removeOverlap(previousLines: ReceiptLine[], lines: ReceiptLine[]): Rece
 }
 
 export function createReceiptLines(pages: readonly TextPage[]): ReceiptLine[] {
-  const linesByPage = pages.map((page, pageIndex) =>
-    groupBoxesIntoLines(page).map((boxes) => createLine(mergeAdjacentBoxes(boxes), pageIndex)),
+  const linesByPage = pages.map((page) =>
+    groupBoxesIntoLines(page)
+      .map((boxes) => createLine(mergeAdjacentBoxes(boxes)))
+      .filter(({ folded }) => !RULER.test(folded)),
   );
   return linesByPage.flatMap((lines, index) => removeOverlap(linesByPage[index - 1] ?? [], lines));
 }

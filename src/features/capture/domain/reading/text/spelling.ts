@@ -7,6 +7,7 @@ const LETTER_BY_LOOK_ALIKE: Record<string, string> = {
   rn: 'm',
 };
 const MIN_INEXACT_WORD_LENGTH = 6;
+const MIN_TWO_ERROR_WORD_LENGTH = 12;
 
 /** The words that labels are recognized by, and real words that lie one edit from them. */
 const LABEL_WORDS = `
@@ -16,7 +17,8 @@ const LABEL_WORDS = `
   mottaget rabatt varav aterstar aterfa oresavrundning avrundning rot rut avdrag rotavdrag
   rutavdrag skattereduktion underlag arbetskostnad efter fore gron teknik datum fakturadatum
   forfallodatum forfallodag forfaller leveransdatum orderdatum kopdatum oppet faktura kvitto
-  kreditfaktura kreditnota returkvitto aterkop antal`
+  kreditfaktura kreditnota returkvitto aterkop antal paminnelseavgift deposition handpenning pris
+  kostnad husavdrag`
   .trim()
   .split(/\s+/);
 
@@ -31,6 +33,7 @@ const LONG_KEYS = [...WORD_BY_KEY.keys()].filter((key) => key.length >= MIN_INEX
 /** Returns true when at most one substitution, insertion or deletion turns `a` into `b`. */
 export function isWithinOneEdit(a: string, b: string): boolean {
   if (Math.abs(a.length - b.length) > 1) return false;
+  if (a.length > 2 && a[0] !== b[0] && a[a.length - 1] !== b[b.length - 1]) return false;
   let index = 0;
   while (index < a.length && a[index] === b[index]) index += 1;
   const skipA = a.length >= b.length ? 1 : 0;
@@ -38,22 +41,34 @@ export function isWithinOneEdit(a: string, b: string): boolean {
   return a.slice(index + skipA) === b.slice(index + skipB);
 }
 
+export function countSubstitutions(a: string, b: string): number {
+  return [...a].filter((character, index) => character !== b[index]).length;
+}
+
+function hasTwoSubstitutions(key: string, labelKey: string): boolean {
+  if (key.length !== labelKey.length || key.length < MIN_TWO_ERROR_WORD_LENGTH) return false;
+  return countSubstitutions(key, labelKey) === 2;
+}
+
 function correctWord(word: string): string {
   const key = getLookAlikeKey(word);
   const exactWord = WORD_BY_KEY.get(key);
   if (exactWord || key.length < MIN_INEXACT_WORD_LENGTH) return exactWord ?? word;
-  const nearKey = LONG_KEYS.find((labelKey) => isWithinOneEdit(key, labelKey));
+  const nearKey = LONG_KEYS.find(
+    (labelKey) => isWithinOneEdit(key, labelKey) || hasTwoSubstitutions(key, labelKey),
+  );
   return WORD_BY_KEY.get(nearKey ?? key) ?? word;
+}
+
+/** Turns `T O T A L T` into `TOTALT`. */
+export function joinSpacedLetters(text: string): string {
+  return text.replace(/(?<!\S)[a-zåäö](?: [a-zåäö](?![a-zåäö\d])){2,}/gi, (letters) =>
+    letters.replaceAll(' ', ''),
+  );
 }
 
 /** Returns the words of a folded label, with OCR damage undone: `t0ta1t (sek):` is `totalt sek`. */
 export function normalizeLabel(foldedText: string): string {
-  const unspacedText = foldedText.replace(/\b[a-z](?: [a-z]\b){2,}/g, (letters) =>
-    letters.replaceAll(' ', ''),
-  );
-  const words = unspacedText.match(/[a-z\d]+/g) ?? [];
-  return words
-    .filter((word) => /[a-z]/.test(word))
-    .map(correctWord)
-    .join(' ');
+  const words = joinSpacedLetters(foldedText).match(/(?<!\d)\d*[a-z][a-z\d]*/g) ?? [];
+  return words.map(correctWord).join(' ');
 }

@@ -1,0 +1,164 @@
+import { readPrintedText } from '@test/receipts/readPrintedText';
+
+describe('the total', () => {
+  it.each([
+    '12 500,00',
+    '12.500,00',
+    '12,500.00',
+    '12500.00',
+    '12 500:-',
+    '12.500 kr',
+    'SEK 12 500',
+    'l2 5OO,OO',
+    '12 500 , 00',
+    '12  500,00',
+  ])('reads %s as 12 500 kr', (printed) => {
+    expect(readPrintedText([`Totalt ${printed}`]).amount).toBe(1_250_000);
+  });
+
+  it.each([
+    'Totalt 12 varor',
+    'Summa [2]',
+    'Återstår att betala 0,00',
+    'Mottaget kontant 500,00',
+    'Att betala till bankgiro 123-4567',
+    'Momsreg.nr SE559900001401',
+    'Delsumma 587,00',
+  ])('is empty when the paper has only "%s"', (line) => {
+    expect(readPrintedText([line]).amount).toBeNull();
+  });
+
+  it('is the later total when the first excludes VAT', () => {
+    const reading = readPrintedText(['Totalt: 1 000,00', 'Moms: 250,00', 'Totalt: 1 250,00']);
+
+    expect(reading).toMatchObject({ amount: 125_000, uncertainFields: [] });
+  });
+
+  it('is net plus VAT, marked, when the total is cut off', () => {
+    const reading = readPrintedText(['Summa 1 000,00', 'Moms 25% 250,00']);
+
+    expect(reading).toMatchObject({ amount: 125_000, uncertainFields: ['amount'] });
+  });
+
+  it('is read under its title across a printed rule', () => {
+    expect(readPrintedText(['Att betala', '----------', '1 250,00']).amount).toBe(125_000);
+  });
+
+  it('is marked when the VAT contradicts it', () => {
+    const reading = readPrintedText(['Totalt 7 250,00', 'Varav moms 250,00']);
+
+    expect(reading.uncertainFields).toEqual(['amount']);
+  });
+
+  it('is marked when it is not the sum of the items and nothing else confirms it', () => {
+    const reading = readPrintedText(['Spik 100,00', 'Skruv 50,00', 'Totalt 750,00']);
+
+    expect(reading.uncertainFields).toEqual(['amount']);
+  });
+
+  it('offers the card amount when that differs from the total', () => {
+    const reading = readPrintedText(['Totalt 3 027,25', 'Bankkort 8 027,25']);
+
+    expect(reading).toMatchObject({
+      amount: 302_725,
+      uncertainFields: ['amount'],
+      candidates: { amount: [802_725] },
+    });
+  });
+
+  it('is marked on a reminder, and leaves out the fee', () => {
+    const reading = readPrintedText([
+      'Påminnelse',
+      'Påminnelseavgift 60,00',
+      'Att betala 1 060,00',
+    ]);
+
+    expect(reading).toMatchObject({ amount: 100_000, uncertainFields: ['amount'] });
+  });
+
+  it('offers the other sign when only a heading suggests a return', () => {
+    const reading = readPrintedText(['RETUR', 'Totalt 229,00']);
+
+    expect(reading).toMatchObject({
+      amount: -22_900,
+      uncertainFields: ['amount'],
+      candidates: { amount: [22_900] },
+    });
+  });
+});
+
+describe('the ROT amount', () => {
+  it('is added to a "Summa inkl. moms" that is printed after it', () => {
+    const reading = readPrintedText([
+      'Summa exkl. moms 80 000,00',
+      'Moms 20 000,00',
+      'ROT-avdrag -40 000,00',
+      'Summa inkl. moms 60 000,00',
+    ]);
+
+    expect(reading).toMatchObject({
+      amount: 10_000_000,
+      rotAmount: 4_000_000,
+      uncertainFields: [],
+    });
+  });
+
+  it('is the sum of the amounts per buyer', () => {
+    const reading = readPrintedText([
+      'Totalt 50 000,00',
+      'ROT köpare 1 -6 000,00',
+      'ROT köpare 2 -6 000,00',
+      'Att betala 38 000,00',
+    ]);
+
+    expect(reading).toMatchObject({ amount: 5_000_000, rotAmount: 1_200_000, uncertainFields: [] });
+  });
+
+  it('is counted once when it is printed twice', () => {
+    const reading = readPrintedText([
+      'Totalt 50 000,00',
+      'ROT-avdrag -6 000,00',
+      'Att betala 44 000,00',
+      'Skattereduktion 6 000 kr',
+    ]);
+
+    expect(reading.rotAmount).toBe(600_000);
+  });
+
+  it.each([
+    'Underlag för skattereduktion 10 000,00',
+    'Varav arbetskostnad 10 000,00',
+    'Rotborste 10 000,00',
+    'Få 30 % ROT-avdrag!',
+  ])('is not read from "%s"', (line) => {
+    const reading = readPrintedText([line, 'Att betala 12 500,00', 'Varav moms 2 500,00']);
+
+    expect(reading).toMatchObject({ amount: 1_250_000, rotAmount: 0, uncertainFields: [] });
+  });
+
+  it('is the difference between the totals, marked, when its own figure is unreadable', () => {
+    const reading = readPrintedText(['Totalt 12 500,00', 'ROT-avdrag ???', 'Att betala 9 500,00']);
+
+    expect(reading).toMatchObject({
+      amount: 1_250_000,
+      rotAmount: 300_000,
+      uncertainFields: ['rotAmount'],
+    });
+  });
+
+  it('is zero, marked, when it is printed but the totals show that it was not deducted', () => {
+    const reading = readPrintedText([
+      'Arbete 12 500,00',
+      'Totalt 12 500,00',
+      'Moms 2 500,00',
+      'ROT-avdrag 3 750,00',
+      'Att betala 12 500,00',
+    ]);
+
+    expect(reading).toMatchObject({
+      rotAmount: 0,
+      uncertainFields: ['rotAmount'],
+      candidates: { rotAmount: [375_000] },
+    });
+  });
+});
