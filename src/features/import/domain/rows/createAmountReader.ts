@@ -1,0 +1,124 @@
+import { applySign, MAX_AMOUNT, ORE_PER_KRONA } from '@/lib/money';
+
+import {
+  type Column,
+  filterByField,
+  filterByRole,
+  type ImportField,
+  type Mapping,
+} from '../mapping/columns';
+import type { SheetRow } from '../tables/sheet';
+import type { Table } from '../tables/table';
+import { detectNumberFormat, FOREIGN_CURRENCY_PATTERN, parseAmount } from '../values/parseAmount';
+import { type Doubt, type DoubtReason, joinCells } from './importRow';
+
+export interface RowAmounts {
+  /** With the sign that the file gives it. */
+  cost: number | null;
+  /** Unsigned. */
+  refund: number | null;
+  rotAmount: number;
+  doubts: Doubt[];
+}
+
+interface CellSum {
+  amount: number | null;
+  reason: DoubtReason | null;
+}
+
+const NO_ROT_PATTERN = /^(?:nej|no|ingen|inget|none|n\/a|false|falskt|0 ?%|ej rot)$/i;
+
+/** Returns a function that adds up a row's cells in `columns`, each in its column's format. */
+function createSumReader(table: Table, columns: readonly Column[]): (row: SheetRow) => CellSum {
+  const formats = columns.map(({ index, header }) => ({
+    index,
+    numberFormat: detectNumberFormat(table.rows.map((row) => row.cells[index] ?? '')),
+    unitExponent: /\b(?:tkr|ksek|tsek|tusen)/i.test(header) ? 3 : 0,
+    isForeign: FOREIGN_CURRENCY_PATTERN.test(header),
+  }));
+  return (row) => {
+    const sum: CellSum = { amount: null, reason: null };
+    for (const { index, numberFormat, unitExponent, isForeign } of formats) {
+      const cell = row.cells[index];
+      if (!cell) continue;
+      const parsed = parseAmount(cell, numberFormat, unitExponent);
+      if (!parsed) return { amount: null, reason: 'unreadable' };
+      sum.amount = (sum.amount ?? 0) + parsed.amount;
+      sum.reason ??= isForeign ? 'foreignCurrency' : parsed.doubt;
+    }
+    return sum;
+  };
+}
+
+/** Returns a function that tells why a row's amount, though readable, may not be its whole cost. */
+function createCostCheck(
+  table: Table,
+  columns: readonly Column[],
+  costColumns: readonly Column[],
+): (row: SheetRow) => DoubtReason | null {
+  const hasRole = (...roles: Column['role'][]): boolean =>
+    filterByRole(costColumns, roles).length > 0;
+  const excludesVat = hasRole('exclVat') && !hasRole('vat');
+  const quantityColumns = hasRole('unitPrice', 'price') ? filterByRole(columns, ['quantity']) : [];
+  const currencyColumns = filterByRole(columns, ['currency']);
+  const fieldCount = table.isCommaSeparated ? table.headers?.length : undefined;
+  return (row) => {
+    if (row.cells.length > (fieldCount ?? Infinity) && row.cells.at(-1)) return 'extraCells';
+    if (!/^(?:sek|kr)?$/i.test(joinCells(row, currencyColumns, ''))) return 'foreignCurrency';
+    if (!/^(?:1(?: ?st)?)?$/.test(joinCells(row, quantityColumns, ''))) return 'unitPrice';
+    return excludesVat ? 'excludesVat' : null;
+  };
+}
+
+/** Returns a function that derives a row's cost before ROT, and its ROT, from the mapped columns. */
+export function createAmountReader(
+  table: Table,
+  columns: readonly Column[],
+  mapping: Mapping,
+): (row: SheetRow) => RowAmounts {
+  const listMapped = (field: ImportField): Column[] => filterByField(columns, mapping, field);
+  const [grossColumns, netColumns] = [listMapped('amount'), listMapped('amountAfterRot')];
+  const [rotColumns, refundColumns] = [listMapped('rotAmount'), listMapped('refund')];
+  const readGross = createSumReader(table, grossColumns);
+  const readNet = createSumReader(table, netColumns);
+  const readRot = createSumReader(table, rotColumns);
+  const readRefund = createSumReader(table, refundColumns);
+  const checkCost = createCostCheck(table, columns, grossColumns);
+
+  return (row) => {
+    const [gross, net, rot, refund] = [readGross(row), readNet(row), readRot(row), readRefund(row)];
+    const rotText = joinCells(row, rotColumns, ' + ');
+    let rotReason = NO_ROT_PATTERN.test(rotText) ? null : rot.reason;
+    let rotAmount = Math.abs(rot.amount ?? 0);
+    let cost = gross.amount;
+    const usesNet = cost === null && gross.reason === null;
+    if (usesNet && net.amount !== null) {
+      cost = applySign(Math.abs(net.amount) + rotAmount, net.amount);
+    } else if (cost !== null && net.amount) {
+      const difference = Math.abs(cost) - Math.abs(net.amount);
+      if (rot.amount === null && difference >= 0) [rotAmount, rotReason] = [difference, net.reason];
+      else if (Math.abs(difference - rotAmount) > ORE_PER_KRONA) rotReason = 'inconsistentRot';
+    }
+    if (cost !== null && rotAmount > Math.abs(cost)) [rotAmount, rotReason] = [0, 'unreadable'];
+
+    let costReason = (usesNet ? net.reason : gross.reason) ?? refund.reason;
+    if (cost !== null) costReason ??= checkCost(row);
+    if (Math.max(Math.abs(cost ?? 0) + Math.abs(refund.amount ?? 0), rotAmount) > MAX_AMOUNT) {
+      [cost, refund.amount, rotAmount, costReason] = [null, null, 0, 'unreadable'];
+    }
+    const doubts: Doubt[] = [];
+    if (costReason) {
+      const costColumns = [...(usesNet ? netColumns : grossColumns), ...refundColumns];
+      doubts.push({
+        field: 'amount',
+        reason: costReason,
+        text: joinCells(row, costColumns, ' + '),
+      });
+    }
+    if (rotReason) {
+      const text = rotText || joinCells(row, netColumns, ' + ');
+      doubts.push({ field: 'rotAmount', reason: rotReason, text });
+    }
+    return { cost, refund: refund.amount && Math.abs(refund.amount), rotAmount, doubts };
+  };
+}
