@@ -62,7 +62,7 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `entriesByChangeSequence` ON `entries` (`homeId`,`changeSequence`);--> statement-breakpoint
-CREATE INDEX `entriesByDate` ON `entries` (`homeId`,`deletedAt`,`date`,`createdAt`,`id`,`amount`,`rotAmount`,`otherReductionAmount`,`roomId`,`projectId`,`companyId`,`partId`,`status`,`datePrecision`,`importBatchId`,`distinctEntryIds`);--> statement-breakpoint
+CREATE INDEX `entriesByDate` ON `entries` (`homeId`,`deletedAt`,`date`,"datePrecision" desc,`createdAt`,`id`,`amount`,`rotAmount`,`otherReductionAmount`,`roomId`,`projectId`,`companyId`,`partId`,`status`,`importBatchId`,`distinctEntryIds`);--> statement-breakpoint
 CREATE TABLE `entryVersions` (
 	`homeId` text NOT NULL,
 	`entryId` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { DATE_PRECISIONS } from '@/lib/calendarDate';
@@ -51,11 +52,12 @@ export const entries = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.homeId, table.id] }),
     index('entriesByChangeSequence').on(table.homeId, table.changeSequence),
-    // Orders the entry list, and covers duplicate matching and the totals by date and reference.
+    // Read backwards, it orders the entry list. It also covers totals and duplicate matching.
     index('entriesByDate').on(
       table.homeId,
       table.deletedAt,
       table.date,
+      sql`"datePrecision" desc`,
       table.createdAt,
       table.id,
       table.amount,
@@ -66,7 +68,6 @@ export const entries = sqliteTable(
       table.companyId,
       table.partId,
       table.status,
-      table.datePrecision,
       table.importBatchId,
       table.distinctEntryIds,
     ),

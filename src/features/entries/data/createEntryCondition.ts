@@ -1,4 +1,4 @@
-import { and, between, eq, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
 import { type Database, isAnyOf } from '@/ledger/database';
@@ -26,20 +26,23 @@ function matchReference(
   return sql`(${column} is null or ${column} not in (${liveIds}))`;
 }
 
-function sumPayments(ownerIds: readonly string[]): SQL {
-  return sql`(select total(payment.value ->> 'amount') from json_each(${entries.payments}) payment
-    where ${isAnyOf(sql`payment.value ->> 'ownerId'`, ownerIds)})`;
-}
-
 function matchPayer(database: Database, homeId: string, payerId: string | null): SQL {
-  if (payerId !== null) return sql`${sumPayments([payerId])} <> 0`;
+  const [ownerId, amount] = [sql`payment.value ->> 'ownerId'`, sql`payment.value ->> 'amount'`];
+  const payments = sql`json_each(${entries.payments}) payment`;
+  if (payerId !== null) {
+    return sql`exists (select 1 from ${payments} where ${ownerId} = ${payerId} and ${amount} <> 0)`;
+  }
   const owners = findEntity(database, homeId, 'home', HOME_RECORD_ID)?.owners ?? [];
-  return sql`${sumPayments(owners.map((owner) => owner.id))} <> ${entries.amount}`;
+  const isByOwner = isAnyOf(
+    ownerId,
+    owners.map((owner) => owner.id),
+  );
+  return sql`(select total(${amount}) from ${payments} where ${isByOwner}) <> ${entries.amount}`;
 }
 
 function matchNoReceipt(homeId: string): SQL {
-  return sql`not exists (select 1 from ${attachments}
-    where ${and(isLiveIn(attachments, homeId), eq(attachments.entryId, entries.id))})`;
+  const isReceipt = and(isLiveIn(attachments, homeId), isNotNull(attachments.entryId));
+  return sql`${entries.id} not in (select ${attachments.entryId} from ${attachments} where ${isReceipt})`;
 }
 
 function matchPossibleDuplicates(database: Database, homeId: string): SQL {
