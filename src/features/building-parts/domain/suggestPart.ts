@@ -57,7 +57,12 @@ function findKindInPhrase(phrase: string): PartKind | undefined {
 }
 
 function describesMaintenance(text: string): boolean {
-  if (SPARE_PART_PATTERN.test(text) && findKeywords(text).length <= 1) return true;
+  const sparePartIndex = text.search(SPARE_PART_PATTERN);
+  if (sparePartIndex >= 0) {
+    // "Nytt filter till värmepump" is a spare part, but "ny värmepump med filter" is not.
+    const opening = text.slice(0, sparePartIndex);
+    return !(RENEWAL_PATTERN.test(opening) && findKindInPhrase(opening) !== undefined);
+  }
   return MAINTENANCE_PATTERN.test(text) && !RENEWAL_PATTERN.test(text);
 }
 

@@ -3,6 +3,7 @@ import type {
   ReceiptReading,
 } from '@/features/capture/domain/reading/receiptReading';
 
+import { getPaidAmount } from './entryAmounts';
 import { BLANK_DRAFT, type EntryDraft, listChangedGroups } from './entryDraft';
 
 /** Where a field's value came from. A field without a source is as it was when the form opened. */
@@ -58,6 +59,8 @@ export function listDifferingFields(
   sources: FieldSources,
   reading: ReceiptReading,
 ): ReadingField[] {
+  const isPaymentSlip = reading.amount !== saved.amount && reading.amount === getPaidAmount(saved);
+  if (isPaymentSlip) return [];
   const isDiffering = (field: ReadingField): boolean =>
     sources[field] === undefined &&
     reading[field] !== null &&

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 import type { ReceiptReading } from '@/features/capture/domain/reading/receiptReading';
 
@@ -29,7 +29,8 @@ export function useReceiptPrefill(
     const fields = listFillableFields(convertToDraft(values, home), values.sources, newReading);
     applyPrefill(form, createPrefill(newReading, fields));
   });
-  useEffect(() => {
+  // Before paint, so that no frame says that the receipt is read while the fields are empty.
+  useLayoutEffect(() => {
     if (reading !== null) fillForm(reading);
   }, [reading]);
 }

@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestDevice } from '@test/createTestDevice';
+import { enterText, pressButton, renderApp, selectOption } from '@test/renderApp';
+
+test('an entry saved without a date is listed as incomplete, with the date named', async () => {
+  await renderApp(await createTestDevice());
+  await pressButton('Capture');
+  await pressButton(/Enter manually/);
+  await enterText('Amount incl. VAT, before ROT', '438');
+  await enterText('Company', 'Byggmax');
+  await pressButton(/^Deduction/);
+  await selectOption(/^Repair and maintenance/);
+
+  await pressButton('Save');
+  await pressButton('1 entry to complete');
+
+  expect(screen.getByRole('button', { name: /Byggmax/ })).toHaveTextContent(/date missing/i);
+});
