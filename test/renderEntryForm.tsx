@@ -59,7 +59,7 @@ export async function renderEntryForm(
   await flushUpdates();
   await pressButton('Open form');
   return async (change) => {
-    act(() => change(handles));
+    await act(async () => change(handles));
     await flushUpdates();
   };
 }

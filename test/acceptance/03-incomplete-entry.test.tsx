@@ -15,5 +15,5 @@ test('an entry saved without a date is listed as incomplete, with the date named
   await pressButton('Save');
   await pressButton('1 entry to complete');
 
-  expect(screen.getByRole('button', { name: /Byggmax/ })).toHaveTextContent(/date missing/i);
+  expect(screen.getByRole('button', { name: /Byggmax/ })).toHaveTextContent(/Missing date/);
 });
