@@ -1,0 +1,54 @@
+import { calculateSaleEstimate, type SaleEstimate, type SaleInput } from './calculateSaleEstimate';
+import { sumDeductions } from './costDeduction';
+
+export interface SaleYearComparison {
+  saleYear: number;
+  deduction: number;
+  isUpperBound: boolean;
+  outcome: SaleEstimate['outcome'];
+  /** What changes from the year before. Null for the first year of the comparison. */
+  change: { deduction: number; tax: number | null; reducedEntryIds: string[] } | null;
+}
+
+const COMPARED_YEAR_COUNT = 6;
+
+/** An expired repair can also take its year below the threshold, and its improvements with it. */
+function listReducedEntryIds(previous: SaleEstimate, current: SaleEstimate): string[] {
+  // The order of the rows does not depend on the sale year.
+  return previous.rows
+    .filter((row, index) => sumDeductions(current.rows[index] ?? row) < sumDeductions(row))
+    .map((row) => row.cost.entry.id);
+}
+
+function describeChange(
+  previous: SaleEstimate,
+  current: SaleEstimate,
+): SaleYearComparison['change'] {
+  return {
+    deduction: sumDeductions(current) - sumDeductions(previous),
+    tax: current.outcome && previous.outcome && current.outcome.tax - previous.outcome.tax,
+    reducedEntryIds: listReducedEntryIds(previous, current),
+  };
+}
+
+/** Estimates the same sale in consecutive years, from the year before the chosen one if possible. */
+export function compareSaleYears(input: SaleInput, currentYear: number): SaleYearComparison[] {
+  const chosenYear = input.saleScenario.year;
+  const firstYear = chosenYear > currentYear ? chosenYear - 1 : chosenYear;
+  const estimates = Array.from({ length: COMPARED_YEAR_COUNT }, (_, offset) =>
+    calculateSaleEstimate({
+      ...input,
+      saleScenario: { ...input.saleScenario, year: firstYear + offset },
+    }),
+  );
+  return estimates.map((estimate, index) => {
+    const previous = estimates[index - 1];
+    return {
+      saleYear: estimate.rules.saleYear,
+      deduction: sumDeductions(estimate),
+      isUpperBound: estimate.unassessedCount > 0,
+      outcome: estimate.outcome,
+      change: previous ? describeChange(previous, estimate) : null,
+    };
+  });
+}
