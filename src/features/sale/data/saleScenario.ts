@@ -29,7 +29,7 @@ export function updateSaleScenario(
 export interface SaleDetailChanges {
   scenario?: Partial<SaleScenario>;
   home?: Partial<Omit<RecordData<'home'>, 'owners'>>;
-  deferredGainsByOwnerId?: Record<string, number>;
+  deferredGainsByOwnerId?: Partial<Record<string, number>>;
 }
 
 /** Writes only the records that have changes, so that a co-owner's edit of the other survives. */

@@ -46,3 +46,8 @@ export function createTaxOverrides(home: TaxedHome, constants: TaxConstants): Ta
 export function hasTaxOverrides(overrides: TaxOverrides): boolean {
   return Object.values(overrides).some((value) => value !== null);
 }
+
+/** Returns the deductible percentage of a repair that changed the condition by `conditionChange`. */
+export function getConditionPercentage(conditionChange: number): number {
+  return (100 * Math.max(0, conditionChange)) / MAX_CONDITION;
+}

@@ -4,7 +4,8 @@ import type { Ledger } from '@/ledger/ledger';
 import { listEntities } from '@/ledger/readRecords';
 import type { Attachment, Home } from '@/ledger/records';
 import { getLocalDate } from '@/lib/calendarDate';
-import { advanceTask, createSubtask, type TaskControl } from '@/lib/task';
+import { createSubtask } from '@/lib/createSubtask';
+import { advanceTask, type TaskControl } from '@/lib/task';
 
 import { type FileProblem, listAppendices, planVolumes } from '../../domain/pdf/appendices';
 import { getVolumeTitle, type SaleReport } from '../../domain/pdf/saleReport';

@@ -1,0 +1,100 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Footer, FooterCaption } from '@/components/Footer';
+import { useAction } from '@/components/hooks/useAction';
+import { useSheet } from '@/components/hooks/useSheet';
+import { Note } from '@/components/Note';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { t } from '@/infrastructure/localization/translate';
+import { spacing } from '@/infrastructure/theme/metrics';
+import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
+
+import { loadReviewQuestions, type ReviewAnswer, saveReviewAnswer } from '../../data/review';
+import type { ReviewQuestion } from '../../domain/reviewQuestions';
+import { CardList } from '../CardList';
+import { AnswerSheet } from './AnswerSheet';
+import { groupQuestions } from './groupQuestions';
+import { QuestionRow } from './QuestionRow';
+
+export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number }>): ReactElement {
+  const { saleYear } = route.params;
+  const navigation = useNavigation();
+  const ledger = useLedger();
+  const home = useCurrentHome();
+  const sheet = useSheet();
+  const questions = useLedgerQuery(loadReviewQuestions, home, saleYear);
+  const [showsAnswered, setShowsAnswered] = useState(false);
+  const [askedQuestions, setAskedQuestions] = useState<readonly ReviewQuestion[]>([]);
+  const save = useAction((targets: readonly ReviewQuestion[], answer: ReviewAnswer) => {
+    const entryIds = targets.map(({ entry }) => entry.id);
+    saveReviewAnswer(ledger, home.id, entryIds, answer);
+    sheet.close();
+  });
+
+  function askQuestions(targets: readonly ReviewQuestion[]): void {
+    if (targets[0]?.kind === 'redone') {
+      save.run(targets, { isSuperseded: targets.some((target) => !target.isAnswered) });
+      return;
+    }
+    setAskedQuestions(targets);
+    sheet.open();
+  }
+
+  // The optional "redone" check boxes stay in the first segment, ticked or not, and are not counted.
+  const answered = questions.filter(({ kind, isAnswered }) => kind !== 'redone' && isAnswered);
+  const pending = questions.filter(({ kind, isAnswered }) => kind === 'redone' || !isAnswered);
+  const openCount = pending.filter(({ kind }) => kind !== 'redone').length;
+  const header = (
+    <View style={styles.header}>
+      <SegmentedControl
+        options={[
+          { value: false, label: t('sale.review.open', { number: openCount }) },
+          { value: true, label: t('sale.review.answered', { number: answered.length }) },
+        ]}
+        value={showsAnswered}
+        onChange={setShowsAnswered}
+      />
+      {showsAnswered && answered.length === 0 && <Note>{t('sale.review.noAnswers')}</Note>}
+      {!showsAnswered && pending.length === 0 && (
+        <EmptyState
+          icon="check"
+          title={t('sale.review.doneTitle')}
+          message={t('sale.review.doneMessage')}
+        />
+      )}
+    </View>
+  );
+  return (
+    <View style={styles.screen}>
+      <CardList
+        header={header}
+        groups={groupQuestions(showsAnswered ? answered : pending, askQuestions)}
+        getItemKey={({ kind, entry }) => `${kind}:${entry.id}`}
+        renderItem={(question) => (
+          <QuestionRow question={question} onPress={() => askQuestions([question])} />
+        )}
+      />
+      <Footer>
+        {openCount > 0 && (
+          <FooterCaption>{t('sale.review.remaining', { count: openCount })}</FooterCaption>
+        )}
+        <Button
+          label={t('sale.review.continue')}
+          onPress={() => navigation.navigate('SalePdf', { saleYear }, { pop: true })}
+        />
+      </Footer>
+      <AnswerSheet
+        controller={sheet}
+        questions={askedQuestions}
+        onAnswer={(answer) => save.run(askedQuestions, answer)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, header: { gap: spacing.margin } });
