@@ -53,7 +53,7 @@ export function SaleGainScreen({ route }: StaticScreenProps<{ saleYear: number }
       ))}
       <Note>
         {t('sale.gain.formula', {
-          rate: formatPercentage(taxRatePct),
+          rate: formatPercentage(taxRatePct, 2),
           numerator: taxableNumerator,
           denominator: taxableDenominator,
         })}
@@ -69,7 +69,7 @@ function OwnerSection({ ownerTax }: { ownerTax: SaleOutcome['ownerTaxes'][number
     <ListRow title={title} titleVariant="body" value={formatMoney(amount)} />
   );
   return (
-    <Section title={owner.name} value={formatPercentage(owner.sharePct)}>
+    <Section title={owner.name} value={formatPercentage(owner.sharePct, 2)}>
       <RowGroup>
         {renderLine(t(gain < 0 ? 'sale.gain.lossShare' : 'sale.gain.share'), gain)}
         {owner.deferredGain > 0 && renderLine(t('sale.gain.deferredGain'), owner.deferredGain)}

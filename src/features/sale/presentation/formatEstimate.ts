@@ -32,7 +32,7 @@ export function listDeductionStatistics(deductions: {
 }
 
 export function getEntryTitle(entry: LabelledEntry): string {
-  return getWorkName(entry) ?? entry.companyName ?? t('sale.untitled');
+  return getWorkName(entry) ?? entry.companyName ?? t('entries.untitled');
 }
 
 export function getEntrySubtitle(entry: LabelledEntry): string {

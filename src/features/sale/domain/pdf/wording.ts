@@ -2,8 +2,7 @@ import type { HomeType } from '@/ledger/records';
 import { truncateDate } from '@/lib/calendarDate';
 import { formatMoney } from '@/lib/money';
 
-import type { DeductionRules, Exclusion } from '../exclusions';
-import { getFirstRepairYear } from '../exclusions';
+import { type DeductionRules, type Exclusion, getFirstRepairYear } from '../exclusions';
 import type { GainLineKind } from '../gainLines';
 import { getWorkName, type LabelledEntry } from '../labelledEntry';
 import { getFirstDeductibleYear } from '../taxConstants';

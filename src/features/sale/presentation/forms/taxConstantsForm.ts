@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { optionalAmountSchema } from '@/components/form/fieldSchemas';
 import { parseSharePct } from '@/features/homes/domain/ownerShares';
+import { formatDecimal } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { formatAmount } from '@/lib/money';
 
@@ -41,7 +42,7 @@ export const taxConstantsSchema = z
   });
 
 export function createTaxConstantsInput(constants: TaxConstants): TaxConstantsInput {
-  const formatNumber = (value: number): string => String(value).replace('.', ',');
+  const formatNumber = (value: number): string => formatDecimal(value, 2);
   return {
     yearThreshold: formatAmount(constants.yearThreshold),
     repairWindowYears: formatNumber(constants.repairWindowYears),

@@ -14,7 +14,8 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { loadReviewQuestions, type ReviewAnswer, saveReviewAnswer } from '../../data/review';
+import { loadReviewQuestions, saveReviewAnswer } from '../../data/review';
+import type { ReviewAnswer } from '../../domain/reviewAnswer';
 import type { ReviewQuestion } from '../../domain/reviewQuestions';
 import { CardList } from '../CardList';
 import { AnswerSheet } from './AnswerSheet';

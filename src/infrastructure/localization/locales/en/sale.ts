@@ -3,7 +3,6 @@ export default {
   disclaimer: 'An estimate from your entries, not tax advice.',
   createPdf: 'Create PDF',
   notGiven: 'Not given',
-  untitled: 'No description',
   upTo: 'up to %{amount}',
   yearChoice: {
     label: 'Year the contract is signed',
@@ -190,6 +189,8 @@ export default {
       atSale: 'Condition at the sale',
       answer: 'From %{atPurchase} to %{atSale}',
       result: '%{percentage} of the repair is deductible.',
+      keepsOwn: 'An entry that already has one of the two conditions keeps it.',
+      chooseBoth: 'Choose both to see the deduction.',
     },
     replacement: {
       title: 'Did it replace something?',

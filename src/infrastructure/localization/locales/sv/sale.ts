@@ -5,7 +5,6 @@ export default {
   disclaimer: 'En uppskattning, inte skatterådgivning.',
   createPdf: 'Skapa PDF',
   notGiven: 'Inte angivet',
-  untitled: 'Utan beskrivning',
   upTo: 'högst %{amount}',
   yearChoice: {
     label: 'År då kontraktet skrivs',
@@ -192,6 +191,8 @@ export default {
       atSale: 'Skick vid försäljningen',
       answer: 'Från %{atPurchase} till %{atSale}',
       result: '%{percentage} av reparationen är avdragsgill.',
+      keepsOwn: 'En utgift som redan har det ena skicket angivet behåller det.',
+      chooseBoth: 'Välj båda för att se avdraget.',
     },
     replacement: {
       title: 'Ersatte det något?',
