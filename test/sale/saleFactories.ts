@@ -1,4 +1,8 @@
-import { calculateSaleEstimate, type SaleEstimate, type SaleInput } from '@/features/sale/domain/calculateSaleEstimate';
+import {
+  calculateSaleEstimate,
+  type SaleEstimate,
+  type SaleInput,
+} from '@/features/sale/domain/calculateSaleEstimate';
 import type { LabelledEntry } from '@/features/sale/domain/labelledEntry';
 import { EMPTY_SALE_SCENARIO } from '@/ledger/recordDefaults';
 import type { Entry, Home } from '@/ledger/records';

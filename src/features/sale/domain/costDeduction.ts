@@ -95,7 +95,10 @@ function splitCost(cost: Cost): CostParts {
   return {
     repairAmount: divideRoundingHalfUp(repairProduct, BigInt(denominator)),
     improvementDeduction,
-    repairDeduction: Math.min(repairKronor * ORE_PER_KRONA, roundedMagnitude - improvementDeduction),
+    repairDeduction: Math.min(
+      repairKronor * ORE_PER_KRONA,
+      roundedMagnitude - improvementDeduction,
+    ),
   };
 }
 

@@ -48,7 +48,8 @@ function describeRow({ cost, repairAmount }: DeductedRow, ...notes: string[]): C
 }
 
 function describeCondition(entry: LabelledEntry): string {
-  if (getConditionChange(entry) === null) return 'Skicket är inte bedömt: hela utgiften är upptagen';
+  if (getConditionChange(entry) === null)
+    return 'Skicket är inte bedömt: hela utgiften är upptagen';
   return `Skick ${entry.conditionAtPurchase} vid köpet och ${entry.conditionAtSale} vid försäljningen`;
 }
 

@@ -41,7 +41,8 @@ export function createExclusionTable({ estimate }: SaleReport): Table {
   );
   return {
     title: 'Utgifter som inte dras av',
-    introduction: 'De här utgifterna ingår inte i punkt 4 eller 5, och deras kvitton är inte bifogade.',
+    introduction:
+      'De här utgifterna ingår inte i punkt 4 eller 5, och deras kvitton är inte bifogade.',
     columns: [
       { title: 'Åtgärd' },
       { title: 'Datum', width: 76 },

@@ -87,7 +87,9 @@ function listNotes({ estimate, volumes }: SaleReport, problemCount: number): str
 export function renderSummaryPage(report: SaleReport, problemCount: number): Html {
   const { home, estimate } = report;
   const gain = estimate.outcome?.gain ?? null;
-  const owners = home.owners.map(({ name, sharePct }) => `${name} ${formatSwedishPercentage(sharePct)}`);
+  const owners = home.owners.map(
+    ({ name, sharePct }) => `${name} ${formatSwedishPercentage(sharePct)}`,
+  );
   const subtitle = `Försäljning av bostad · Blankett ${getFormName(home)}`;
   const header = renderHeader(DOCUMENT_TITLE, joinParts([subtitle, getVolumeName(report, 0)]), [
     ...listHomeFacts(report),
@@ -97,7 +99,11 @@ export function renderSummaryPage(report: SaleReport, problemCount: number): Htm
     ['Upprättat', `${report.createdOn} med Stomme`],
   ]);
   const rows: Row[] = estimate.gainLines.map((line) => ({
-    cells: [String(line.point), describeGainLine(report, line), formatLineAmount(line, line.amount)],
+    cells: [
+      String(line.point),
+      describeGainLine(report, line),
+      formatLineAmount(line, line.amount),
+    ],
   }));
   const total = ['', getResultName(gain ?? 0), gain === null ? 'Ej beräknad' : formatAmount(gain)];
   return html`${header}

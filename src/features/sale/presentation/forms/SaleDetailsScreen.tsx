@@ -144,6 +144,12 @@ export function SaleDetailsScreen({
   );
 }
 
-function Lockable({ isLocked, children }: { isLocked: boolean; children: ReactNode }): ReactElement {
+function Lockable({
+  isLocked,
+  children,
+}: {
+  isLocked: boolean;
+  children: ReactNode;
+}): ReactElement {
   return <View style={{ pointerEvents: isLocked ? 'none' : 'auto' }}>{children}</View>;
 }

@@ -31,7 +31,11 @@ export function PdfCheckList({ check, saleYear }: PdfCheckListProps): ReactEleme
   const failedChecks = ENTRY_CHECKS.filter((name) => entryIds[name].length > 0);
   if (failedChecks.length === 0 && hasPrices && openQuestionCount === 0) {
     return (
-      <Banner tone="success" title={t('sale.pdf.allClear')} message={t('sale.pdf.allClearMessage')} />
+      <Banner
+        tone="success"
+        title={t('sale.pdf.allClear')}
+        message={t('sale.pdf.allClearMessage')}
+      />
     );
   }
   return (

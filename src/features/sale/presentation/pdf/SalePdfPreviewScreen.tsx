@@ -13,8 +13,8 @@ import { spacing } from '@/infrastructure/theme/metrics';
 
 import type { SalePdf } from '../../data/pdf/createSalePdf';
 
-export function SalePdfPreviewScreen({ route }: StaticScreenProps<SalePdf>): ReactElement {
-  const { volumeUris, problemCount } = route.params;
+export function SalePdfPreviewScreen({ route }: StaticScreenProps<{ pdf: SalePdf }>): ReactElement {
+  const { volumeUris, problemCount } = route.params.pdf;
   const navigation = useNavigation();
   const { files, PdfViewer, shareFile } = useServices();
   const [volumeIndex, setVolumeIndex] = useState(0);

@@ -30,7 +30,7 @@ export function SalePdfScreen({ route }: StaticScreenProps<{ saleYear: number }>
   const creation = useTask(async (task) => {
     const services = { files, printPdf, downloadAttachments };
     const pdf = await createSalePdf(ledger, services, home, saleYear, task);
-    navigation.navigate('SalePdfPreview', pdf);
+    navigation.navigate('SalePdfPreview', { pdf });
   });
 
   const footer = (

@@ -41,7 +41,9 @@ export function QuestionRow({ question, onPress }: QuestionRowProps): ReactEleme
         {...rowProps}
         role="checkbox"
         aria-checked={isAnswered}
-        leading={<Icon name={isAnswered ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />}
+        leading={
+          <Icon name={isAnswered ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />
+        }
         trailingIcon={null}
       >
         <Text variant="caption">{t('sale.review.redone.later', { year: String(laterYear) })}</Text>

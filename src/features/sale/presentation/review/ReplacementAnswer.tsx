@@ -26,7 +26,11 @@ const costSchema = z.object({
   }),
 });
 
-export function ReplacementAnswer({ entry, onType, onAnswer }: ReplacementAnswerProps): ReactElement {
+export function ReplacementAnswer({
+  entry,
+  onType,
+  onAnswer,
+}: ReplacementAnswerProps): ReactElement {
   const [asksCost, setAsksCost] = useState(false);
   const { control, handleSubmit } = useForm({
     defaultValues: { replacementCost: formatAmountOrZero(entry?.replacementCost ?? 0) },

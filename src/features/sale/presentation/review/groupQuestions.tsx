@@ -37,7 +37,11 @@ export function groupQuestions(
       header: (
         <>
           {index === 0 && (
-            <KindHeader kind={kind} questions={projects.length > 1 ? kindQuestions : []} onAsk={onAsk} />
+            <KindHeader
+              kind={kind}
+              questions={projects.length > 1 ? kindQuestions : []}
+              onAsk={onAsk}
+            />
           )}
           <ProjectHeader
             name={projectName ?? t('sale.review.noProject')}

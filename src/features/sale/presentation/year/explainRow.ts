@@ -56,7 +56,8 @@ export function explainRow(row: CostDeduction, rules: DeductionRules): string[] 
   if (row.exclusion !== null) return [describeExclusion(row.exclusion, rules)];
   const isSplit = row.improvementDeduction !== 0 && row.repairDeduction !== 0;
   const lines = [
-    netAmount !== entry.amount && t('sale.year.afterReductions', { amount: formatMoney(netAmount) }),
+    netAmount !== entry.amount &&
+      t('sale.year.afterReductions', { amount: formatMoney(netAmount) }),
     isSplit &&
       t('sale.year.split', {
         improvement: formatMoney(row.improvementDeduction),
