@@ -13,7 +13,9 @@ MEBIBYTE = 1024 * 1024
 class Settings(BaseSettings):
     """Read from the environment and from `.env`. `.env.example` describes each value."""
 
-    model_config = SettingsConfigDict(env_file=PROJECT_DIRECTORY / ".env", extra="ignore")
+    model_config = SettingsConfigDict(
+        env_file=PROJECT_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
+    )
 
     database_url: str = "postgresql://postgres@127.0.0.1:5432/stomme"
     attachment_directory: Path = PROJECT_DIRECTORY / "var" / "attachments"

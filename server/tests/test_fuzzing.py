@@ -1,3 +1,4 @@
+import pytest
 import schemathesis
 from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
@@ -20,11 +21,17 @@ CHECKS = [
 schema = schemathesis.openapi.from_path(OPENAPI_PATH)
 
 
+@pytest.fixture
+def shared_inviter(server):
+    """Serves all generated requests of one operation."""
+    return Device.create_home(server.client)
+
+
 @schema.parametrize()
 @settings(max_examples=30, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
-def test_generated_request_gets_a_documented_response(case, server):
+def test_generated_request_gets_a_documented_response(case, server, shared_inviter):
     # A valid token and home id take the request past authorization, to the route's own code.
-    inviter = Device.create_home(server.client)
+    inviter = Device.create_home(server.client) if case.method == "DELETE" else shared_inviter
     if case.path.startswith("/homes/"):
         case.path_parameters = {"id": inviter.home_id}
 

@@ -6,7 +6,6 @@ from tests.support.records import DATA_BY_TYPE, create_record
 
 VALID_RECORDS = {record_type: create_record(record_type) for record_type in DATA_BY_TYPE} | {
     "NUL": create_record(data={"recognizedText": "a\x00b"}),
-    "unpaired surrogate": create_record(data={"description": "Kök \ud83d"}),
     "emoji and escapes": create_record(data={"description": "🏠 \"'\\ {,} \n\u2028 %s :id NULL"}),
     "longest text": create_record(data={"recognizedText": "å" * 20_000}),
     "largest refund": create_record(data={"amount": -100_000_000_000}),
@@ -36,6 +35,7 @@ INVALID_RECORDS = {
     "amount as boolean": create_record(data={"amount": True}),
     "nonexistent day": create_record(data={"date": "2023-02-29"}),
     "description too long": create_record(data={"description": "x" * 2001}),
+    "unpaired surrogate": create_record(data={"description": "Kök \ud83d"}),
     "description as number": create_record(data={"description": 1}),
     "no owners": create_record("home", {"owners": []}),
     "NaN share": create_record(

@@ -3,9 +3,9 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Response
 
 from stomme_server.changes.cursor import CURSOR_PATTERN
-from stomme_server.changes.json_codec import OrjsonRoute
 from stomme_server.changes.pull import read_page
 from stomme_server.changes.push import push_records
+from stomme_server.changes.routing import OrjsonRoute
 from stomme_server.changes.schemas import MAX_BATCH_BYTES, ChangePage, PushRequest, PushResponse
 from stomme_server.cleanup import CleanupDependency
 from stomme_server.database import SessionDependency

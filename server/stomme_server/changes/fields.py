@@ -3,29 +3,11 @@
 from datetime import date
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, GetPydanticSchema
-from pydantic_core import core_schema
+from pydantic import AfterValidator, Field
 
 from stomme_server.schemas import MAX_SAFE_INTEGER
 
 MAX_AMOUNT = 100_000_000_000
-
-
-def define_text(max_length: int) -> GetPydanticSchema:
-    """Limits the length like `Field(max_length=...)`, but accepts unpaired surrogates.
-
-    JavaScript produces one when it truncates a string in the middle of an emoji.
-    """
-
-    def validate_text(value: object) -> str:
-        if not isinstance(value, str) or len(value) > max_length:
-            raise ValueError(f"Expected a string of at most {max_length} characters")
-        return value
-
-    return GetPydanticSchema(
-        lambda _type, _handler: core_schema.no_info_plain_validator_function(validate_text),
-        lambda _schema, _handler: {"type": "string", "maxLength": max_length},
-    )
 
 
 def check_day_exists(text: str) -> str:
@@ -35,9 +17,9 @@ def check_day_exists(text: str) -> str:
 
 RecordId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 ChangeId = Annotated[str, Field(pattern=r"^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$")]
-Name = Annotated[str, define_text(200)]
-Description = Annotated[str, define_text(2_000)]
-RecognizedText = Annotated[str, define_text(20_000)]
+Name = Annotated[str, Field(max_length=200)]
+Description = Annotated[str, Field(max_length=2_000)]
+RecognizedText = Annotated[str, Field(max_length=20_000)]
 Amount = Annotated[int, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT)]
 UnsignedAmount = Annotated[int, Field(ge=0, le=MAX_AMOUNT)]
 Count = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]

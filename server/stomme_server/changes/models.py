@@ -25,6 +25,5 @@ class Record(Base):
     change_id: Mapped[str]
     # Set on a live attachment record, and protects that file from cleanup.
     file_sha256: Mapped[str | None]
-    # The whole record as JSON text, which a pull returns without parsing. The jsonb type would
-    # refuse U+0000 and unpaired surrogates, and both occur in recognized text.
+    # The whole record as JSON. Text and not jsonb, so that a pull returns it without conversion.
     body: Mapped[str]

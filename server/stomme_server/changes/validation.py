@@ -1,8 +1,8 @@
 from typing import NamedTuple
 
+import orjson
 from pydantic import TypeAdapter, ValidationError
 
-from stomme_server.changes.json_codec import serialize_json
 from stomme_server.changes.records import SCHEMA_VERSION, LedgerRecord
 from stomme_server.changes.schemas import RejectedRecord, RejectionCode
 from stomme_server.errors import format_validation_errors
@@ -53,5 +53,5 @@ def validate_record(value: object) -> ValidRecord | RejectedRecord:
         updated_at=record.updated_at,
         change_id=record.change_id,
         file_sha256=record.data.sha256 if record.type == "attachment" and is_live else None,
-        body=serialize_json(value),
+        body=orjson.dumps(value).decode(),
     )

@@ -1,6 +1,3 @@
-"""orjson is several times faster than json, but refuses unpaired surrogates. json handles those."""
-
-import json
 from collections.abc import Callable, Coroutine
 from typing import Any
 
@@ -10,22 +7,19 @@ from fastapi import Request, Response
 from stomme_server.shares.auth import AuthenticateBeforeBodyRoute
 
 
-def serialize_json(value: object) -> str:
-    try:
-        return orjson.dumps(value).decode()
-    except orjson.JSONEncodeError:
-        return json.dumps(value)
-
-
 class OrjsonRequest(Request):
     async def json(self) -> Any:
         try:
             return orjson.loads(await self.body())
         except orjson.JSONDecodeError:
+            # orjson refuses a whole batch for one unpaired surrogate. The standard parser accepts
+            # it, so that validation rejects only that record.
             return await super().json()
 
 
 class OrjsonRoute(AuthenticateBeforeBodyRoute):
+    """Parses the body with orjson, which takes half the time of the standard parser."""
+
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
 
