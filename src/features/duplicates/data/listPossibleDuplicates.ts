@@ -13,8 +13,10 @@ export interface PossibleDuplicate {
 export function listPossibleDuplicates(database: Database, homeId: string): PossibleDuplicate[] {
   const costs = listCosts(database, homeId);
   const matcher = createDuplicateMatcher(costs);
-  return costs.flatMap((cost) => {
+  const duplicates: PossibleDuplicate[] = [];
+  for (const cost of costs) {
     const match = matcher.findMatch(cost);
-    return match === null ? [] : { entryId: cost.id, otherEntryId: match.id };
-  });
+    if (match !== null) duplicates.push({ entryId: cost.id, otherEntryId: match.id });
+  }
+  return duplicates;
 }

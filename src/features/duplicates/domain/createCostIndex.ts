@@ -1,34 +1,31 @@
-import type { DatePrecision } from '@/lib/calendarDate';
+import { groupBy } from '@/lib/groupBy';
 
-import { type CostFields, getPeriod, getToleranceDays, type Period } from './costFields';
+import { type CostFields, getToleranceDays, isComparable, type Period } from './costFields';
 
-interface IndexItem<Cost> {
+export interface DatedCost<Cost = CostFields> {
   cost: Cost;
+  amount: number;
   period: Period;
-}
-
-/** Costs of one import batch and precision, so that their first and last days ascend together. */
-interface Partition<Cost> {
-  importBatchId: string | null;
-  precision: DatePrecision;
-  items: IndexItem<Cost>[];
-}
-
-interface CostQuery<Cost> {
-  period: Period;
-  /** Null excludes nothing. */
-  excludedBatchId: string | null;
-  isAccepted: (cost: Cost) => boolean;
 }
 
 export interface CostIndex<Cost> {
-  /** Returns the first accepted cost under `amount` within `windowDays` of the query's period. */
-  find: (amount: number, windowDays: number, query: CostQuery<Cost>) => Cost | null;
+  /** Returns a comparable cost under `key` within `windowDays` of `candidate`, from another import. */
+  find: (key: number, windowDays: number, candidate: DatedCost) => Cost | null;
+}
+
+/** Each partition has one import batch and precision, so its first and last days ascend together. */
+function createPartitions<Item extends DatedCost>(items: Item[]): Item[][] {
+  if (items.length === 1) return [items];
+  items.sort((a, b) => a.period.firstDay - b.period.firstDay);
+  return [
+    ...groupBy(items, ({ cost }) => cost.datePrecision + (cost.importBatchId ?? '')).values(),
+  ];
 }
 
 /** Binary search for the first item whose period ends on or after `day`. */
-function findLowerBound(items: readonly IndexItem<unknown>[], day: number): number {
-  let [low, high] = [0, items.length];
+function findLowerBound(items: readonly DatedCost[], day: number): number {
+  let low = 0;
+  let high = items.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
     if ((items[middle]?.period.lastDay ?? day) < day) low = middle + 1;
@@ -37,55 +34,48 @@ function findLowerBound(items: readonly IndexItem<unknown>[], day: number): numb
   return low;
 }
 
-function findInPartition<Cost>(
-  { precision, items }: Partition<Cost>,
+function findInPartition<Cost extends CostFields>(
+  partition: readonly DatedCost<Cost>[],
   windowDays: number,
-  { period, isAccepted }: CostQuery<Cost>,
+  { cost, period }: DatedCost,
 ): Cost | null {
-  const toleranceDays = getToleranceDays(precision, period.precision, windowDays);
-  for (let index = findLowerBound(items, period.firstDay - toleranceDays); ; index += 1) {
-    const item = items[index];
+  const first = partition[0]?.cost;
+  if (!first || (first.importBatchId && first.importBatchId === cost.importBatchId)) return null;
+  const toleranceDays = getToleranceDays(first.datePrecision, period.precision, windowDays);
+  for (let index = findLowerBound(partition, period.firstDay - toleranceDays); ; index += 1) {
+    const item = partition[index];
     if (item === undefined || item.period.firstDay > period.lastDay + toleranceDays) return null;
-    if (isAccepted(item.cost)) return item.cost;
+    if (isComparable(cost, item.cost)) return item.cost;
   }
 }
 
-/** Indexes dated costs by amount and date. A lookup stays fast when thousands share an amount. */
+/** Indexes costs by an amount and by date. A lookup stays fast when thousands share an amount. */
 export function createCostIndex<Cost extends CostFields>(
-  costs: readonly Cost[],
-  listAmounts: (cost: Cost) => number[],
+  items: readonly DatedCost<Cost>[],
+  listKeys: (item: DatedCost<Cost>) => number[],
 ): CostIndex<Cost> {
-  const partitionsByAmount = new Map<number, Partition<Cost>[]>();
-
-  function addItem(amount: number, item: IndexItem<Cost>): void {
-    const { importBatchId = null, datePrecision: precision } = item.cost;
-    const partitions = partitionsByAmount.get(amount) ?? [];
-    const partition = partitions.find(
-      (other) => other.importBatchId === importBatchId && other.precision === precision,
-    );
-    if (partition) partition.items.push(item);
-    else partitions.push({ importBatchId, precision, items: [item] });
-    partitionsByAmount.set(amount, partitions);
+  const itemsByKey = new Map<number, DatedCost<Cost>[]>();
+  for (const item of items) {
+    for (const key of listKeys(item)) {
+      const keyItems = itemsByKey.get(key);
+      if (keyItems) keyItems.push(item);
+      else itemsByKey.set(key, [item]);
+    }
   }
+  // Built on first use, since most keys are never looked up.
+  const partitionsByKey = new Map<number, DatedCost<Cost>[][]>();
 
-  function find(amount: number, windowDays: number, query: CostQuery<Cost>): Cost | null {
-    for (const partition of partitionsByAmount.get(amount) ?? []) {
-      const { importBatchId } = partition;
-      if (importBatchId !== null && importBatchId === query.excludedBatchId) continue;
-      const cost = findInPartition(partition, windowDays, query);
-      if (cost !== null) return cost;
+  function find(key: number, windowDays: number, candidate: DatedCost): Cost | null {
+    const keyItems = itemsByKey.get(key);
+    if (keyItems === undefined) return null;
+    const partitions = partitionsByKey.get(key) ?? createPartitions(keyItems);
+    partitionsByKey.set(key, partitions);
+    for (const partition of partitions) {
+      const match = findInPartition(partition, windowDays, candidate);
+      if (match !== null) return match;
     }
     return null;
   }
 
-  for (const cost of costs) {
-    for (const amount of listAmounts(cost)) {
-      const period = getPeriod(cost);
-      if (period !== null) addItem(amount, { cost, period });
-    }
-  }
-  for (const partitions of partitionsByAmount.values()) {
-    for (const { items } of partitions) items.sort((a, b) => a.period.firstDay - b.period.firstDay);
-  }
   return { find };
 }

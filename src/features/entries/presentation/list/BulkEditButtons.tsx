@@ -1,3 +1,4 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { ReactElement } from 'react';
 
 import { useAction } from '@/components/hooks/useAction';
@@ -101,7 +102,9 @@ function EditButton<Value>({
       message: `${label}: ${valueLabel}`,
       confirmLabel: t('entries.selection.editConfirm'),
     });
-    if (isConfirmed) write();
+    if (!isConfirmed) return;
+    write();
+    void notificationAsync(NotificationFeedbackType.Success);
   });
   const findLabel = (value: Value): string | undefined =>
     options.find((option) => option.value === value)?.label;

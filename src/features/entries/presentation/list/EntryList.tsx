@@ -8,6 +8,7 @@ import { useContentPadding } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { useSyncRefreshControl } from '@/features/sync/presentation/useSyncRefreshControl';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedgerQuery } from '@/ledger/useLedger';
@@ -45,6 +46,7 @@ export function EntryList({
   const contentPadding = useContentPadding();
   const page = useEntryPage(filter, query);
   const selection = useEntrySelection(filter, query);
+  const refreshControl = useSyncRefreshControl();
   const deletion = useEntryDeletion();
   const duplicates = useLedgerQuery(listPossibleDuplicates, home.id);
   const duplicateIds = new Set(duplicates.map(({ entryId }) => entryId));
@@ -87,6 +89,7 @@ export function EntryList({
     <View style={styles.screen}>
       {page.entryCount === 0 && emptyState ? (
         <ScrollView
+          refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={[styles.emptyContent, contentPadding]}
@@ -96,6 +99,7 @@ export function EntryList({
       ) : (
         <GroupedEntryList
           page={page}
+          refreshControl={refreshControl}
           contentContainerStyle={contentPadding}
           ListHeaderComponent={listHeader}
           renderEntry={(entry) => (

@@ -3,6 +3,7 @@ import { type ReactElement, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TaskProgress } from '@/components/TaskProgress';
 import { Text } from '@/components/Text';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
@@ -13,6 +14,7 @@ import { MoveButton } from './MoveButton';
 import { TextButton } from './TextButton';
 import { ToolbarButton } from './ToolbarButton';
 import { useEntryDeletion } from './useEntryDeletion';
+import { useEntryMove } from './useEntryMove';
 import type { EntrySelection } from './useEntrySelection';
 
 /** The count of selected entries and what can be done with them. */
@@ -23,7 +25,19 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
   const deletion = useEntryDeletion(selection.stop);
   const entryIds = [...selection.selectedIds];
   const count = entryIds.length;
+  const move = useEntryMove(entryIds, selection.stop);
   const paddingBottom = Math.max(isAboveTabBar ? 0 : insets.bottom, spacing.margin);
+  if (move.isBusy) {
+    return (
+      <View style={[styles.bar, styles.progress, { paddingBottom }]}>
+        <TaskProgress
+          title={t('entries.move.downloading')}
+          fraction={move.fraction}
+          onCancel={move.cancel}
+        />
+      </View>
+    );
+  }
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <View style={styles.status}>
@@ -38,7 +52,7 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
       </View>
       <View role="toolbar" style={styles.toolbar}>
         <BulkEditButtons entryIds={entryIds} />
-        <MoveButton entryIds={entryIds} onMoved={selection.stop} />
+        <MoveButton count={count} onMove={move.run} />
         <ToolbarButton
           icon="trash-can-outline"
           label={t('common.delete')}
@@ -60,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.margin + spacing.tiny,
     paddingRight: spacing.margin,
   },
+  progress: { padding: spacing.margin },
   count: { flex: 1 },
   toolbar: { flexDirection: 'row', paddingHorizontal: spacing.tiny },
 }));

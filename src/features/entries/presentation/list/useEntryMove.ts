@@ -1,0 +1,35 @@
+import { useDialogs } from '@/components/hooks/useDialogs';
+import { type Task, useTask } from '@/components/hooks/useTask';
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { useAttachmentDownloader } from '@/features/sync/presentation/useAttachmentDownloader';
+import { t } from '@/infrastructure/localization/translate';
+import { useServices } from '@/infrastructure/services/useServices';
+import { getLocalPath } from '@/ledger/attachmentFiles';
+import { useLedger } from '@/ledger/useLedger';
+
+import { listEntryAttachments } from '../../data/listEntryAttachments';
+import { moveEntries } from '../../data/moveEntries';
+
+/** Moves entries once all their files are here, since the other home could not fetch them later. */
+export function useEntryMove(
+  entryIds: string[],
+  onMoved: () => void,
+): Task<[targetHomeId: string]> {
+  const ledger = useLedger();
+  const { files } = useServices();
+  const home = useCurrentHome();
+  const { showMessage } = useDialogs();
+  const downloadAttachments = useAttachmentDownloader();
+  return useTask(async (task, targetHomeId: string) => {
+    await downloadAttachments(listEntryAttachments(ledger.database, home.id, entryIds), task);
+    const count = listEntryAttachments(ledger.database, home.id, entryIds).filter(
+      (attachment) => files.findAttachmentUri(getLocalPath(attachment)) === null,
+    ).length;
+    if (count > 0) {
+      void showMessage(t('entries.move.missingTitle'), t('entries.move.missingMessage', { count }));
+      return;
+    }
+    moveEntries(ledger, home.id, targetHomeId, entryIds);
+    onMoved();
+  });
+}
