@@ -6,7 +6,7 @@ const SLOPE_STEP = 0.002;
 const ZERO_SLOPE_INDEX = MAX_SLOPE / SLOPE_STEP;
 const SLOPE_COUNT = 2 * ZERO_SLOPE_INDEX + 1;
 /** Bounds the number of pairs, so that the estimate is linear in the number of boxes. */
-const MAX_ANCHOR_COUNT = 40;
+const MAX_ANCHOR_COUNT = 32;
 /** In steps. Close neighbors are aligned at almost any slope, and do not vote. */
 const MAX_VOTE_RADIUS = 60;
 /** Exceeds the rounding error of the sums, so that a page without pairs is taken as straight. */

@@ -88,9 +88,11 @@ export function readAmountsWithLabels(line: ReceiptLine, lineIndex: number): Pri
   return groupByLabel(line).flatMap((run) => {
     const labelledToken = selectLabelledToken(run.label, run.tokens);
     return run.tokens.map((token): PrintedAmount => {
-      if (token !== labelledToken) return { ...token, role: 'item', label: run.label, lineIndex };
-      const label = addTrailingWords(run.label, line.folded.slice(token.end));
-      return { ...token, role: classifyLabel(label), label, lineIndex };
+      const { value, isNegative, isBare, start, end } = token;
+      const isLabelled = token === labelledToken;
+      const label = isLabelled ? addTrailingWords(run.label, line.folded.slice(end)) : run.label;
+      const role = isLabelled ? classifyLabel(label) : 'item';
+      return { value, isNegative, isBare, start, end, role, label, lineIndex };
     });
   });
 }

@@ -4,7 +4,6 @@ import { isReductionRole } from './amountRoles';
 import { REDUCTION_PATTERN, ROT_PATTERN } from './labelRules';
 import {
   isEqualWhenRounded,
-  isVatOnNet,
   listValues,
   STANDARD_GROSS_PER_VAT,
   sumParts,

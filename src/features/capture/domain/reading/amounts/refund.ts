@@ -3,6 +3,8 @@ import type { ReceiptLine } from '../text/receiptLines';
 import { normalizeLabel } from '../text/spelling';
 
 const MAX_TITLE_LENGTH = 48;
+/** Spares most cells the spelling correction, and still passes a title with one misread letter. */
+const TITLE_HINT = /[kc] ?r ?e|ed[il1]t|ret|tur|ater|kop|refund|godo/;
 const CREDIT_TITLE =
   /^(?:kopia )?(?:kredit ?(?:faktura|nota)|kreditering|retur ?kvitto|kvitto (?:retur|aterkop)|aterkops?kvitto|credit (?:note|invoice|memo)|refund receipt)(?: (?:nr|no|nummer|kopia|sida|av|datum))*$|\b(?:ab|hb) kredit(?:faktura|nota)\b/;
 const RETURN_TITLE = /^(?:retur|aterbetalning|refund|returbekraftelse|tillgodo(?:kvitto|nota))$/;
@@ -15,10 +17,18 @@ export interface RefundReading {
 }
 
 function listTitles(lines: readonly ReceiptLine[]): string[] {
-  return lines
-    .flatMap(({ cells }) => cells)
-    .filter(({ folded }) => folded.length <= MAX_TITLE_LENGTH && !/\d[.,]\d\d\b/.test(folded))
-    .map(({ folded }) => normalizeLabel(folded));
+  const titles: string[] = [];
+  for (const { cells } of lines) {
+    for (const { folded } of cells) {
+      if (
+        folded.length <= MAX_TITLE_LENGTH &&
+        TITLE_HINT.test(folded) &&
+        !/\d[.,]\d\d\b/.test(folded)
+      )
+        titles.push(normalizeLabel(folded));
+    }
+  }
+  return titles;
 }
 
 /** Decides whether the total that `sources` state is money back, which is often printed unsigned. */

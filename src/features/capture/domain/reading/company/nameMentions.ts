@@ -71,7 +71,7 @@ function findCellMentions(
 ): NameMention[] {
   const lineText = lines[lineIndex]?.folded ?? '';
   const hasPrice = PRICE.test(lineText);
-  if (hasPrice && !HAS_LEGAL_FORM.test(cell.text)) return [];
+  if (hasPrice ? !HAS_LEGAL_FORM.test(cell.text) : !/[a-z]/.test(cell.folded)) return [];
   const above = findCellInColumn(lines[lineIndex - 1], cell)?.text ?? '';
   const cellText = joinSpacedLetters(
     isWrappedName(above, cell.text) ? `${above} ${cell.text}` : cell.text,

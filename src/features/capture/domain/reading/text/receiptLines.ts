@@ -64,7 +64,7 @@ function createLine(boxes: TextBox[]): ReceiptLine {
     const printedText = truncateText(box.text, MAX_CELL_LENGTH)
       .normalize('NFKC')
       .replace(/[\u2010-\u2015\u2212]/g, '-')
-      .replace(/\s+/g, ' ')
+      .replace(/[\s\0]+/g, ' ')
       .trim();
     const text = repairLookAlikes(printedText);
     const folded = foldText(text);

@@ -6,6 +6,7 @@ const LETTER_BY_LOOK_ALIKE: Record<string, string> = {
   i: 'l',
   rn: 'm',
 };
+const MIN_WORD_LENGTH = 3;
 const MIN_INEXACT_WORD_LENGTH = 6;
 const MIN_TWO_ERROR_WORD_LENGTH = 12;
 
@@ -51,6 +52,7 @@ function hasTwoSubstitutions(key: string, labelKey: string): boolean {
 }
 
 function correctWord(word: string): string {
+  if (word.length < MIN_WORD_LENGTH) return word;
   const key = getLookAlikeKey(word);
   const exactWord = WORD_BY_KEY.get(key);
   if (exactWord || key.length < MIN_INEXACT_WORD_LENGTH) return exactWord ?? word;
