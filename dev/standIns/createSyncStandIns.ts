@@ -14,10 +14,13 @@ export interface SyncStandIns extends SyncServices, NetworkStandIns {
 export function createSyncStandIns(core: CoreServices): SyncStandIns {
   const isServerFake = new URLSearchParams(location.search).get('server') === 'fake';
   const server = isServerFake ? createMemoryServer(core) : null;
-  return {
+  const standIns = {
     ...createNetworkStandIns(server?.fetch ?? ((request) => fetch(request))),
     server,
     startTimer,
     serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000',
   };
+  // For browser tests and the console.
+  Object.assign(globalThis, { syncStandIns: standIns });
+  return standIns;
 }

@@ -1,6 +1,6 @@
 import type { TaskControl } from '@/lib/task';
 
-import { DISCOVERY_TARGET, type JobTarget } from '../domain/syncJob';
+import { DISCOVERY_TARGET, getJobKey, type JobTarget } from '../domain/syncJob';
 import { createJobQueue } from './createJobQueue';
 import { listSyncTargets, type SyncTarget } from './listSyncTargets';
 import type { JobResult } from './runJob';
@@ -37,16 +37,19 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   let session: AbortController | null = null;
   let cancelPoll: (() => void) | undefined;
 
-  function enqueueWork(): void {
-    for (const target of listTargets()) if (target.hasWork) queue.enqueue(target, WRITE_DELAY_MS);
+  function enqueueWork(targets = listTargets()): void {
+    for (const target of targets) if (target.hasWork) queue.enqueue(target, WRITE_DELAY_MS);
   }
 
-  function handleJobEnd({ homeId }: JobTarget, result: JobResult): void {
+  function handleJobEnd(ended: JobTarget, { outcome }: JobResult): void {
+    const targets = listTargets();
     // A new file concerns the home's other transport, and a discovery concerns its new homes.
-    for (const target of result.outcome === 'hasMore' ? listTargets() : []) {
-      if (homeId === null || target.homeId === homeId) queue.enqueue(target, 0);
+    for (const target of outcome === 'hasMore' ? targets : []) {
+      if (ended.homeId === null || target.homeId === ended.homeId) queue.enqueue(target, 0);
     }
-    enqueueWork();
+    // Writes during the attempt were not queued. A waiting job keeps its backoff.
+    const waitingKey = outcome === 'waiting' ? getJobKey(ended) : null;
+    enqueueWork(targets.filter((target) => getJobKey(target) !== waitingKey));
   }
 
   function schedulePoll(): void {
@@ -62,8 +65,13 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   }
 
   function handleConnectivity(isConnected: boolean): void {
-    if (isConnected === store.getState().isConnected) return;
-    store.setState({ isConnected });
+    const state = store.getState();
+    if (isConnected === state.isConnected) return;
+    // Failures without a connection say nothing about the server.
+    const jobs = Object.entries(state.jobs).filter(
+      ([, job]) => !isConnected || job.problem !== 'serverUnavailable',
+    );
+    store.setState({ isConnected, jobs: Object.fromEntries(jobs) });
     if (isConnected) requestSync();
   }
 

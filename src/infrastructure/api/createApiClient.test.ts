@@ -1,0 +1,47 @@
+import { ServerUnreachableError } from './apiErrors';
+import { createApiClient } from './createApiClient';
+
+const serverUrl = 'http://server.test';
+
+function fetchUntilAborted(request: Request): Promise<Response> {
+  return new Promise((_resolve, reject) => {
+    request.signal.addEventListener('abort', () => reject(new Error('Aborted')));
+  });
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('gives up on a server that does not answer', async () => {
+  jest.useFakeTimers();
+  const request = createApiClient({ serverUrl, fetch: fetchUntilAborted }, 'token').listMembers();
+
+  jest.advanceTimersByTime(15_000);
+
+  await expect(request).rejects.toThrow(ServerUnreachableError);
+});
+
+test('ends an open request when its signal aborts', async () => {
+  const controller = new AbortController();
+  const services = { serverUrl, fetch: fetchUntilAborted };
+  const request = createApiClient(services, 'token', controller.signal).listMembers();
+
+  controller.abort();
+
+  await expect(request).rejects.toThrow(ServerUnreachableError);
+});
+
+test("reports a proxy's error page by its status", async () => {
+  const fetch = async () => new Response('<h1>Bad Gateway</h1>', { status: 502 });
+
+  const request = createApiClient({ serverUrl, fetch }, 'token').listMembers();
+
+  await expect(request).rejects.toMatchObject({ status: 502, code: null });
+});
+
+test("does not take a Wi-Fi login page for the server's answer", async () => {
+  const fetch = async () => new Response('<h1>Log in</h1>');
+
+  const request = createApiClient({ serverUrl, fetch }, 'token').pullChanges('home', '');
+
+  await expect(request).rejects.toThrow(ServerUnreachableError);
+});
