@@ -35,3 +35,18 @@ export function formatOptionalAmount(amount: number | null): string {
 export function formatAmountOrZero(amount: number): string {
   return amount === 0 ? '' : formatOptionalAmount(amount);
 }
+
+/** Text to a whole number from `min` to `max`. An empty field gives null. */
+export function createOptionalIntegerSchema(
+  min: number,
+  max: number,
+): z.ZodType<number | null, string> {
+  const isInRange = (text: string): boolean => /^\d+$/.test(text) && +text >= min && +text <= max;
+  return z
+    .string()
+    .trim()
+    .refine((text) => text === '' || isInRange(text), {
+      error: () => t('common.validation.integer', { min, max }),
+    })
+    .transform((text) => (text === '' ? null : Number(text)));
+}

@@ -1,7 +1,6 @@
-import { getAmountAfterRot } from '@/features/entries/domain/entryAmounts';
+import { type EntryTotals, sumEntries } from '@/features/entries/domain/entryTotals';
 import type { Entry } from '@/ledger/records';
 import { getYear } from '@/lib/calendarDate';
-import { sumAmounts } from '@/lib/money';
 
 export interface SpendingEntry extends Pick<
   Entry,
@@ -23,10 +22,7 @@ export interface Breakdown {
   unassignedAmount: number | null;
 }
 
-export interface SpendingSummary {
-  amount: number;
-  amountAfterRot: number;
-  entryCount: number;
+export interface SpendingSummary extends EntryTotals {
   incompleteCount: number;
   /** Oldest first, with the years between them. */
   years: { year: number; amount: number }[];
@@ -88,9 +84,7 @@ export function summarizeSpending(
 ): SpendingSummary {
   const amountByYear = sumByKey(entries, ({ date }) => (date === null ? null : getYear(date)));
   return {
-    amount: sumAmounts([...amountByYear.values()]),
-    amountAfterRot: sumAmounts(entries.map(getAmountAfterRot)),
-    entryCount: entries.length,
+    ...sumEntries(entries),
     incompleteCount: entries.filter((entry) => entry.status === 'incomplete').length,
     years: listYearTotals(amountByYear),
     undatedAmount: amountByYear.get(null) ?? null,

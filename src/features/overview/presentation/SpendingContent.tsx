@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { BarChart } from '@/components/BarChart';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { SummaryCard } from '@/components/SummaryCard';
+import { TotalsCard } from '@/features/entries/presentation/TotalsCard';
 import { t } from '@/infrastructure/localization/translate';
 import { formatMoney } from '@/lib/money';
 
@@ -26,18 +26,7 @@ export function SpendingContent({ summary }: { summary: SpendingSummary }): Reac
 
   return (
     <>
-      <SummaryCard
-        label={t('overview.total')}
-        figure={formatMoney(summary.amount)}
-        statistics={[
-          {
-            label: t('overview.ofWhichRot'),
-            value: formatMoney(summary.amount - summary.amountAfterRot),
-          },
-          { label: t('overview.afterRot'), value: formatMoney(summary.amountAfterRot) },
-          { label: t('overview.entries'), value: String(summary.entryCount) },
-        ]}
-      />
+      <TotalsCard label={t('overview.total')} totals={summary} />
       {summary.incompleteCount > 0 && (
         <Banner
           title={t('overview.incomplete', { count: summary.incompleteCount })}

@@ -55,7 +55,12 @@ export default {
   },
   placeholderHome: { name: 'My home', ownerName: 'Me' },
   readOnly: 'This home is read-only. You can view and export it.',
+  deletedRecord: {
+    title: 'This has been deleted',
+    message: 'It was deleted on another device. Its entries are kept.',
+  },
   validation: {
+    integer: 'Enter a whole number from %{min} to %{max}.',
     amount: 'Enter an amount such as 1 250 or 249,50.',
     name: 'Enter a name.',
     year: 'Enter a year with four digits.',

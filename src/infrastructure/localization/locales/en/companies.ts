@@ -1,1 +1,26 @@
-export default {};
+export default {
+  add: 'Add company',
+  formTitle: 'Company',
+  search: 'Search companies',
+  name: 'Name',
+  phone: 'Phone',
+  orgNumber: 'Org. number',
+  total: 'Total with this company',
+  call: 'Call %{phone}',
+  callFailed: 'This device could not start the call.',
+  addPhone: 'Add phone number',
+  noEntries: 'No entries with this company yet.',
+  delete: 'Delete company',
+  deleteMessage: 'Its entries and receipts are kept, but need a company again to be complete.',
+  empty: {
+    title: 'No companies yet',
+    message: 'The shops and tradespeople on your receipts gather here, with a number to call.',
+  },
+  merge: {
+    action: 'Merge with another spelling',
+    title: 'Which is the same company?',
+    question: 'Merge the companies?',
+    message: 'The entries of %{otherName} move to %{name}, and that spelling is removed.',
+    confirm: 'Merge',
+  },
+};

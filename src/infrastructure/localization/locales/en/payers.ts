@@ -1,1 +1,14 @@
-export default {};
+export default {
+  allYears: 'All years',
+  total: 'Paid after reductions',
+  paidAgainstShare: 'Paid %{paid} · owns %{share}',
+  unassigned: 'No payer yet',
+  toEvenOut: 'To even it out',
+  settlement: '%{from} pays %{amount} to %{to}.',
+  even: 'Everyone has paid their share',
+  note: 'Counted on what was really paid, after ROT and other reductions. The mark on a bar is the ownership share.',
+  empty: {
+    title: 'No payments yet',
+    message: 'When you have entries, you see here what each owner has paid against their share.',
+  },
+};

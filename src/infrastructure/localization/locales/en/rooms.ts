@@ -1,1 +1,31 @@
-export default {};
+export default {
+  add: 'Add room',
+  formTitle: 'Room',
+  name: 'Name',
+  total: 'Spent on this room',
+  noEntries: 'No work is recorded for this room yet.',
+  delete: 'Delete room',
+  deleteMessage:
+    'Its entries and receipts are kept, without a room. Its paint records are deleted.',
+  empty: {
+    title: 'No rooms yet',
+    message: 'See what each room has cost, and remember which paint you used.',
+  },
+  paint: {
+    title: 'Paint',
+    add: 'Add paint',
+    colourCode: 'Colour code',
+    colourCodeHint: 'An NCS code or a name, such as NCS S 0502-Y.',
+    colourCodeMissing: 'Enter a colour code or name.',
+    brand: 'Brand',
+    gloss: 'Gloss',
+    glossValue: 'gloss %{gloss}',
+    surface: 'Surface',
+    surfaceHint: 'Such as walls, ceiling or trim.',
+    receipt: 'Receipt',
+    chooseReceipt: 'Choose receipt',
+    unlinkReceipt: 'Unlink the receipt',
+    delete: 'Delete paint',
+    deleteMessage: 'A linked receipt is kept.',
+  },
+};

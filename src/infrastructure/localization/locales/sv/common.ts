@@ -57,7 +57,12 @@ export default {
   },
   placeholderHome: { name: 'Mitt hem', ownerName: 'Jag' },
   readOnly: 'Bostaden är skrivskyddad. Du kan läsa och exportera den.',
+  deletedRecord: {
+    title: 'Det här har raderats',
+    message: 'Det raderades på en annan enhet. Utgifterna finns kvar.',
+  },
   validation: {
+    integer: 'Skriv ett heltal från %{min} till %{max}.',
     amount: 'Skriv ett belopp, till exempel 1 250 eller 249,50.',
     name: 'Skriv ett namn.',
     year: 'Skriv ett årtal med fyra siffror.',

@@ -1,3 +1,45 @@
 import type en from '../en/projects';
 
-export default {} satisfies typeof en;
+export default {
+  add: 'Lägg till projekt',
+  formTitle: 'Projekt',
+  name: 'Namn',
+  year: 'År',
+  budget: 'Budget',
+  stateLabel: 'Status',
+  state: {
+    planned: 'Planerat',
+    ongoing: 'Pågår',
+    done: 'Klart',
+  },
+  section: {
+    planned: 'Planerade',
+    ongoing: 'Pågående',
+    done: 'Klara',
+  },
+  paidAfterRot: 'Betalt efter ROT',
+  beforeRot: 'Före ROT',
+  budgetTitle: 'Budget mot betalt efter ROT',
+  listNote: 'Belopp och staplar visar det som är betalt efter ROT.',
+  noBudget: 'Ingen budget',
+  remainingOfBudget: '%{amount} kvar av %{budget}',
+  overBudget: '%{amount} över budgeten på %{budget}',
+  addEntry: 'Lägg till en utgift',
+  noEntries: 'Inga utgifter i projektet än.',
+  delete: 'Radera projektet',
+  deleteMessage: 'Utgifter och kvitton finns kvar, utan projekt.',
+  empty: {
+    title: 'Inga projekt än',
+    message: 'Samla kvittona för en renovering och följ den mot en budget.',
+  },
+  plans: {
+    total: 'Planerat de närmaste tio åren',
+    perYear: 'Budget per år',
+    add: 'Planera ett projekt',
+    start: 'Starta',
+    overdue: 'Försenade',
+    undated: 'Utan år',
+    emptyTitle: 'Inget planerat',
+    emptyMessage: 'Ge ett projekt ett år och en budget, så ser du vad de kommande åren kostar.',
+  },
+} satisfies typeof en;
