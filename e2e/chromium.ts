@@ -13,9 +13,8 @@ export const QUIET_CHROMIUM_FLAGS = [
 
 /** Returns `CHROMIUM_PATH`, or the `chromium` on `PATH`. */
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((path) => join(path, 'chromium'));
+  const searchPath: string = process.env.PATH ?? '';
+  const candidates = searchPath.split(delimiter).map((path) => join(path, 'chromium'));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('No chromium on PATH; install it or set CHROMIUM_PATH');
   return executablePath;

@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
-import { setLanguage } from '@/infrastructure/localization/translate';
+import { setLanguage, t } from '@/infrastructure/localization/translate';
 
 const PREVIEW_START_TIME = new Date('2027-01-10T12:00:00Z');
 
@@ -31,4 +31,10 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Leaves a detail screen by its back button, or a form by its close button. */
+export async function goBack(page: Page): Promise<void> {
+  const backOrClose = new RegExp(`back$|^${t('common.close')}$`, 'i');
+  await page.getByLabel(backOrClose).filter({ visible: true }).last().click();
 }
