@@ -31,8 +31,7 @@ export interface ImportPlan {
   addedRows: PlannedRow[];
   skippedCount: number;
   flaggedCount: number;
-  /** True while rows name no payer and the user has not said who paid. */
-  needsPayer: boolean;
+  hasRowsWithoutPayer: boolean;
 }
 
 /** A fingerprint with a missing part is too weak alone, so the description must agree as well. */
@@ -112,7 +111,7 @@ export function planImport(draft: ImportDraft, savedEntries: readonly SavedEntry
     addedRows,
     skippedCount: rows.filter((row) => row.outcome === 'skipped').length,
     flaggedCount: addedRows.filter((row) => row.possibleDuplicate !== null).length,
-    needsPayer: draft.defaultPayer === null && addedRows.some(lacksPayer),
+    hasRowsWithoutPayer: addedRows.some(lacksPayer),
   };
 }
 

@@ -1,3 +1,5 @@
+import { sumAmounts } from '@/lib/money';
+
 import type { ImportPlan, PlannedRow } from './planImport';
 import type { Doubt } from './rows/importRow';
 
@@ -15,7 +17,7 @@ interface RowItem {
 
 export type PreviewItem =
   | RowItem
-  | { type: 'heading'; key: string; section: PreviewSection; count: number }
+  | { type: 'heading'; key: string; section: PreviewSection; count: number; total?: number }
   | { type: 'showAll'; key: string; section: PreviewSection; count: number };
 
 /** A section shows this many items until the user expands it. */
@@ -49,9 +51,10 @@ export function listPreviewItems(
         isFirst: index === 0,
         isLast: index === count - 1,
       }));
+    const total = section === 'rows' ? sumAmounts(plan.addedRows.map((row) => row.values.amount ?? 0)) : undefined;
     const showAll = { type: 'showAll', key: `showAll:${section}`, section, count } as const;
     return [
-      { type: 'heading', key: section, section, count },
+      { type: 'heading', key: section, section, count, total },
       ...items,
       ...(isCollapsed ? [showAll] : []),
     ];

@@ -3,13 +3,20 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import { type Column, filterByRole } from '../mapping/columns';
 import { listFilledCells, type SheetRow } from '../tables/sheet';
 import type { Table } from '../tables/table';
-import { type DateCell, type DateReading, readDateColumn } from '../values/dateColumn';
-import type { DateOrder } from '../values/parseDate';
+import { type DateCell, type DateChoice, type DateReading, readDateColumn } from '../values/dateColumn';
+import type { DateOrder, ParsedDate } from '../values/parseDate';
 import { type Doubt, joinCells } from './importRow';
 
+/** A date that fits two orders, as an example for its column. */
+export interface AmbiguousDate {
+  text: string;
+  choices: DateChoice[];
+}
+
 export interface RowDate {
-  reading: DateReading | null;
+  reading: ParsedDate | null;
   doubt: Doubt | null;
+  ambiguity?: AmbiguousDate;
 }
 
 const YEAR_PATTERN = /^(?:19|20)\d\d$/;
@@ -41,8 +48,8 @@ function composeDateText(row: SheetRow, columns: readonly Column[], year: number
 function findDoubt(text: string, reading: DateReading | null, today: CalendarDate): Doubt | null {
   const field = 'date';
   if (reading === null) return text === '' ? null : { field, reason: 'unreadable', text };
-  if (reading.alternative) {
-    return { field, reason: 'ambiguousDate', text, alternativeDate: reading.alternative };
+  if (reading.choices) {
+    return { field, reason: 'ambiguousDate', text, alternativeDate: reading.choices[1] };
   }
   if (reading.date > today) return { field, reason: 'futureDate', text };
   return reading.isApproximate ? { field, reason: 'interpreted', text } : null;
@@ -69,8 +76,10 @@ export function readDates(
     if (onlyColumn) return { text: row.cells[onlyColumn.index] ?? '', context };
     return { text: composeDateText(row, columns, context.year), context };
   });
-  return readDateColumn(cells, dateOrder).map((reading, index) => ({
-    reading,
-    doubt: findDoubt(cells[index]?.text ?? '', reading, today),
-  }));
+  return readDateColumn(cells).map((columnReading, index) => {
+    const text = cells[index]?.text ?? '';
+    const choices = columnReading?.choices;
+    const reading = choices?.find((choice) => choice.order === dateOrder) ?? columnReading;
+    return { reading, doubt: findDoubt(text, reading, today), ambiguity: choices && { text, choices } };
+  });
 }

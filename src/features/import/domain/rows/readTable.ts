@@ -4,7 +4,6 @@ import { type Column, filterByField, type ImportField, type Mapping } from '../m
 import type { ImportContext } from '../mapping/suggestMapping';
 import type { SheetRow } from '../tables/sheet';
 import type { Table } from '../tables/table';
-import type { DateReading } from '../values/dateColumn';
 import { parseAmount } from '../values/parseAmount';
 import type { DateOrder } from '../values/parseDate';
 import { parseDeductionClass } from '../values/parseDeductionClass';
@@ -12,7 +11,7 @@ import { findOwner, parsePayer, type Payer } from '../values/parsePayer';
 import { createAmountReader, type RowAmounts } from './createAmountReader';
 import { type ImportRow, joinCells } from './importRow';
 import { markOmissions } from './markOmissions';
-import { readDates } from './readDates';
+import { type AmbiguousDate, readDates } from './readDates';
 
 /** What the user can change about a table. Null leaves the choice to the values. */
 export interface TableSettings {
@@ -24,8 +23,9 @@ export interface TableSettings {
 export interface TableReading {
   rows: ImportRow[];
   isSignFlipped: boolean;
+  hasNegativeAmounts: boolean;
   /** An example of the dates that fit two orders, if there are any. */
-  ambiguousDate: (DateReading & { text: string }) | null;
+  ambiguousDate: AmbiguousDate | undefined;
 }
 
 const DITTO_PATTERN = /^(?:-? ?(?:["”〃]|''|\|\||ii) ?-?|dito|ditto|samma|same)$/i;
@@ -140,7 +140,10 @@ export function readTable(
   });
   markOmissions(table, rows.slice(titleCount), mapping);
 
-  const { reading, doubt } = dates.slice(titleCount).find((date) => date.reading?.orders) ?? {};
-  const ambiguousDate = reading && doubt ? { ...reading, text: doubt.text } : null;
-  return { rows, isSignFlipped, ambiguousDate };
+  return {
+    rows,
+    isSignFlipped,
+    hasNegativeAmounts: bodyAmounts.some(({ cost }) => cost !== null && cost < 0),
+    ambiguousDate: dates.slice(titleCount).find((date) => date.ambiguity)?.ambiguity,
+  };
 }

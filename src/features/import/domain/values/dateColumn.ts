@@ -10,11 +10,11 @@ import {
   type ParsedDate,
 } from './parseDate';
 
+export type DateChoice = ParsedDate & { order: DateOrder };
+
 export interface DateReading extends ParsedDate {
-  /** The other date that the text can mean, when the column does not settle the order. */
-  alternative?: ParsedDate;
-  /** The orders that give `date` and `alternative`. */
-  orders?: [DateOrder, DateOrder];
+  /** Both dates that the text can mean, when the column does not settle the order. */
+  choices?: [DateChoice, DateChoice];
 }
 
 export interface DateCell {
@@ -64,17 +64,11 @@ function readDate(cell: DateCell, { order, alternativeOrder }: OrderChoice): Dat
   if (!alternativeOrder) return parsed;
   const alternative = parseDate(cell.text, alternativeOrder, cell.context);
   if (!parsed || !alternative || parsed.date === alternative.date) return parsed ?? alternative;
-  return { ...parsed, alternative, orders: [order, alternativeOrder] };
+  return { ...parsed, choices: [{ ...parsed, order }, { ...alternative, order: alternativeOrder }] };
 }
 
-/**
- * Reads a column of dates in the one order that fits most of them. `chosenOrder` is the user's
- * answer where the column allows two.
- */
-export function readDateColumn(
-  rawCells: readonly DateCell[],
-  chosenOrder: DateOrder | null = null,
-): (DateReading | null)[] {
+/** Reads a column of dates in the one order that fits most of them. */
+export function readDateColumn(rawCells: readonly DateCell[]): (DateReading | null)[] {
   const cells = rawCells.map(({ text, context }) => {
     if (ISO_DATE_PATTERN.test(text)) return { text, context, separator: null };
     const normalizedText = text.length > MAX_DATE_TEXT_LENGTH ? '' : normalizeDateText(text);
@@ -84,11 +78,7 @@ export function readDateColumn(
   for (const [separator, group] of groupBy(cells, (cell) => cell.separator)) {
     if (separator !== null) choices.set(separator, chooseOrder(separator, group));
   }
-  return cells.map((cell) => {
-    const reading = readDate(cell, choices.get(cell.separator) ?? { order: 'ymd' });
-    const isSettled = chosenOrder !== null && reading?.orders?.includes(chosenOrder);
-    return isSettled ? parseDate(cell.text, chosenOrder, cell.context) : reading;
-  });
+  return cells.map((cell) => readDate(cell, choices.get(cell.separator) ?? { order: 'ymd' }));
 }
 
 /** A day far enough ahead that every two-digit year counts, for tests of a text's form alone. */

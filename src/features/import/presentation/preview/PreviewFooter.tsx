@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Footer, FooterCaption } from '@/components/Footer';
+import { useSheet } from '@/components/hooks/useSheet';
+import { OptionSheet } from '@/components/OptionSheet';
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { joinDetails } from '@/infrastructure/localization/format';
+import { t } from '@/infrastructure/localization/translate';
+
+import type { ImportDraft } from '../../domain/draft';
+import type { ImportPlan } from '../../domain/planImport';
+import { listPayerOptions } from './describeRows';
+
+interface PreviewFooterProps {
+  draft: ImportDraft;
+  plan: ImportPlan;
+  isBusy: boolean;
+  onConfirm: (draft: ImportDraft) => void;
+}
+
+/** The import button. It first asks who paid, if that is needed and still unanswered. */
+export function PreviewFooter({ draft, plan, isBusy, onConfirm }: PreviewFooterProps): ReactElement {
+  const { isReadOnly } = useCurrentHome();
+  const payerSheet = useSheet();
+  const { skippedCount, flaggedCount } = plan;
+  const count = plan.addedRows.length;
+  const payerOptions = listPayerOptions(draft.context.owners);
+  const needsPayer = plan.hasRowsWithoutPayer && draft.defaultPayer === null;
+  const summary = joinDetails([
+    skippedCount > 0 && t('import.section.skipped', { count: skippedCount }),
+    flaggedCount > 0 && t('import.section.duplicates', { count: flaggedCount }),
+    count > 0 && t('import.undoWindow'),
+  ]);
+  const caption = isReadOnly ? t('common.readOnly') : summary.replace(/^./, (first) => first.toUpperCase());
+
+  function confirmWithPayer(value: string): void {
+    const defaultPayer = payerOptions.find((option) => option.value === value)?.payer ?? null;
+    onConfirm({ ...draft, defaultPayer });
+  }
+
+  return (
+    <Footer>
+      {caption !== '' && <FooterCaption>{caption}</FooterCaption>}
+      <Button
+        label={count === 0 ? t('import.nothingNew') : t('import.confirm', { count })}
+        isBusy={isBusy}
+        isDisabled={count === 0 || isReadOnly}
+        onPress={needsPayer ? payerSheet.open : () => onConfirm(draft)}
+      />
+      <OptionSheet
+        controller={payerSheet}
+        title={t('import.payer.title')}
+        options={payerOptions}
+        onSelect={confirmWithPayer}
+      />
+    </Footer>
+  );
+}
