@@ -6,9 +6,9 @@ import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, type Payment } from '@/ledger/
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 import { truncateText } from '@/lib/text';
 
+import { listSavedEntries } from './listSavedEntries';
 import type { ImportDraft } from '../domain/draft';
 import { lacksPayer, planImport, type PlannedRow } from '../domain/planImport';
-import { listSavedEntries } from './listSavedEntries';
 
 export interface ImportResult {
   /** Null when every row was skipped, so that nothing was written. */

@@ -5,11 +5,11 @@ import type { IncomingFile } from '@/infrastructure/services/captureServices';
 import { MAX_FILE_BYTES } from '@/ledger/records';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
+import { convertSheetsToDraft, readSpreadsheet } from './readSpreadsheet';
 import type { ImportDraft } from '../domain/draft';
 import { ImportError } from '../domain/importError';
 import { convertPagesToSheet } from '../domain/layout/convertPagesToSheet';
 import type { ImportContext } from '../domain/mapping/suggestMapping';
-import { convertSheetsToDraft, readSpreadsheet } from './readSpreadsheet';
 
 /** The share of the progress bar that text recognition fills. */
 const RECOGNITION_SHARE = 0.6;

@@ -4,11 +4,11 @@ import { advanceTask, type TaskControl } from '@/lib/task';
 
 import { createDraft, createDraftTable, type DraftTable, type ImportDraft } from '../domain/draft';
 import { ImportError } from '../domain/importError';
+import type { SourceSheets } from './workbook/readWorkbook';
 import type { ImportContext } from '../domain/mapping/suggestMapping';
 import { findTables } from '../domain/tables/findTables';
 import { parseCsv } from '../domain/tables/parseCsv';
 import { assertFilledRowCount, assertSheetLimits } from '../domain/tables/sheet';
-import type { SourceSheets } from './workbook/readWorkbook';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of `.xls` files and of password-protected `.xlsx` files. */

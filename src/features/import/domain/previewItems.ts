@@ -51,7 +51,10 @@ export function listPreviewItems(
         isFirst: index === 0,
         isLast: index === count - 1,
       }));
-    const total = section === 'rows' ? sumAmounts(plan.addedRows.map((row) => row.values.amount ?? 0)) : undefined;
+    const total =
+      section === 'rows'
+        ? sumAmounts(plan.addedRows.map((row) => row.values.amount ?? 0))
+        : undefined;
     const showAll = { type: 'showAll', key: `showAll:${section}`, section, count } as const;
     return [
       { type: 'heading', key: section, section, count, total },

@@ -48,9 +48,17 @@ export function ImportHistoryScreen(): ReactElement {
   if (imports.length === 0) {
     return (
       <Screen>
-        <EmptyState icon="history" title={t('import.history.emptyTitle')} message={t('import.history.emptyMessage')}>
+        <EmptyState
+          icon="history"
+          title={t('import.history.emptyTitle')}
+          message={t('import.history.emptyMessage')}
+        >
           {!home.isReadOnly && (
-            <Button icon="table-arrow-down" label={t('more.import')} onPress={() => navigation.navigate('Import')} />
+            <Button
+              icon="table-arrow-down"
+              label={t('more.import')}
+              onPress={() => navigation.navigate('Import')}
+            />
           )}
         </EmptyState>
       </Screen>

@@ -3,11 +3,11 @@ import { type ParsingOptions, read } from 'xlsx';
 import type { ImportSource } from '@/ledger/records';
 import { advanceTask, type TaskControl, TaskCancelledError } from '@/lib/task';
 
-import { ImportError } from '../../domain/importError';
-import { assertFilledRowCount, type Sheet } from '../../domain/tables/sheet';
 import { completeNumbersArchives } from './completeNumbersArchives';
 import { convertWorkbook } from './convertWorkbook';
 import { unzipWithLimit, zipUncompressed } from './unzipWithLimit';
+import { ImportError } from '../../domain/importError';
+import { assertFilledRowCount, type Sheet } from '../../domain/tables/sheet';
 
 export interface SourceSheets {
   source: ImportSource;

@@ -1,12 +1,12 @@
 import type { TextBox, TextPage } from '@/lib/textBox';
 
 import { ImportError } from '../importError';
-import { isHeaderRow, isValueCell } from '../tables/headerRow';
-import { cleanCell, isBlankRow, type Sheet } from '../tables/sheet';
 import { findColumnIndex, findColumnSpans } from './findColumnSpans';
 import { type CellLine, joinWrappedLines } from './joinWrappedLines';
 import { joinWords, listPageLines, type PageLine } from './pageLines';
 import { splitPhrases } from './splitPhrases';
+import { isHeaderRow, isValueCell } from '../tables/headerRow';
+import { cleanCell, isBlankRow, type Sheet } from '../tables/sheet';
 
 function isHeaderLine(phrases: readonly TextBox[]): boolean {
   return isHeaderRow(phrases.map((phrase) => phrase.text));

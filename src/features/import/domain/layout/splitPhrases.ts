@@ -1,9 +1,9 @@
 import type { TextBox } from '@/lib/textBox';
 import { mergeAdjacentBoxes } from '@/lib/textLines';
 
+import { getRight, joinWords, type PageLine } from './pageLines';
 import { isValueCell } from '../tables/headerRow';
 import { isDateText } from '../values/dateColumn';
-import { getRight, joinWords, type PageLine } from './pageLines';
 
 /** The most words in a date or an amount, as in `1 250 000,00 kr`. */
 const MAX_VALUE_WORD_COUNT = 4;

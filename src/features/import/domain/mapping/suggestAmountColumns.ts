@@ -1,11 +1,11 @@
 import type { Owner } from '@/ledger/records';
 import { ORE_PER_KRONA, sumAmounts } from '@/lib/money';
 
+import { type Column, filterByRole, type ImportField, isNumericColumn } from './columns';
 import type { HeaderRole } from '../tables/headerRoles';
 import type { Table } from '../tables/table';
 import { FOREIGN_CURRENCY_PATTERN, parseAmount } from '../values/parseAmount';
 import { findOwner } from '../values/parsePayer';
-import { type Column, filterByRole, type ImportField, isNumericColumn } from './columns';
 
 interface NumberColumn extends Column {
   /** The öre in each of the first rows, 0 where there is none. */

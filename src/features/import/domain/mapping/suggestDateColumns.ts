@@ -1,7 +1,7 @@
 import { type CalendarDate, getYear } from '@/lib/calendarDate';
 
-import { isDateText, readDateColumn } from '../values/dateColumn';
 import { type Column, filterByRole, isNumericColumn, measureShare } from './columns';
+import { isDateText, readDateColumn } from '../values/dateColumn';
 
 /** Plain numbers count as dates only within this many years of today. */
 const MAX_NUMERIC_DATE_AGE = 45;

@@ -1,11 +1,11 @@
 import type { Owner } from '@/ledger/records';
 import type { CalendarDate } from '@/lib/calendarDate';
 
-import type { Table } from '../tables/table';
 import { type Column, IMPORT_FIELDS, type ImportField, type Mapping } from './columns';
 import { suggestAmountColumns } from './suggestAmountColumns';
 import { suggestDateColumns } from './suggestDateColumns';
 import { suggestTextColumns } from './suggestTextColumns';
+import type { Table } from '../tables/table';
 
 export interface ImportContext {
   today: CalendarDate;

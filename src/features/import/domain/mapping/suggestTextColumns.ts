@@ -2,9 +2,6 @@ import { findChain } from '@/features/capture/domain/reading/company/rankNames';
 import type { Owner } from '@/ledger/records';
 import { foldText } from '@/lib/text';
 
-import { isValueCell } from '../tables/headerRow';
-import { parseDeductionClass } from '../values/parseDeductionClass';
-import { parsePayer } from '../values/parsePayer';
 import {
   type Column,
   filterByRole,
@@ -12,6 +9,9 @@ import {
   isBankStatement,
   measureShare,
 } from './columns';
+import { isValueCell } from '../tables/headerRow';
+import { parseDeductionClass } from '../values/parseDeductionClass';
+import { parsePayer } from '../values/parsePayer';
 
 const COMPANY_PATTERN =
   /\b(?:ab|hb|kb|aktiebolag|ltd|inc|llc|co|soner|sons)\b|firma|\.(?:se|com)\b|\w (?:bygg|vvs|el|ror|maleri|tak|plat|golv|snickeri|entreprenad)$/;

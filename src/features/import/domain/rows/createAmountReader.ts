@@ -1,5 +1,6 @@
 import { applySign, MAX_AMOUNT, ORE_PER_KRONA } from '@/lib/money';
 
+import { type Doubt, type DoubtReason, joinCells } from './importRow';
 import {
   type Column,
   filterByField,
@@ -10,7 +11,6 @@ import {
 import type { SheetRow } from '../tables/sheet';
 import type { Table } from '../tables/table';
 import { detectNumberFormat, FOREIGN_CURRENCY_PATTERN, parseAmount } from '../values/parseAmount';
-import { type Doubt, type DoubtReason, joinCells } from './importRow';
 
 export interface RowAmounts {
   /** With the sign that the file gives it. */

@@ -1,11 +1,11 @@
 import { ORE_PER_KRONA } from '@/lib/money';
 import { foldText } from '@/lib/text';
 
+import type { ImportRow, Omission } from './importRow';
 import { isRepeatedHeader, type Mapping } from '../mapping/columns';
 import { isValueCell } from '../tables/headerRow';
 import { listFilledCells } from '../tables/sheet';
 import type { Table } from '../tables/table';
-import type { ImportRow, Omission } from './importRow';
 
 const TOTAL_WORD =
   '(?:(?:del|total|slut|ars|manads|grand |sub ?-?)?(?:summa|summor|total[at]?|totals|sum)|s:a|tot|sammanlagt|summering|total(?:kostnad|belopp|pris)(?:en|et)?)';

@@ -1,11 +1,16 @@
 import type { CalendarDate } from '@/lib/calendarDate';
 
+import { type Doubt, joinCells } from './importRow';
 import { type Column, filterByRole } from '../mapping/columns';
 import { listFilledCells, type SheetRow } from '../tables/sheet';
 import type { Table } from '../tables/table';
-import { type DateCell, type DateChoice, type DateReading, readDateColumn } from '../values/dateColumn';
+import {
+  type DateCell,
+  type DateChoice,
+  type DateReading,
+  readDateColumn,
+} from '../values/dateColumn';
 import type { DateOrder, ParsedDate } from '../values/parseDate';
-import { type Doubt, joinCells } from './importRow';
 
 /** A date that fits two orders, as an example for its column. */
 export interface AmbiguousDate {
@@ -80,6 +85,10 @@ export function readDates(
     const text = cells[index]?.text ?? '';
     const choices = columnReading?.choices;
     const reading = choices?.find((choice) => choice.order === dateOrder) ?? columnReading;
-    return { reading, doubt: findDoubt(text, reading, today), ambiguity: choices && { text, choices } };
+    return {
+      reading,
+      doubt: findDoubt(text, reading, today),
+      ambiguity: choices && { text, choices },
+    };
   });
 }

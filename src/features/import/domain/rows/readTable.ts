@@ -1,5 +1,9 @@
 import type { Owner } from '@/ledger/records';
 
+import { createAmountReader, type RowAmounts } from './createAmountReader';
+import { type ImportRow, joinCells } from './importRow';
+import { markOmissions } from './markOmissions';
+import { type AmbiguousDate, readDates } from './readDates';
 import { type Column, filterByField, type ImportField, type Mapping } from '../mapping/columns';
 import type { ImportContext } from '../mapping/suggestMapping';
 import type { SheetRow } from '../tables/sheet';
@@ -8,10 +12,6 @@ import { parseAmount } from '../values/parseAmount';
 import type { DateOrder } from '../values/parseDate';
 import { parseDeductionClass } from '../values/parseDeductionClass';
 import { findOwner, parsePayer, type Payer } from '../values/parsePayer';
-import { createAmountReader, type RowAmounts } from './createAmountReader';
-import { type ImportRow, joinCells } from './importRow';
-import { markOmissions } from './markOmissions';
-import { type AmbiguousDate, readDates } from './readDates';
 
 /** What the user can change about a table. Null leaves the choice to the values. */
 export interface TableSettings {

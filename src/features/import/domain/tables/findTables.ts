@@ -1,9 +1,9 @@
-import { isDateText } from '../values/dateColumn';
-import { isAmountText } from '../values/parseAmount';
 import { countHeaderRoles, createHeaderKey, isHeaderRow, isValueCell } from './headerRow';
 import { splitSideBySideTables, unpivotYearColumns } from './reshapeTable';
 import { countColumns, listFilledCells, type Sheet, type SheetRow } from './sheet';
 import type { Table } from './table';
+import { isDateText } from '../values/dateColumn';
+import { isAmountText } from '../values/parseAmount';
 
 /** Fewer dated amounts than this above the first header are export details, not a table. */
 const MIN_HEADERLESS_ROW_COUNT = 3;

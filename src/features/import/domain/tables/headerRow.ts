@@ -1,6 +1,6 @@
+import { classifyHeader, type HeaderRole } from './headerRoles';
 import { isDateText } from '../values/dateColumn';
 import { isAmountText } from '../values/parseAmount';
-import { classifyHeader, type HeaderRole } from './headerRoles';
 
 const KEY_ROLES = new Set<HeaderRole | null>([
   ...(['date', 'bookingDate', 'paymentDate', 'year', 'month'] as const),

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 
 import { ImportError } from '../importError';
-import { isDateText } from '../values/dateColumn';
-import { isAmountText } from '../values/parseAmount';
 import { countHeaderRoles } from './headerRow';
 import { cleanCell, isBlankRow, type Sheet } from './sheet';
+import { isDateText } from '../values/dateColumn';
+import { isAmountText } from '../values/parseAmount';
 
 /** A tie goes to the first, since a comma is also the decimal separator. */
 const DELIMITERS = [';', '\t', '|', ','];

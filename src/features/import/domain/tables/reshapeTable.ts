@@ -1,7 +1,7 @@
-import { isAmountText } from '../values/parseAmount';
 import { isHeaderRow, isValueCell } from './headerRow';
 import { isBlankRow, listFilledCells, type SheetRow } from './sheet';
 import type { Table } from './table';
+import { isAmountText } from '../values/parseAmount';
 
 const YEAR_PATTERN = /^(?:19|20)\d\d$/;
 

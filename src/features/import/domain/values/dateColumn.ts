@@ -64,7 +64,13 @@ function readDate(cell: DateCell, { order, alternativeOrder }: OrderChoice): Dat
   if (!alternativeOrder) return parsed;
   const alternative = parseDate(cell.text, alternativeOrder, cell.context);
   if (!parsed || !alternative || parsed.date === alternative.date) return parsed ?? alternative;
-  return { ...parsed, choices: [{ ...parsed, order }, { ...alternative, order: alternativeOrder }] };
+  return {
+    ...parsed,
+    choices: [
+      { ...parsed, order },
+      { ...alternative, order: alternativeOrder },
+    ],
+  };
 }
 
 /** Reads a column of dates in the one order that fits most of them. */

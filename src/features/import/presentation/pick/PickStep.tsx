@@ -14,9 +14,9 @@ import { t } from '@/infrastructure/localization/translate';
 import type { IncomingFile } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
 
-import type { ImportDraft } from '../../domain/draft';
 import { ScreenCamera } from './ScreenCamera';
 import { useFileReading } from './useFileReading';
+import type { ImportDraft } from '../../domain/draft';
 
 interface PickStepProps {
   sharedFile: IncomingFile | undefined;
@@ -51,7 +51,9 @@ export function PickStep({ sharedFile, onRead }: PickStepProps): ReactElement {
   if (isCameraOpen) {
     return (
       <ScreenCamera
-        onTakePhoto={(takePhoto) => task.run(() => takePhoto().finally(() => setIsCameraOpen(false)))}
+        onTakePhoto={(takePhoto) =>
+          task.run(() => takePhoto().finally(() => setIsCameraOpen(false)))
+        }
         onCancel={() => setIsCameraOpen(false)}
         onFailure={reportCameraFailure}
       />

@@ -18,7 +18,11 @@ interface ScreenCameraProps {
 }
 
 /** Photographs a spreadsheet on another screen. It has no torch, which would only add glare. */
-export function ScreenCamera({ onTakePhoto, onCancel, onFailure }: ScreenCameraProps): ReactElement {
+export function ScreenCamera({
+  onTakePhoto,
+  onCancel,
+  onFailure,
+}: ScreenCameraProps): ReactElement {
   const { Preview } = useServices().camera;
   const contentPadding = useContentPadding();
   const camera = useRef<CameraHandle>(null);
@@ -32,7 +36,12 @@ export function ScreenCamera({ onTakePhoto, onCancel, onFailure }: ScreenCameraP
   return (
     <View style={[styles.screen, contentPadding]}>
       <Viewfinder hint={t('import.camera.hint')} isSaving={false} torchButton={null}>
-        <Preview ref={camera} isTorchOn={false} onReady={() => setIsReady(true)} onFailure={onFailure} />
+        <Preview
+          ref={camera}
+          isTorchOn={false}
+          onReady={() => setIsReady(true)}
+          onFailure={onFailure}
+        />
       </Viewfinder>
       <Button
         icon="camera"

@@ -6,9 +6,9 @@ import type { IncomingFile } from '@/infrastructure/services/captureServices';
 import { useServices, useToday } from '@/infrastructure/services/useServices';
 import { TaskCancelledError, type TaskControl } from '@/lib/task';
 
+import { describeImportError } from './describeImportError';
 import { readImportFile } from '../../data/readImportFile';
 import type { ImportDraft } from '../../domain/draft';
-import { describeImportError } from './describeImportError';
 
 /** Resolves with no file when the user cancels. */
 export type FileSource = () => Promise<IncomingFile[]>;

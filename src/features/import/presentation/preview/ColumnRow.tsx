@@ -22,7 +22,8 @@ const LETTER_COUNT = 26;
 
 /** Returns `A` for 0 and `AA` for 26, as spreadsheets do. */
 function formatColumnLetter(index: number): string {
-  const prefix = index < LETTER_COUNT ? '' : formatColumnLetter(Math.floor(index / LETTER_COUNT) - 1);
+  const prefix =
+    index < LETTER_COUNT ? '' : formatColumnLetter(Math.floor(index / LETTER_COUNT) - 1);
   return prefix + String.fromCharCode('A'.charCodeAt(0) + (index % LETTER_COUNT));
 }
 
@@ -39,7 +40,8 @@ function createFieldOption(field: ImportField | null): Option<ImportField | null
 /** A column of the file with two of its values, and the field that it fills. */
 export function ColumnRow({ column, field, onSelect }: ColumnRowProps): ReactElement {
   const sheet = useSheet();
-  const name = column.header || t('import.columns.unnamed', { letter: formatColumnLetter(column.index) });
+  const name =
+    column.header || t('import.columns.unnamed', { letter: formatColumnLetter(column.index) });
   const label = getFieldLabel(field);
   return (
     <View style={styles.row}>

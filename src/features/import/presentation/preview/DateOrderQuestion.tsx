@@ -15,7 +15,11 @@ interface DateOrderQuestionProps {
 }
 
 /** Settles the order of day and month for a whole column, by one of its dates. */
-export function DateOrderQuestion({ example, order, onSelect }: DateOrderQuestionProps): ReactElement {
+export function DateOrderQuestion({
+  example,
+  order,
+  onSelect,
+}: DateOrderQuestionProps): ReactElement {
   return (
     <Banner
       tone={order === null ? 'warning' : 'info'}

@@ -58,7 +58,12 @@ export function FileCard({ draft, onChange }: FileCardProps): ReactElement {
               key={index}
               role="checkbox"
               aria-checked={table.isSelected}
-              leading={<Icon name={table.isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} />}
+              leading={
+                <Icon
+                  name={table.isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                  size={24}
+                />
+              }
               title={getTableName(draft, index)}
               subtitle={joinDetails([
                 formatRowCount([table]),

@@ -8,11 +8,11 @@ import { Note } from '@/components/Note';
 import { Section } from '@/components/Section';
 import { t } from '@/infrastructure/localization/translate';
 
-import { changeSettings, type ImportDraft } from '../../domain/draft';
-import type { TableSettings } from '../../domain/rows/readTable';
 import { ColumnRow } from './ColumnRow';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { getTableName } from './describeRows';
+import { changeSettings, type ImportDraft } from '../../domain/draft';
+import type { TableSettings } from '../../domain/rows/readTable';
 
 interface MappingSectionProps {
   draft: ImportDraft;
@@ -55,7 +55,10 @@ export function MappingSection({
   return (
     <Section title={isNamed ? t('import.columns.titleFor', { names }) : t('import.columns.title')}>
       {!hasAmount && (
-        <Banner title={t('import.columns.noAmountTitle')} message={t('import.columns.noAmountMessage')} />
+        <Banner
+          title={t('import.columns.noAmountTitle')}
+          message={t('import.columns.noAmountMessage')}
+        />
       )}
       <RowGroup>
         {shownColumns.map((column) => (

@@ -11,9 +11,9 @@ import { t } from '@/infrastructure/localization/translate';
 import { MIN_TOUCH_SIZE, spacing } from '@/infrastructure/theme/metrics';
 import { formatMoney } from '@/lib/money';
 
+import { describeSavedEntry, formatRowDate } from './describeRows';
 import type { PlannedRow } from '../../domain/planImport';
 import { listFilledCells } from '../../domain/tables/sheet';
-import { describeSavedEntry, formatRowDate } from './describeRows';
 
 interface PlannedRowViewProps {
   row: PlannedRow;
@@ -23,7 +23,12 @@ interface PlannedRowViewProps {
 }
 
 /** A row as the entry that it becomes, with a check box. A left-out row shows its cells instead. */
-export function PlannedRowView({ row, position, onOpen, onToggle }: PlannedRowViewProps): ReactElement {
+export function PlannedRowView({
+  row,
+  position,
+  onOpen,
+  onToggle,
+}: PlannedRowViewProps): ReactElement {
   const { values, outcome, omission, possibleDuplicate, doubts } = row;
   const isAdded = outcome === 'added';
   const color = isAdded ? 'text' : 'secondaryText';
@@ -36,9 +41,15 @@ export function PlannedRowView({ row, position, onOpen, onToggle }: PlannedRowVi
         }
       : {
           title,
-          subtitle: joinDetails([title !== values.company && values.company, formatRowDate(values)]),
+          subtitle: joinDetails([
+            title !== values.company && values.company,
+            formatRowDate(values),
+          ]),
           value: values.amount === null ? undefined : formatMoney(values.amount),
-          detail: values.rotAmount > 0 ? t('entries.rot', { amount: formatMoney(values.rotAmount) }) : undefined,
+          detail:
+            values.rotAmount > 0
+              ? t('entries.rot', { amount: formatMoney(values.rotAmount) })
+              : undefined,
         };
   if (outcome === 'skipped') return <ListRow {...texts} titleColor={color} valueColor={color} />;
 
@@ -46,7 +57,13 @@ export function PlannedRowView({ row, position, onOpen, onToggle }: PlannedRowVi
   return (
     <View style={styles.row}>
       <View style={styles.content}>
-        <ListRow {...texts} titleColor={color} valueColor={color} trailingIcon={null} onPress={onOpen}>
+        <ListRow
+          {...texts}
+          titleColor={color}
+          valueColor={color}
+          trailingIcon={null}
+          onPress={onOpen}
+        >
           {isAdded && doubts.length > 0 && (
             <View style={styles.badge}>
               <Badge label={t('import.check', { fields: doubtedFields.join(', ') })} />

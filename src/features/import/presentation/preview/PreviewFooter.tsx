@@ -8,9 +8,9 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
+import { listPayerOptions } from './describeRows';
 import type { ImportDraft } from '../../domain/draft';
 import type { ImportPlan } from '../../domain/planImport';
-import { listPayerOptions } from './describeRows';
 
 interface PreviewFooterProps {
   draft: ImportDraft;
@@ -20,7 +20,12 @@ interface PreviewFooterProps {
 }
 
 /** The import button. It first asks who paid, if that is needed and still unanswered. */
-export function PreviewFooter({ draft, plan, isBusy, onConfirm }: PreviewFooterProps): ReactElement {
+export function PreviewFooter({
+  draft,
+  plan,
+  isBusy,
+  onConfirm,
+}: PreviewFooterProps): ReactElement {
   const { isReadOnly } = useCurrentHome();
   const payerSheet = useSheet();
   const { skippedCount, flaggedCount } = plan;
@@ -32,7 +37,9 @@ export function PreviewFooter({ draft, plan, isBusy, onConfirm }: PreviewFooterP
     flaggedCount > 0 && t('import.section.duplicates', { count: flaggedCount }),
     count > 0 && t('import.undoWindow'),
   ]);
-  const caption = isReadOnly ? t('common.readOnly') : summary.replace(/^./, (first) => first.toUpperCase());
+  const caption = isReadOnly
+    ? t('common.readOnly')
+    : summary.replace(/^./, (first) => first.toUpperCase());
 
   function confirmWithPayer(value: string): void {
     const defaultPayer = payerOptions.find((option) => option.value === value)?.payer ?? null;

@@ -6,11 +6,11 @@ import { Section } from '@/components/Section';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 
-import { groupTablesByLayout, type ImportDraft } from '../../domain/draft';
-import type { ImportPlan } from '../../domain/planImport';
 import { isSamePayer, listPayerOptions } from './describeRows';
 import { FileCard } from './FileCard';
 import { MappingSection } from './MappingSection';
+import { groupTablesByLayout, type ImportDraft } from '../../domain/draft';
+import type { ImportPlan } from '../../domain/planImport';
 
 interface PreviewHeaderProps {
   draft: ImportDraft;

@@ -11,11 +11,11 @@ import { spacing } from '@/infrastructure/theme/metrics';
 import { formatMoney } from '@/lib/money';
 import { truncateText } from '@/lib/text';
 
+import { describeDoubt, formatRowPosition } from './describeRows';
+import { PlannedRowView } from './PlannedRowView';
 import type { ImportDraft } from '../../domain/draft';
 import type { PlannedRow } from '../../domain/planImport';
 import type { PreviewItem, PreviewSection } from '../../domain/previewItems';
-import { describeDoubt, formatRowPosition } from './describeRows';
-import { PlannedRowView } from './PlannedRowView';
 
 interface PreviewListItemProps {
   item: PreviewItem;

@@ -13,16 +13,16 @@ import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 import { advanceTask } from '@/lib/task';
 
-import { commitImport, type ImportResult } from '../../data/commitImport';
-import { listSavedEntries } from '../../data/listSavedEntries';
-import { editRow, type ImportDraft } from '../../domain/draft';
-import { planImport, type PlannedRow } from '../../domain/planImport';
-import { listPreviewItems, type PreviewSection } from '../../domain/previewItems';
 import { formatRowPosition } from './describeRows';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewHeader } from './PreviewHeader';
 import { PreviewListItem } from './PreviewListItem';
 import { RowSheet } from './RowSheet';
+import { commitImport, type ImportResult } from '../../data/commitImport';
+import { listSavedEntries } from '../../data/listSavedEntries';
+import { editRow, type ImportDraft } from '../../domain/draft';
+import { planImport, type PlannedRow } from '../../domain/planImport';
+import { listPreviewItems, type PreviewSection } from '../../domain/previewItems';
 
 interface PreviewStepProps {
   initialDraft: ImportDraft;
@@ -70,7 +70,9 @@ export function PreviewStep({ initialDraft, onImported }: PreviewStepProps): Rea
             item={item}
             draft={draft}
             onOpen={openRow}
-            onToggle={(row) => setDraft(editRow(draft, row, { isSelected: row.outcome !== 'added' }))}
+            onToggle={(row) =>
+              setDraft(editRow(draft, row, { isSelected: row.outcome !== 'added' }))
+            }
             onExpand={(section) => setExpandedSections([...expandedSections, section])}
           />
         )}

@@ -12,10 +12,10 @@ import { formatDate } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { MAX_DESCRIPTION_LENGTH } from '@/ledger/records';
 
-import type { CheckedField, ImportRow } from '../../domain/rows/importRow';
-import type { ParsedDate } from '../../domain/values/parseDate';
 import { describeDoubt, isSamePayer, listPayerOptions } from './describeRows';
 import type { RowFormValues } from './rowForm';
+import type { CheckedField, ImportRow } from '../../domain/rows/importRow';
+import type { ParsedDate } from '../../domain/values/parseDate';
 
 interface RowFieldsProps {
   row: ImportRow;
@@ -36,7 +36,9 @@ export function RowFields({ row, control, setValue }: RowFieldsProps): ReactElem
   const { values, doubts } = row;
   const alternative = doubts.find((doubt) => doubt.alternativeDate)?.alternativeDate;
   const dateChoices: ParsedDate[] =
-    alternative && values.date ? [{ date: values.date, precision: values.datePrecision }, alternative] : [];
+    alternative && values.date
+      ? [{ date: values.date, precision: values.datePrecision }, alternative]
+      : [];
 
   function getWarning(field: CheckedField): string | undefined {
     const doubt = doubts.find((other) => other.field === field);
@@ -72,8 +74,22 @@ export function RowFields({ row, control, setValue }: RowFieldsProps): ReactElem
         </ChipGroup>
       )}
       <FieldRow
-        left={<AmountField control={control} name="amount" label={t('import.field.amount')} warning={getWarning('amount')} />}
-        right={<AmountField control={control} name="rotAmount" label={t('import.field.rotAmount')} warning={getWarning('rotAmount')} />}
+        left={
+          <AmountField
+            control={control}
+            name="amount"
+            label={t('import.field.amount')}
+            warning={getWarning('amount')}
+          />
+        }
+        right={
+          <AmountField
+            control={control}
+            name="rotAmount"
+            label={t('import.field.rotAmount')}
+            warning={getWarning('rotAmount')}
+          />
+        }
       />
       <SwitchField control={control} name="isRefund" label={t('import.field.refund')} />
       {classWarning && (
@@ -105,7 +121,12 @@ export function RowFields({ row, control, setValue }: RowFieldsProps): ReactElem
         </Field>
       )}
       <TextField control={control} name="company" label={t('import.field.company')} />
-      <TextField control={control} name="description" label={t('import.field.description')} maxLength={MAX_DESCRIPTION_LENGTH} />
+      <TextField
+        control={control}
+        name="description"
+        label={t('import.field.description')}
+        maxLength={MAX_DESCRIPTION_LENGTH}
+      />
     </>
   );
 }

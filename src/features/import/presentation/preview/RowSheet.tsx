@@ -10,11 +10,11 @@ import { Sheet } from '@/components/Sheet';
 import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
+import { RowFields } from './RowFields';
+import { createRowFormValues, rowFormSchema } from './rowForm';
 import { createCorrections } from '../../domain/rows/createCorrections';
 import type { ImportRow, RowValues } from '../../domain/rows/importRow';
 import { listFilledCells } from '../../domain/tables/sheet';
-import { RowFields } from './RowFields';
-import { createRowFormValues, rowFormSchema } from './rowForm';
 
 interface RowSheetProps {
   controller: SheetController;

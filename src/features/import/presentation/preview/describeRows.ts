@@ -34,7 +34,10 @@ export function formatRowPosition(draft: ImportDraft, row: PlannedRow): string {
   return joinDetails([hasOtherSheets && sheetName, t('import.row', { number: row.source.number })]);
 }
 
-export function describeDoubt({ field, reason, alternativeDate }: Doubt, values: RowValues): string {
+export function describeDoubt(
+  { field, reason, alternativeDate }: Doubt,
+  values: RowValues,
+): string {
   const amount = field === 'rotAmount' ? values.rotAmount : (values.amount ?? 0);
   return t(`import.doubt.${reason}`, {
     value: field === 'date' ? formatRowDate(values) : formatMoney(amount),

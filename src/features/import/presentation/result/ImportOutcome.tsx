@@ -21,7 +21,10 @@ export function ImportOutcome({ summary, header }: ImportOutcomeProps): ReactEle
   const isUndone = summary.undoneAt !== null;
 
   function openEntries(title: string, filter: EntryFilter = {}): void {
-    navigation.navigate('FilteredEntries', { title, filter: { ...filter, importBatchId: summary.id } });
+    navigation.navigate('FilteredEntries', {
+      title,
+      filter: { ...filter, importBatchId: summary.id },
+    });
   }
 
   return (
@@ -30,7 +33,9 @@ export function ImportOutcome({ summary, header }: ImportOutcomeProps): ReactEle
       {entryCount > 0 && (
         <ListRow
           icon={isUndone ? 'pencil-outline' : 'format-list-bulleted'}
-          title={t(isUndone ? 'import.undo.kept' : 'import.result.showEntries', { count: entryCount })}
+          title={t(isUndone ? 'import.undo.kept' : 'import.result.showEntries', {
+            count: entryCount,
+          })}
           titleVariant="body"
           onPress={() => openEntries(summary.fileName)}
         />

@@ -8,11 +8,11 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import type { ImportResult } from '../../data/commitImport';
-import { listImports } from '../../data/listImports';
 import { formatCounts } from './formatCounts';
 import { ImportOutcome } from './ImportOutcome';
 import { UndoButton } from './UndoButton';
+import type { ImportResult } from '../../data/commitImport';
+import { listImports } from '../../data/listImports';
 
 export function ResultStep({ result }: { result: ImportResult }): ReactElement {
   const navigation = useNavigation();
@@ -21,7 +21,11 @@ export function ResultStep({ result }: { result: ImportResult }): ReactElement {
   return (
     <Screen footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
       {summary?.undoneAt ? (
-        <EmptyState icon="undo" title={t('import.undo.doneTitle')} message={t('import.undo.doneMessage')} />
+        <EmptyState
+          icon="undo"
+          title={t('import.undo.doneTitle')}
+          message={t('import.undo.doneMessage')}
+        />
       ) : (
         <EmptyState icon="check" title={t('import.result.title')} message={formatCounts(result)} />
       )}

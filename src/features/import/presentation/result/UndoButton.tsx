@@ -29,7 +29,8 @@ export function UndoButton({ batch }: { batch: ImportBatch }): ReactElement | nu
       });
       if (isConfirmed) undoImport(ledger, home.id, batch.id);
     },
-    (error) => (error instanceof UndoExpiredError ? t('import.undo.expired') : describeError(error)),
+    (error) =>
+      error instanceof UndoExpiredError ? t('import.undo.expired') : describeError(error),
   );
   if (batch.undoneAt !== null || home.isReadOnly) return null;
 

@@ -22,7 +22,8 @@ export default {
   },
   failure: {
     title: '%{name} could not be imported',
-    tooLarge: 'The file is larger than %{megabytes} MB. Export only the costs as CSV and try again.',
+    tooLarge:
+      'The file is larger than %{megabytes} MB. Export only the costs as CSV and try again.',
     tooLargeUnzipped:
       'The content is larger than %{unzippedMegabytes} MB when unpacked. Export the sheet with the costs as CSV.',
     tooManyRows: 'The file has more than %{rows} rows. Split it into smaller files.',
@@ -139,7 +140,8 @@ export default {
   undo: {
     action: 'Undo import',
     until: 'Can be undone until %{time}.',
-    expired: 'An import can be undone for 24 hours. You can still delete its entries from the list.',
+    expired:
+      'An import can be undone for 24 hours. You can still delete its entries from the list.',
     confirmTitle: 'Undo the import?',
     confirmMessage:
       'The entries from %{name} are removed. Those that you have edited or added a receipt to are kept.',

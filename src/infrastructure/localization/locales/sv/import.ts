@@ -24,7 +24,8 @@ export default {
   },
   failure: {
     title: '%{name} gick inte att importera',
-    tooLarge: 'Filen är större än %{megabytes} MB. Exportera bara utgifterna som CSV och försök igen.',
+    tooLarge:
+      'Filen är större än %{megabytes} MB. Exportera bara utgifterna som CSV och försök igen.',
     tooLargeUnzipped:
       'Innehållet är större än %{unzippedMegabytes} MB uppackat. Exportera bladet med utgifterna som CSV.',
     tooManyRows: 'Filen har fler än %{rows} rader. Dela upp den i mindre filer.',
@@ -107,7 +108,12 @@ export default {
   include: 'Importera rad %{number}',
   check: 'Kontrollera %{fields}',
   similarTo: 'Liknar sparad: %{entry}',
-  omission: { title: 'Titel', header: 'Rubrikrad', total: 'Summarad', note: 'Rubrik eller anteckning' },
+  omission: {
+    title: 'Titel',
+    header: 'Rubrikrad',
+    total: 'Summarad',
+    note: 'Rubrik eller anteckning',
+  },
   doubt: {
     unreadable: 'Gick inte att tolka. Texten sparas med utgiften.',
     interpreted: 'Tolkat som %{value}',
