@@ -1,11 +1,11 @@
-import { createTextPage } from '@test/receipts/createTextPage';
 import type { TextPage } from '@/lib/textBox';
+import { createTextPage } from '@test/receipts/createTextPage';
 
 import { embedText } from './embeddedText';
 
 const PHOTO_WIDTH = 900;
 const PHOTO_HEIGHT = 1200;
-const TEXT_AREA = { maxWidth: 520, maxHeight: 820 };
+const TEXT_AREA = { maxWidth: 520, maxHeight: 700 };
 const PAPER_MARGIN = 44;
 const TILT_RADIANS = -0.015;
 

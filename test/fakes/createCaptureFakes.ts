@@ -1,5 +1,11 @@
 import { useEffect, useImperativeHandle } from 'react';
 
+import type {
+  CameraPreviewProps,
+  CaptureServices,
+  IncomingFile,
+} from '@/infrastructure/services/captureServices';
+import type { CoreServices } from '@/infrastructure/services/coreServices';
 import { createEmbeddedTextRecognizer } from '@dev/standIns/createEmbeddedTextRecognizer';
 import {
   createMemoryShareInbox,
@@ -8,12 +14,6 @@ import {
   writeIncomingFiles,
 } from '@dev/standIns/createMemoryShareInbox';
 import { findEmbeddedText } from '@dev/standIns/embeddedText';
-import type {
-  CameraPreviewProps,
-  CaptureServices,
-  IncomingFile,
-} from '@/infrastructure/services/captureServices';
-import type { CoreServices } from '@/infrastructure/services/coreServices';
 
 import { createFakePhoto, type PageContent } from './fakeFiles';
 

@@ -1,6 +1,6 @@
+import type { TextPage } from '@/lib/textBox';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { type EmbeddedText, embedText } from '@dev/standIns/embeddedText';
-import type { TextPage } from '@/lib/textBox';
 
 import { createTextPage } from '../receipts/createTextPage';
 

@@ -7,12 +7,12 @@ import {
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 
-import { TextRecognition } from '../../../modules/text-recognition';
-import type { CaptureServices, Pickers, TextRecognizer } from '../services/captureServices';
 import { convertNativePage } from './convertNativePage';
 import { convertToJpeg } from './convertToJpeg';
 import { NativeCameraPreview } from './NativeCameraPreview';
 import { shareInbox } from './shareInbox';
+import { TextRecognition } from '../../../modules/text-recognition';
+import type { CaptureServices, Pickers, TextRecognizer } from '../services/captureServices';
 
 /** Where Swedish is not supported, German is the closest language that has ä and ö. */
 const RECOGNITION_LANGUAGES = ['sv-SE', 'de-DE', 'en-US'];

@@ -5,12 +5,13 @@ import { listRecordsByIds } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
 import { type Attachment, MAX_NAME_LENGTH } from '@/ledger/records';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
+import type { TaskControl } from '@/lib/task';
 import { truncateText } from '@/lib/text';
 
-import { type AttachmentTarget, getTargetEntryId } from '../domain/attachmentTarget';
-import { UnreadableFileError } from '../domain/unreadableFile';
 import { listAttachments } from './listAttachments';
 import { type AttachmentServices, storeIncomingFile } from './storeIncomingFile';
+import { type AttachmentTarget, getTargetEntryId } from '../domain/attachmentTarget';
+import { UnreadableFileError } from '../domain/unreadableFile';
 
 /** `newEntries` gives each file an entry of its own. */
 export type AttachmentDestination = AttachmentTarget | 'newEntries';
@@ -72,6 +73,7 @@ async function addAttachment(
 /**
  * Saves `files` one at a time, so each is durable before the next starts and a failure does not
  * stop the rest. A temporary copy is deleted unless a retry could still save it.
+ * Cancelling keeps what is saved. The first file is always saved: it may be a photo just taken.
  */
 export async function addAttachments(
   ledger: Ledger,
@@ -79,9 +81,12 @@ export async function addAttachments(
   homeId: string,
   destination: AttachmentDestination,
   files: readonly IncomingFile[],
+  task: TaskControl,
 ): Promise<AddedAttachments> {
   const result: AddedAttachments = { attachments: [], failures: [] };
-  for (const file of files) {
+  for (const [index, file] of files.entries()) {
+    if (index > 0 && task.signal.aborted) break;
+    task.reportProgress(index / files.length);
     const target: AttachmentTarget =
       destination === 'newEntries' ? { purpose: 'entry', entryId: ledger.createId() } : destination;
     try {

@@ -2,10 +2,10 @@ import type { IncomingFile } from '@/infrastructure/services/captureServices';
 import type { Services } from '@/infrastructure/services/services';
 import { storeAttachmentFile, type StoredFile } from '@/ledger/attachmentFiles';
 
+import { checkFileSize, checkPdf } from './checkFile';
 import { getFileType, hasPdfHeader } from '../domain/fileTypes';
 import { getPhotoScale } from '../domain/getPhotoScale';
 import { UnreadableFileError } from '../domain/unreadableFile';
-import { checkFileSize, checkPdf } from './checkFile';
 
 export type AttachmentServices = Pick<
   Services,

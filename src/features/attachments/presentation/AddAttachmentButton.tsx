@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { RowGroup } from '@/components/Card';
-import { useAction } from '@/components/hooks/useAction';
 import { useSheet } from '@/components/hooks/useSheet';
+import { useTask } from '@/components/hooks/useTask';
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -15,11 +15,11 @@ import { useServices } from '@/infrastructure/services/useServices';
 import { radius, spacing } from '@/infrastructure/theme/metrics';
 import { createThemedStyles, useColors } from '@/infrastructure/theme/useTheme';
 
-import type { AttachmentTarget } from '../domain/attachmentTarget';
 import { THUMBNAIL_SIZE } from './AttachmentThumbnail';
 import { pickAttachmentFiles, type PickerSource } from './pickAttachmentFiles';
 import { SourceRow } from './SourceRow';
 import { useFileSaver } from './useFileSaver';
+import type { AttachmentTarget } from '../domain/attachmentTarget';
 
 interface AddAttachmentButtonProps {
   target: AttachmentTarget;
@@ -34,8 +34,8 @@ export function AddAttachmentButton({ target, isWide }: AddAttachmentButtonProps
   const { pickers } = useServices();
   const sheet = useSheet();
   const saveFiles = useFileSaver(useCurrentHome().id);
-  const addFiles = useAction(async (source: PickerSource) => {
-    await saveFiles(target, await pickAttachmentFiles(pickers, source));
+  const addFiles = useTask(async (task, source: PickerSource) => {
+    await saveFiles(target, await pickAttachmentFiles(pickers, source), task);
   });
 
   return (

@@ -9,10 +9,10 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { listAttachments } from '../data/listAttachments';
-import type { AttachmentTarget } from '../domain/attachmentTarget';
 import { AddAttachmentButton } from './AddAttachmentButton';
 import { AttachmentThumbnail } from './AttachmentThumbnail';
+import { listAttachments } from '../data/listAttachments';
+import type { AttachmentTarget } from '../domain/attachmentTarget';
 
 interface AttachmentStripProps {
   target: AttachmentTarget;

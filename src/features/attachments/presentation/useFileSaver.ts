@@ -5,17 +5,19 @@ import { useServices } from '@/infrastructure/services/useServices';
 import type { Attachment } from '@/ledger/records';
 import { useLedger } from '@/ledger/useLedger';
 import { groupBy } from '@/lib/groupBy';
+import type { TaskControl } from '@/lib/task';
 
+import { describeFileError } from './describeFileError';
 import {
   addAttachments,
   type AddedAttachments,
   type AttachmentDestination,
 } from '../data/addAttachments';
-import { describeFileError } from './describeFileError';
 
 type SaveFiles = (
   destination: AttachmentDestination,
   files: readonly IncomingFile[],
+  task: TaskControl,
 ) => Promise<Attachment[]>;
 
 /** One paragraph for each cause, below the names of the files that it concerns. */
@@ -36,8 +38,8 @@ export function useFileSaver(homeId: string): SaveFiles {
   const ledger = useLedger();
   const services = useServices();
   const { showMessage } = useDialogs();
-  return async (destination, files) => {
-    const result = await addAttachments(ledger, services, homeId, destination, files);
+  return async (destination, files, task) => {
+    const result = await addAttachments(ledger, services, homeId, destination, files, task);
     if (result.failures.length > 0) {
       const title = t('attachments.failure.title', { count: result.failures.length });
       await showMessage(title, describeFailures(result));

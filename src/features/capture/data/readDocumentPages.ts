@@ -2,7 +2,7 @@ import { checkFileSize, checkPdf } from '@/features/attachments/data/checkFile';
 import { UnreadableFileError } from '@/features/attachments/domain/unreadableFile';
 import type { Services } from '@/infrastructure/services/services';
 import type { AttachmentKind } from '@/ledger/records';
-import { advanceTask, type TaskControl } from '@/lib/task';
+import { TaskCancelledError, type TaskControl } from '@/lib/task';
 import type { TextPage } from '@/lib/textBox';
 
 import { isTextLayerReadable } from '../domain/reading/isTextLayerReadable';
@@ -12,6 +12,12 @@ export type ReadingServices = Pick<Services, 'files' | 'textRecognizer'>;
 export interface DocumentFile {
   uri: string;
   kind: AttachmentKind;
+}
+
+/** Recognition runs off the JavaScript thread, so there is no need to yield between pages. */
+function reportProgress(task: TaskControl, fraction: number): void {
+  task.reportProgress(fraction);
+  if (task.signal.aborted) throw new TaskCancelledError();
 }
 
 async function readPdfPage(
@@ -37,14 +43,14 @@ export async function readDocumentPages(
   if (kind === 'photo') {
     const page = await services.textRecognizer.recognizeImage(uri);
     if (page === null) throw new UnreadableFileError('damaged');
-    await advanceTask(task, 1);
+    reportProgress(task, 1);
     return [page];
   }
   const pageCount = await checkPdf(services, uri);
   const pages: TextPage[] = [];
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     pages.push(await readPdfPage(services, uri, pageIndex));
-    await advanceTask(task, pages.length / pageCount);
+    reportProgress(task, pages.length / pageCount);
   }
   return pages;
 }

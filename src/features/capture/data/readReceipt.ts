@@ -5,9 +5,9 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import type { TaskControl } from '@/lib/task';
 import type { TextPage } from '@/lib/textBox';
 
+import { type DocumentFile, readDocumentPages, type ReadingServices } from './readDocumentPages';
 import { parseReceipt } from '../domain/reading/parseReceipt';
 import type { ReceiptReading } from '../domain/reading/receiptReading';
-import { type DocumentFile, readDocumentPages, type ReadingServices } from './readDocumentPages';
 
 interface ReceiptRequest {
   homeId: string;

@@ -38,17 +38,19 @@ export function useReceiptReading(entryId: string, isEnabled: boolean): ReceiptR
   const currentOutcome = outcome?.documentsKey === documentsKey ? outcome : null;
   const isReading = documents.length > 0 && currentOutcome === null;
 
-  const readDocuments = useEffectEvent(async (signal: AbortSignal) => {
+  const readDocuments = useEffectEvent(async (signal: AbortSignal): Promise<Outcome> => {
     const request = { homeId, today, documents, pageCache };
     const task = { ...BACKGROUND_TASK, signal };
     const reading = await readReceipt(database, services, request, task).catch(() => null);
-    if (!signal.aborted) setOutcome({ documentsKey, reading, status: reading ? 'read' : 'failed' });
+    return { documentsKey, reading, status: reading ? 'read' : 'failed' };
   });
 
   useEffect(() => {
     if (!isReading) return;
     const controller = new AbortController();
-    void readDocuments(controller.signal);
+    void readDocuments(controller.signal).then((newOutcome) => {
+      if (!controller.signal.aborted) setOutcome(newOutcome);
+    });
     return () => controller.abort();
   }, [isReading, documentsKey]);
 

@@ -9,9 +9,9 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
+import { AttachmentPage } from './AttachmentPage';
 import { listAttachments } from '../../data/listAttachments';
 import type { AttachmentTarget } from '../../domain/attachmentTarget';
-import { AttachmentPage } from './AttachmentPage';
 
 type Props = StaticScreenProps<{ target: AttachmentTarget; attachmentId: string }>;
 

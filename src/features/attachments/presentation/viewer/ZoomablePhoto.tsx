@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -11,7 +11,7 @@ const DOUBLE_TAP_ZOOM_SCALE = 3;
 
 /** Fits a photo to its parent. The scroll view provides pinching and panning. */
 export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
-  const scrollView = useRef<ScrollView>(null);
+  const [scrollView, setScrollView] = useState<ScrollView | null>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
   const [isDamaged, setIsDamaged] = useState(false);
@@ -21,7 +21,7 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
     const width = size.width / scale;
     const height = size.height / scale;
     const area = { x: x - width / 2, y: y - height / 2, width, height, animated: true };
-    scrollView.current?.scrollResponderZoomTo(area);
+    scrollView?.scrollResponderZoomTo(area);
   }
 
   if (isDamaged) {
@@ -35,7 +35,7 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
   }
   return (
     <ScrollView
-      ref={scrollView}
+      ref={setScrollView}
       maximumZoomScale={MAX_ZOOM_SCALE}
       onLayout={({ nativeEvent: { layout } }) =>
         setSize({ width: layout.width, height: layout.height })

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { TaskProgress } from '@/components/TaskProgress';
 import { t } from '@/infrastructure/localization/translate';
 import type { CameraHandle } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
@@ -54,7 +55,7 @@ export function CameraStep({ session, isPermitted, onFailure }: CameraStepProps)
     <View style={[styles.screen, { paddingBottom: Math.max(bottom, spacing.gap) }]}>
       <Viewfinder
         hint={t(`capture.hint.${session.mode}`)}
-        isSaving={session.isBusy}
+        overlay={session.saving && <TaskProgress title={t('capture.saving')} {...session.saving} />}
         torchButton={
           <IconButton
             icon={isTorchOn ? 'flashlight' : 'flashlight-off'}

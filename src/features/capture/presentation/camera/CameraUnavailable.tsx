@@ -47,8 +47,8 @@ export function CameraUnavailable({
         />
       </Card>
       <SavedPhotos session={session} />
-      {session.isBusy ? (
-        <TaskProgress title={t('capture.saving')} />
+      {session.saving ? (
+        <TaskProgress title={t('capture.saving')} {...session.saving} />
       ) : (
         <Section title={t('capture.otherSources')}>
           <RowGroup>

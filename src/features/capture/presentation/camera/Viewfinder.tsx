@@ -1,14 +1,14 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { t } from '@/infrastructure/localization/translate';
 import { radius, spacing } from '@/infrastructure/theme/metrics';
-import { createThemedStyles, useColors } from '@/infrastructure/theme/useTheme';
+import { createThemedStyles } from '@/infrastructure/theme/useTheme';
 
 interface ViewfinderProps {
   hint: string;
-  isSaving: boolean;
+  /** Shown on top of the dimmed preview. */
+  overlay: ReactNode;
   torchButton: ReactNode;
   /** The camera's preview. */
   children: ReactNode;
@@ -19,12 +19,11 @@ const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 /** Frames the camera's preview with corner guides and a hint. */
 export function Viewfinder({
   hint,
-  isSaving,
+  overlay,
   torchButton,
   children,
 }: ViewfinderProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   return (
     <View style={styles.frame}>
       <View style={StyleSheet.absoluteFill}>{children}</View>
@@ -37,14 +36,7 @@ export function Viewfinder({
           {hint}
         </Text>
       </View>
-      {isSaving && (
-        <View accessible role="progressbar" aria-label={t('capture.saving')} style={styles.saving}>
-          <ActivityIndicator size="large" color={colors.accent} aria-hidden />
-          <Text variant="heading" color="onSummary">
-            {t('capture.saving')}
-          </Text>
-        </View>
-      )}
+      {overlay ? <View style={styles.overlay}>{overlay}</View> : null}
     </View>
   );
 }
@@ -93,15 +85,15 @@ const useStyles = createThemedStyles((colors) => ({
   torch: { position: 'absolute', top: spacing.large, right: spacing.large },
   hint: {
     alignSelf: 'center',
-    margin: spacing.large,
+    marginHorizontal: spacing.large,
+    marginBottom: GUIDE_INSET,
     paddingHorizontal: spacing.gap,
     paddingVertical: 6,
   },
-  saving: {
+  overlay: {
     ...StyleSheet.absoluteFill,
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.gap,
+    padding: spacing.large,
     backgroundColor: colors.backdrop,
   },
 }));

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useAction } from '@/components/hooks/useAction';
+import { useTask } from '@/components/hooks/useTask';
 import type { AttachmentDestination } from '@/features/attachments/data/addAttachments';
 import { deleteAttachment } from '@/features/attachments/data/deleteAttachment';
 import type { AttachmentTarget } from '@/features/attachments/domain/attachmentTarget';
@@ -15,6 +15,7 @@ import type { CameraHandle, IncomingFile } from '@/infrastructure/services/captu
 import { useServices } from '@/infrastructure/services/useServices';
 import type { Attachment } from '@/ledger/records';
 import { useLedger } from '@/ledger/useLedger';
+import type { TaskControl } from '@/lib/task';
 
 import { discardCapturedAttachment } from '../../data/discardCapturedAttachment';
 import type { CaptureMode } from '../../domain/captureMode';
@@ -27,6 +28,8 @@ export interface CaptureSession {
   /** What this visit to the camera has saved, oldest first. */
   attachments: Attachment[];
   isBusy: boolean;
+  /** Null unless files are being saved. Several files have a fraction and can be cancelled. */
+  saving: { fraction?: number; onCancel?: () => void } | null;
   takePhoto: (camera: CameraHandle) => void;
   pickFiles: (source: PickerSource) => void;
   undoLast: () => void;
@@ -45,8 +48,10 @@ export function useCaptureSession(target: AttachmentTarget | undefined): Capture
   const openCapturedEntries = useCapturedEntryOpener();
   const [mode, setMode] = useState<CaptureMode>('single');
   const [attachments, setAttachments] = useState<Attachment[]>([]);
+  const [savingCount, setSavingCount] = useState(0);
   // One action for all controls, so that none runs while a photo is being saved.
-  const action = useAction((perform: () => unknown) => perform());
+  const action = useTask(async (task, perform: (task: TaskControl) => unknown) => perform(task));
+  const progress = savingCount > 1 ? { fraction: action.fraction, onCancel: action.cancel } : {};
 
   function getDestination(): AttachmentDestination {
     if (target) return target;
@@ -59,8 +64,10 @@ export function useCaptureSession(target: AttachmentTarget | undefined): Capture
     else if (navigation.isFocused()) navigation.goBack();
   }
 
-  async function addFiles(files: readonly IncomingFile[]): Promise<void> {
-    const added = await saveFiles(getDestination(), files);
+  async function addFiles(files: readonly IncomingFile[], task: TaskControl): Promise<void> {
+    setSavingCount(files.length);
+    const added = await saveFiles(getDestination(), files, task);
+    setSavingCount(0);
     if (mode !== 'single') setAttachments([...attachments, ...added]);
     else if (added.length > 0) leaveCamera(added);
   }
@@ -85,10 +92,13 @@ export function useCaptureSession(target: AttachmentTarget | undefined): Capture
     },
     attachments,
     isBusy: action.isBusy,
+    saving: savingCount > 0 ? progress : null,
     takePhoto: (camera) =>
-      action.run(async () => addFiles([{ uri: await camera.takePhoto(), name: '' }])),
+      action.run(async (task) => addFiles([{ uri: await camera.takePhoto(), name: '' }], task)),
     pickFiles: (source) =>
-      action.run(async () => addFiles(await pickAttachmentFiles(services.pickers, source))),
+      action.run(async (task) =>
+        addFiles(await pickAttachmentFiles(services.pickers, source), task),
+      ),
     undoLast: () => action.run(undoLast),
     finish: () => action.run(() => leaveCamera(attachments)),
     enterManually: target ? null : () => action.run(openBlankForm),

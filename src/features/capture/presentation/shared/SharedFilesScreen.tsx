@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { TaskProgress } from '@/components/TaskProgress';
 import { useHomeSelection } from '@/features/homes/presentation/CurrentHomeProvider';
 import { t } from '@/infrastructure/localization/translate';
 
@@ -61,6 +62,7 @@ export function SharedFilesScreen(): ReactElement {
 function MainButton({ shared }: { shared: SharedFiles }): ReactElement {
   const { files, documents, isBusy } = shared;
   const [firstFile] = files;
+  if (shared.saving) return <TaskProgress title={t('capture.saving')} {...shared.saving} />;
   if (documents.length === 0 && firstFile) {
     const label = t('capture.shared.importSpreadsheet');
     return <Button label={label} isBusy={isBusy} onPress={() => shared.importFile(firstFile)} />;

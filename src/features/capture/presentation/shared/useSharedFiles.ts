@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useAction } from '@/components/hooks/useAction';
 import { useDialogs } from '@/components/hooks/useDialogs';
+import { useTask } from '@/components/hooks/useTask';
 import type { AttachmentDestination } from '@/features/attachments/data/addAttachments';
 import { getFileType } from '@/features/attachments/domain/fileTypes';
 import { describeFileError } from '@/features/attachments/presentation/describeFileError';
@@ -11,6 +11,7 @@ import { useHomeSelection } from '@/features/homes/presentation/CurrentHomeProvi
 import { t } from '@/infrastructure/localization/translate';
 import type { IncomingFile } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
+import type { TaskControl } from '@/lib/task';
 
 import { takeSharedFile } from '../../data/takeSharedFile';
 import { useCapturedEntryOpener } from '../useCapturedEntryOpener';
@@ -20,6 +21,8 @@ export interface SharedFiles {
   /** The files that are not spreadsheets. */
   documents: IncomingFile[];
   isBusy: boolean;
+  /** Set from the second of several files that are being saved. */
+  saving: { fraction: number; onCancel: () => void } | null;
   saveSeparately: () => void;
   saveAsOne: () => void;
   importFile: (file: IncomingFile) => void;
@@ -35,7 +38,10 @@ export function useSharedFiles(homeId: string): SharedFiles {
   const { askConfirmation } = useDialogs();
   const saveFiles = useFileSaver(homeId);
   const openCapturedEntries = useCapturedEntryOpener();
-  const action = useAction((perform: () => Promise<void>) => perform(), describeFileError);
+  const action = useTask(
+    (task, perform: (task: TaskControl) => Promise<void>) => perform(task),
+    describeFileError,
+  );
   const [files, setFiles] = useState(shareInbox.listFiles);
   const documents = files.filter((file) => getFileType(file.name) !== 'spreadsheet');
 
@@ -47,8 +53,11 @@ export function useSharedFiles(homeId: string): SharedFiles {
     else setFiles(remainingFiles);
   }
 
-  async function saveDocuments(destination: AttachmentDestination): Promise<void> {
-    const attachments = await saveFiles(destination, documents);
+  async function saveDocuments(
+    destination: AttachmentDestination,
+    task: TaskControl,
+  ): Promise<void> {
+    const attachments = await saveFiles(destination, documents, task);
     if (attachments.length === 0) return showRemainingFiles();
     selectHome(homeId);
     openCapturedEntries(attachments);
@@ -76,9 +85,13 @@ export function useSharedFiles(homeId: string): SharedFiles {
     files,
     documents,
     isBusy: action.isBusy,
-    saveSeparately: () => action.run(() => saveDocuments('newEntries')),
+    saving:
+      action.isBusy && action.fraction > 0
+        ? { fraction: action.fraction, onCancel: action.cancel }
+        : null,
+    saveSeparately: () => action.run((task) => saveDocuments('newEntries', task)),
     saveAsOne: () =>
-      action.run(() => saveDocuments({ purpose: 'entry', entryId: services.createId() })),
+      action.run((task) => saveDocuments({ purpose: 'entry', entryId: services.createId() }, task)),
     importFile: (file) => action.run(() => importFile(file)),
     discard: () => action.run(discard),
   };

@@ -8,7 +8,7 @@ export default {
     camera: 'Take a photo',
     cameraHint: 'A paper receipt or invoice',
     library: 'Choose from Photos',
-    libraryHint: 'A picture or screenshot you already have',
+    libraryHint: 'A photo or a screenshot',
     files: 'Choose a file',
     filesHint: 'A PDF or an image in Files',
   },

@@ -45,7 +45,7 @@ export default {
     title: 'Add to Stomme',
     fileCount: { one: '1 file received', other: '%{count} files received' },
     unnamedFile: 'Shared file',
-    type: { pdf: 'PDF', image: 'Image', spreadsheet: 'Spreadsheet', unknown: 'File' },
+    type: { pdf: 'PDF document', image: 'Image', spreadsheet: 'Spreadsheet', unknown: 'File' },
     home: 'Save in',
     changeHome: 'Change',
     chooseHome: 'Choose a home',

@@ -10,7 +10,7 @@ export default {
     camera: 'Ta ett foto',
     cameraHint: 'Kvitto eller faktura på papper',
     library: 'Välj från Bilder',
-    libraryHint: 'En bild eller skärmbild som du redan har',
+    libraryHint: 'Ett foto eller en skärmbild',
     files: 'Välj en fil',
     filesHint: 'En pdf eller bild i Filer',
   },
