@@ -8,8 +8,8 @@ import { createThemedStyles } from '@/infrastructure/theme/useTheme';
 interface ViewfinderProps {
   hint: string;
   /** Shown on top of the dimmed preview. */
-  overlay: ReactNode;
-  torchButton: ReactNode;
+  overlay?: ReactNode;
+  torchButton?: ReactNode;
   /** The camera's preview. */
   children: ReactNode;
 }
@@ -30,7 +30,7 @@ export function Viewfinder({
       {CORNERS.map((corner) => (
         <View key={corner} style={[styles.corner, styles[corner]]} />
       ))}
-      <View style={[styles.pill, styles.torch]}>{torchButton}</View>
+      {torchButton ? <View style={[styles.pill, styles.torch]}>{torchButton}</View> : null}
       <View style={[styles.pill, styles.hint]}>
         <Text variant="captionStrong" color="onSummary" align="center" maxFontSizeMultiplier={1.4}>
           {hint}
