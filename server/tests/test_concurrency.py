@@ -2,6 +2,7 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
+from itertools import cycle
 
 import pytest
 
@@ -87,17 +88,16 @@ def test_concurrent_uploads_of_one_file_all_succeed(devices, executor):
     assert devices[1].download_file(content).content == content
 
 
-def test_deletion_during_writes_leaves_no_files(devices, executor, server_directory):
-    def write_until_refused(device):
-        while (response := device.upload_file(b"receipt")).is_success:
-            assert device.push_records(create_records(5)).status_code in (200, 401)
-        return response.status_code
+def test_deletion_during_writes_leaves_nothing(devices, executor, server_directory, execute_sql):
+    home_id = devices[0].home_id
+    writes = [
+        lambda device: device.upload_file(b"receipt"),
+        lambda device: device.push_records(create_records(50)),
+    ] * THREAD_COUNT
+    requests = [*writes, Device.delete_home, *writes]
 
-    writers = [executor.submit(write_until_refused, device) for device in devices]
-    while not devices[0].pull_records():
-        assert not any(writer.done() for writer in writers)
+    responses = executor.map(lambda send, device: send(device), requests, cycle(devices))
 
-    devices[0].delete_home().raise_for_status()
-
-    assert {writer.result() for writer in writers} == {401}
-    assert not (server_directory / "attachments" / devices[0].home_id).exists()
+    assert {response.status_code for response in responses} <= {200, 204, 401}
+    assert not (server_directory / "attachments" / home_id).exists()
+    assert execute_sql("SELECT id FROM records WHERE home_id = :id", id=home_id).all() == []
