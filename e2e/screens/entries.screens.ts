@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { DATE_PICKER_LABEL } from '@dev/standIns/TextDatePicker';
 import { t } from '@/infrastructure/localization/translate';
 
 import { openPreview, openTab, pressButton, test } from '../preview';
@@ -87,7 +86,7 @@ test('possible duplicates', async ({ page }) => {
   await page.getByLabel(t('entryForm.label.amount')).fill('84130');
   await page.getByLabel(t('entryForm.label.description')).fill('Betalning värmepump');
   await pressButton(page, t('entryForm.label.date'));
-  await page.getByLabel(DATE_PICKER_LABEL).fill('2026-11-20');
+  await page.getByLabel('YYYY-MM-DD').fill('2026-11-20');
   await pressButton(page, t('common.done'));
   await pressButton(page, t('common.save'));
   await page.getByText(t('duplicates.badge')).first().waitFor();
