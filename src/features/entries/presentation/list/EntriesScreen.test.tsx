@@ -33,7 +33,12 @@ beforeEach(async () => {
     amount: 12_500_00,
     rotAmount: 3_000_00,
   });
-  addEntry(ledger, homeId, { id: 'paint', description: 'Paint', amount: 900_00, date: '2025-03-02' });
+  addEntry(ledger, homeId, {
+    id: 'paint',
+    description: 'Paint',
+    amount: 900_00,
+    date: '2025-03-02',
+  });
 });
 
 const findEntry = (id: string) => findEntity(device.ledger.database, homeId, 'entry', id);
@@ -208,7 +213,9 @@ describe('selection', () => {
 
     it('is refused while a receipt cannot be fetched', async () => {
       const { ledger, services } = device;
-      const receipt = await addAttachment(ledger, services, homeId, Uint8Array.of(1), { entryId: 'roof' });
+      const receipt = await addAttachment(ledger, services, homeId, Uint8Array.of(1), {
+        entryId: 'roof',
+      });
       services.files.deleteAttachment(receipt.localPath);
 
       await moveAllEntries();

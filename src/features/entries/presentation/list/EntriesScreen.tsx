@@ -50,7 +50,7 @@ export function EntriesScreen({ route }: EntriesScreenProps): ReactElement {
           </View>
           {!home.isReadOnly && (
             <IconButton
-              icon="plus-circle"
+              icon="receipt-text-plus-outline"
               label={t('entries.add')}
               onPress={() => navigation.navigate('EntryForm')}
             />
@@ -65,6 +65,11 @@ export function EntriesScreen({ route }: EntriesScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  controls: { gap: spacing.tiny, paddingTop: spacing.small, paddingHorizontal: spacing.margin },
+  controls: {
+    gap: spacing.tiny,
+    paddingTop: spacing.small,
+    paddingBottom: spacing.tiny,
+    paddingHorizontal: spacing.margin,
+  },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

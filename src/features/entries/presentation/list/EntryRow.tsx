@@ -10,6 +10,7 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import type { DeductionClass } from '@/ledger/records';
 import { formatMoney } from '@/lib/money';
+import { truncateText } from '@/lib/text';
 
 import type { EntrySummary } from '../../domain/entryGroups';
 
@@ -17,6 +18,8 @@ interface EntryRowProps extends Partial<ListRowProps> {
   entry: EntrySummary;
   isPossibleDuplicate?: boolean;
 }
+
+const MAX_SUBTITLE_NAME_LENGTH = 24;
 
 const CLASS_ICONS: Record<DeductionClass, IconName> = {
   improvement: 'home-plus-outline',
@@ -38,11 +41,18 @@ function getIcon(entry: EntrySummary): IconName {
   return entry.partId === null ? CLASS_ICONS[entry.deductionClass] : PART_ICONS[entry.partId];
 }
 
+/** Keeps a long name from pushing the date, which comes last, down many lines. */
+function shortenName(name: string | null): string | null {
+  if (name === null || name.length <= MAX_SUBTITLE_NAME_LENGTH) return name;
+  return `${truncateText(name, MAX_SUBTITLE_NAME_LENGTH - 1).trimEnd()}…`;
+}
+
 /** The group's heading names the month and year, so a row adds only a known day. */
 function formatSubtitle(entry: EntrySummary): string {
   const { companyName, roomName, date, datePrecision } = entry;
   const day = datePrecision === 'day' && date && formatDayAndMonth(date).replace(' ', '\u00a0');
-  return joinDetails([companyName !== getEntryTitle(entry) && companyName, roomName, day]);
+  const names = [companyName === getEntryTitle(entry) ? null : companyName, roomName];
+  return joinDetails([...names.map(shortenName), day]);
 }
 
 function formatDetail(entry: EntrySummary): string | undefined {

@@ -69,12 +69,13 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   status: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.small,
+    columnGap: spacing.small,
     paddingLeft: spacing.margin + spacing.tiny,
     paddingRight: spacing.margin,
   },
   progress: { padding: spacing.margin },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
   toolbar: { flexDirection: 'row', paddingHorizontal: spacing.tiny },
 }));
