@@ -1,5 +1,6 @@
 import type { TextBox } from '@/lib/textBox';
 
+import { isValueCell } from '../tables/headerRow';
 import { getRight } from './pageLines';
 
 export interface ColumnSpan {
@@ -18,12 +19,16 @@ function shareLine(a: ColumnSpan, b: ColumnSpan): boolean {
   return false;
 }
 
-/** Two neighbours that no line fills both of are one column, whose cells differ in alignment. */
-function mergeExclusiveSpans(spans: readonly ColumnSpan[]): ColumnSpan[] {
+/**
+ * Two neighbours that no line fills both of are one column, such as a left-aligned header and its
+ * right-aligned numbers. Text in a data row is left-aligned, so it always starts a column.
+ */
+function mergeExclusiveSpans(spans: readonly ColumnSpan[], dataTexts: readonly TextBox[]): ColumnSpan[] {
   const merged: ColumnSpan[] = [];
   for (const span of spans) {
     const previous = merged.at(-1);
-    if (previous && !shareLine(previous, span)) {
+    const startsColumn = dataTexts.some(({ x }) => x >= span.left && x < span.right);
+    if (previous && !startsColumn && !shareLine(previous, span)) {
       previous.right = span.right;
       for (const index of span.lineIndexes) previous.lineIndexes.add(index);
     } else {
@@ -53,7 +58,10 @@ export function findColumnSpans(lines: readonly (readonly TextBox[])[]): ColumnS
     span.right = Math.max(getRight(phrase), ...overlapped.map((other) => other.right));
     spans = [...spans.filter((other) => !overlapped.includes(other)), span];
   }
-  return mergeExclusiveSpans(spans.sort((a, b) => a.left - b.left));
+  const dataTexts = lines
+    .filter((line) => line.some(({ text }) => isValueCell(text)))
+    .flatMap((line) => line.filter(({ text }) => !isValueCell(text)));
+  return mergeExclusiveSpans(spans.sort((a, b) => a.left - b.left), dataTexts);
 }
 
 /** Text belongs to the first column that it reaches into, or else to the nearest. */

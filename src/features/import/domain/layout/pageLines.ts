@@ -57,15 +57,10 @@ function extractRowNumbers(lines: readonly PageLine[]): PageLine[] {
   const numberedLines = lines.filter(({ words: [word] }) => word && counting.includes(word));
   const [top = 0, bottom = 0] = [numberedLines[0]?.y, numberedLines.at(-1)?.y];
   const spannedCount = lines.filter(({ y }) => y >= top && y <= bottom).length;
-  // Years and days of the month can count up too, but other text shares their column.
-  const isShared = lines.some(
-    ({ y, words: [word] }) =>
-      word && isInMargin(word) && y <= bottom && /^(?:år|year|datum|date)$/i.test(word.text),
-  );
+  // Years count up too, and days of the month do so by chance.
   const areYears = counting.every((word) => /^(?:19|20)\d\d$/.test(word.text));
-  if (counting.length < Math.max(MIN_ROW_NUMBER_COUNT, spannedCount / 3) || isShared || areYears) {
-    return [...lines];
-  }
+  const minCount = Math.max(MIN_ROW_NUMBER_COUNT, spannedCount / 3, numbers.filter(isInMargin).length * 0.75);
+  if (counting.length < minCount || areYears) return [...lines];
   return lines.map((line) => {
     const [word, ...others] = line.words;
     if (!word || !isInMargin(word) || !/^\d{1,5}$/.test(word.text)) return line;

@@ -1,114 +1,131 @@
 import type { TextBox } from '@/lib/textBox';
 import { mergeAdjacentBoxes } from '@/lib/textLines';
 
-import { getRight, joinWords, type PageLine } from './pageLines';
 import { isValueCell } from '../tables/headerRow';
 import { isDateText } from '../values/dateColumn';
+import { getRight, joinWords, type PageLine } from './pageLines';
+
+/** Words that are at most a space apart. */
+type Run = TextBox[];
+
+/** Counts the known positions that lie close to `x`. */
+type AlignmentCounter = (x: number) => number;
 
 /** The most words in a date or an amount, as in `1 250 000,00 kr`. */
 const MAX_VALUE_WORD_COUNT = 4;
-/** The share of the lines with values that must break at a position to make it a column edge. */
-const MIN_ALIGNED_SHARE = 0.4;
-/** How far apart, in character widths, two breaks can lie and still be aligned. */
-const ALIGNMENT_TOLERANCE = 1.5;
+/** How far apart, in character widths, two edges can lie and still be aligned. */
+const ALIGNMENT_TOLERANCE = 1.2;
+/** A bare small number can be part of a text, as in `3 fönster`. */
+const BARE_NUMBER_PATTERN = /^\d{1,4}(?:[.,]\d)?$/;
 
-function groupWordsByPhrase(words: readonly TextBox[]): TextBox[][] {
-  let start = 0;
+function listRuns({ words }: PageLine): Run[] {
+  let end = 0;
   return mergeAdjacentBoxes(words).map(({ text }) => {
-    const wordCount = text.split(' ').length;
-    start += wordCount;
-    return words.slice(start - wordCount, start);
+    const start = end;
+    end += text.split(' ').length;
+    return words.slice(start, end);
   });
 }
 
-/** Returns the word count of the longest date, or else amount, that `words` start with. */
-function countValueWords(words: readonly TextBox[]): number {
-  const prefixes = words
-    .slice(0, MAX_VALUE_WORD_COUNT)
-    .map((_, index) => joinWords(words.slice(0, index + 1)));
-  const dateLength = prefixes.map(isDateText).lastIndexOf(true) + 1;
-  const isAmount = (text: string): boolean =>
-    isValueCell(text) && !/^\S+ (?:\S+ )*\d{1,2}$|\d{4} \d/.test(text);
-  return dateLength || prefixes.map(isAmount).lastIndexOf(true) + 1;
+function getStart(run: Run): number {
+  return run[0]?.x ?? 0;
 }
 
-/** Returns the x positions at which a phrase passes from a date or an amount to something else. */
-function listValueEnds(words: readonly TextBox[]): number[] {
-  const positions: number[] = [];
-  for (let index = 0; index < words.length;) {
-    const wordCount = /\d/.test(words[index]?.text ?? '') ? countValueWords(words.slice(index)) : 0;
-    const [first, next] = [words[index], words[index + wordCount]];
-    if (wordCount > 0 && first && index > 0) positions.push(first.x);
-    if (wordCount > 0 && next) positions.push(next.x);
-    index += Math.max(1, wordCount);
+function getEnd(run: Run): number {
+  return Math.max(...run.map(getRight));
+}
+
+function isValueRun(run: Run): boolean {
+  const text = joinWords(run);
+  // Two numbers side by side are no amount unless the second is a group of thousands.
+  const areSeparateNumbers = /[.,/-]\d+ \d|\d{4} \d|\d (?:\d{1,2}|\d{4,})(?!\d)/.test(text);
+  return isValueCell(text) && (!areSeparateNumbers || (/[a-z]{3}/i.test(text) && isDateText(text)));
+}
+
+function createAlignmentCounter(positions: readonly number[], tolerance: number): AlignmentCounter {
+  const cellWidth = tolerance / 2;
+  const counts = new Map<number, number>();
+  for (const position of positions) {
+    const cell = Math.round(position / cellWidth);
+    for (let near = cell - 2; near <= cell + 2; near += 1) counts.set(near, (counts.get(near) ?? 0) + 1);
   }
-  return positions;
+  return (x) => counts.get(Math.round(x / cellWidth)) ?? 0;
 }
 
-/** Returns the positions around which many lines pass from or to a value. */
-function findAlignedPositions(positions: number[], minCount: number, tolerance: number): number[] {
-  positions.sort((a, b) => a - b);
-  const aligned: number[] = [];
-  for (let start = 0, end = 0; start < positions.length;) {
-    while ((positions[end] ?? Infinity) - (positions[start] ?? 0) <= tolerance) end += 1;
-    const isAligned = end - start >= minCount;
-    if (isAligned) aligned.push(positions[(start + end) >> 1] ?? 0);
-    start = isAligned ? end : start + 1;
+/** Returns the longest date or amount that `run` starts with, or no words. */
+function findLeadingValue(run: Run): Run {
+  for (let length = Math.min(run.length, MAX_VALUE_WORD_COUNT); length > 0; length -= 1) {
+    if (isValueRun(run.slice(0, length))) return run.slice(0, length);
   }
-  return aligned;
+  return [];
 }
 
-function createPhrase(words: readonly TextBox[]): TextBox[] {
-  const [first, last] = [words[0], words.at(-1)];
-  return first && last
-    ? [{ ...first, text: joinWords(words), width: getRight(last) - first.x }]
-    : [];
+function findTrailingValue(run: Run): Run {
+  for (let length = Math.min(run.length, MAX_VALUE_WORD_COUNT); length > 0; length -= 1) {
+    if (isValueRun(run.slice(-length))) return run.slice(-length);
+  }
+  return [];
 }
 
-/** Cuts a phrase at the word that starts nearest each of `edges`. */
-function cutPhrase(words: TextBox[], edges: readonly number[], tolerance: number): TextBox[] {
-  const valueEnds = listValueEnds(words);
-  const cutIndexes = edges.flatMap((edge) => {
-    const getDistance = (word: TextBox): number =>
-      Math.abs(word.x - edge) / (valueEnds.includes(word.x) ? 3 : 1);
-    const [nearest] = [...words].sort((a, b) => getDistance(a) - getDistance(b));
-    return nearest && getDistance(nearest) <= tolerance ? words.indexOf(nearest) : [];
-  });
-  const starts = [...new Set([0, ...cutIndexes])].sort((a, b) => a - b);
-  return starts.flatMap((start, index) => createPhrase(words.slice(start, starts[index + 1])));
+/** Cuts off the values at either end of a run that stand in a column of values. */
+function cutValues(lines: readonly Run[][], tolerance: number): Run[][] {
+  const runs = lines.flat();
+  const valueLineCount = lines.filter((line) => /\d/.test(joinWords(line.flat()))).length;
+  const wholeValues = runs.filter(isValueRun);
+  const countWholeValues = createAlignmentCounter(wholeValues.map(getEnd), tolerance);
+  const leadingEnds = runs.map(findLeadingValue).filter((run) => run.length > 0).map(getEnd);
+  const countLeadingValues = createAlignmentCounter(leadingEnds, tolerance);
+  const countStarts = createAlignmentCounter(runs.map(getStart), tolerance);
+
+  function cutRun(run: Run): Run[] {
+    const leading = findLeadingValue(run);
+    const rest = run.slice(leading.length);
+    if (rest.length === 0) return [run];
+    const isLeadingCell =
+      leading.length > 0 &&
+      (!BARE_NUMBER_PATTERN.test(joinWords(leading)) ||
+        countWholeValues(getEnd(leading)) > 0 ||
+        countStarts(getStart(rest)) > countStarts(getStart(run)) ||
+        countLeadingValues(getEnd(leading)) > Math.max(1, valueLineCount / 2));
+    if (isLeadingCell) return [leading, ...cutRun(rest)];
+    const trailing = findTrailingValue(run);
+    const isTrailingCell = trailing.length > 0 && countWholeValues(getEnd(trailing)) > 0;
+    return isTrailingCell ? [...cutRun(run.slice(0, -trailing.length)), trailing] : [run];
+  }
+
+  return lines.map((line) => line.flatMap(cutRun));
+}
+
+/** Cuts text that fills its cell from the next cell's, where more lines start a cell than cross. */
+function cutTexts(lines: readonly Run[][], tolerance: number): Run[][] {
+  const texts = lines.flatMap((line) => (line.length > 1 ? line : [])).filter((run) => !isValueRun(run));
+  const countStarts = createAlignmentCounter(texts.map(getStart), tolerance);
+  const innerStarts = texts.flatMap((run) => run.slice(1).map((word) => word.x));
+  const countInnerStarts = createAlignmentCounter(innerStarts, tolerance);
+  const isCellStart = ({ x }: TextBox): boolean => countStarts(x) > Math.max(1, countInnerStarts(x) / 2);
+
+  function cutRun(run: Run): Run[] {
+    const minX = getStart(run) + 2 * tolerance;
+    const index = isValueRun(run) ? -1 : run.findIndex((word) => word.x > minX && isCellStart(word));
+    return index < 0 ? [run] : [run.slice(0, index), ...cutRun(run.slice(index))];
+  }
+
+  return lines.map((line) => (line.length > 1 ? line.flatMap(cutRun) : line));
+}
+
+function createPhrase(run: Run): TextBox[] {
+  return run.slice(0, 1).map((first) => ({ ...first, text: joinWords(run), width: getEnd(run) - first.x }));
 }
 
 /**
  * Returns each line's phrases, each within one cell. A right-aligned number and the left-aligned
- * text after it can be closer than two words, so a gap alone does not find every cell edge.
+ * text after it can be closer than two words, so gaps alone do not find every cell edge.
  */
 export function splitPhrases(lines: readonly PageLine[]): TextBox[][] {
-  const allWords = lines.flatMap((line) => line.words);
-  const characterWidth =
-    allWords.reduce((sum, word) => sum + word.width / word.text.length, 0) / allWords.length;
+  const words = lines.flatMap((line) => line.words);
+  const characterWidth = words.reduce((sum, word) => sum + word.width / word.text.length, 0) / words.length;
   const tolerance = ALIGNMENT_TOLERANCE * characterWidth;
-  const wordGroups = lines.map((line) => groupWordsByPhrase(line.words));
-  const valueLineCount = lines.filter(({ words }) =>
-    words.some(({ text }) => /\d/.test(text)),
-  ).length;
-  const edges = findAlignedPositions(
-    wordGroups.flat().flatMap(listValueEnds),
-    Math.max(2, MIN_ALIGNED_SHARE * valueLineCount),
-    tolerance,
-  );
-  return wordGroups.map((groups) =>
-    groups.flatMap((words) => {
-      // A whole date that begins a phrase is a cell of its own, even in a single line.
-      const [date, next] = words;
-      const dateEdge =
-        date &&
-        next &&
-        /\d{4}|\d\d-\d\d-\d\d/.test(date.text) &&
-        isDateText(date.text) &&
-        !isDateText(joinWords(words))
-          ? [next.x]
-          : [];
-      return cutPhrase(words, [...edges, ...dateEdge], tolerance);
-    }),
+  return cutTexts(cutValues(lines.map(listRuns), tolerance), tolerance).map((runs) =>
+    runs.flatMap(createPhrase),
   );
 }
