@@ -1,5 +1,4 @@
 import { MAX_FILE_BYTES } from '@/ledger/records';
-import { decodeText } from '@/lib/decodeText';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
 import { createDraft, createDraftTable, type DraftTable, type ImportDraft } from '../domain/draft';
@@ -51,6 +50,8 @@ async function readSheets(bytes: Uint8Array, task: TaskControl): Promise<SourceS
     return loadWorkbook(bytes, task);
   }
   assertFilledRowCount(countRowsWithDigits(bytes));
+  // The encoding tables are large, so they are not evaluated at start-up.
+  const { decodeText } = await import('@/lib/decodeText');
   const text = decodeText(bytes);
   const start = text.slice(0, SNIFF_LENGTH).trimStart();
   if (/^\{.*"doc_id"|^https?:\/\/docs\.google\S+\s*$/s.test(start)) throw new ImportError('link');

@@ -17,7 +17,7 @@ function createWorkbook(sheets: Record<string, unknown[][] | WorkSheet>, bookTyp
   return new Uint8Array(write(workbook, { type: 'array', bookType: bookType as 'xlsx' }));
 }
 
-function createDateCell(serial: number, format = 'yyyy-mm-dd'): CellObject {
+function createDateCell(serial: number, format = 'm/d/yy'): CellObject {
   return { t: 'n', v: serial, z: format };
 }
 

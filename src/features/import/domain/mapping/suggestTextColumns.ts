@@ -18,7 +18,7 @@ const COMPANY_PATTERN =
 const ROOM_PATTERN =
   /^(?:\w+ )?(?:\w*rum(?:met)?|\w*room|kok(?:et)?|hall(?:en|way)?|kallare|vind|garage|tvattstuga|toalett|wc|entre|kontor|altan|tradgard|ute|utomhus|forrad|kitchen|basement|attic|laundry|garden|office)(?: \w+)?$/;
 /** Yes-or-no columns, such as "receipt saved", hold no name or description. */
-const FLAG_PATTERN = /^(?:ja|nej|yes|no|x|ok|true|false|sant|falskt|sek|betald|paid|\W+)$/i;
+const FLAG_PATTERN = /^(?:ja|nej|yes|no|x|ok|true|false|sant|falskt|sek|betald|paid|[^\p{L}\d"”]+)$/iu;
 
 function isCompanyName(cell: string): boolean {
   return COMPANY_PATTERN.test(foldText(cell)) || findChain(cell) !== undefined;
@@ -46,7 +46,7 @@ function isClassColumn(column: Column): boolean {
 }
 
 function isTextColumn(column: Column): boolean {
-  return measureShare(column, (cell) => !isValueCell(cell) && !FLAG_PATTERN.test(cell)) > 0.5;
+  return measureShare(column, (cell) => !isValueCell(cell) && !FLAG_PATTERN.test(cell)) >= 0.5;
 }
 
 function isVaried(column: Column): boolean {

@@ -19,9 +19,9 @@ function hasDateAndAmount({ cells }: SheetRow): boolean {
   return cells.some(isDateText) && cells.some(isAmountText);
 }
 
-/** Fills the gaps of a two-row header from the other row. The row with more roles leads. */
+/** Joins a header to the qualifiers below it, or fills its gaps from group names above it. */
 function mergeHeaderRows(upper: SheetRow, lower: SheetRow): SheetRow {
-  const isLowerLeading = countHeaderRoles(lower.cells) >= countHeaderRoles(upper.cells);
+  const isLowerLeading = !isSubheaderRow(lower) && countHeaderRoles(lower.cells) >= countHeaderRoles(upper.cells);
   const length = Math.max(upper.cells.length, lower.cells.length);
   const cells = Array.from({ length }, (_, index) => {
     const [above = '', below = ''] = [upper.cells[index], lower.cells[index]];

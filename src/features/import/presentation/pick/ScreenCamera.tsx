@@ -35,7 +35,7 @@ export function ScreenCamera({
 
   return (
     <View style={[styles.screen, contentPadding]}>
-      <Viewfinder hint={t('import.camera.hint')} isSaving={false} torchButton={null}>
+      <Viewfinder hint={t('import.camera.hint')}>
         <Preview
           ref={camera}
           isTorchOn={false}
