@@ -69,7 +69,9 @@ describe('the tax', () => {
 
     const { outcome } = estimateSale([], { home: { owners } });
 
-    expect(outcome?.ownerTaxes.map(({ gain }) => gain)).toEqual([333_334_00, 333_333_00, 333_333_00]);
+    expect(outcome?.ownerTaxes.map(({ gain }) => gain)).toEqual([
+      333_334_00, 333_333_00, 333_333_00,
+    ]);
   });
 
   it('adds an earlier deferral to its own owner only', () => {
@@ -193,7 +195,9 @@ describe('for any entries', () => {
     fc.assert(
       fc.property(entries, (items) => {
         for (const row of estimateSale(items).rows) {
-          expect(Math.abs(sumDeductions(row))).toBeLessThanOrEqual(Math.abs(row.cost.netAmount) + 50);
+          expect(Math.abs(sumDeductions(row))).toBeLessThanOrEqual(
+            Math.abs(row.cost.netAmount) + 50,
+          );
         }
       }),
     );

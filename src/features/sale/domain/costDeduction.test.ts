@@ -135,7 +135,12 @@ describe('rounding', () => {
     ['an exact repair not at all', { ...WORN, amount: 500_00 }, 0, 100_00],
     ['a negative repair as its positive mirror', { ...WORN, amount: -500_01 }, 0, -101_00],
     ['a repair no higher than its rounded amount', { ...REPAIR, amount: 100_20 }, 0, 100_00],
-    ['two parts no higher than their sum', { amount: 101_00, replacementCost: 50_50 }, 51_00, 50_00],
+    [
+      'two parts no higher than their sum',
+      { amount: 101_00, replacementCost: 50_50 },
+      51_00,
+      50_00,
+    ],
   ])('takes %s', (_, entry, improvementDeduction, repairDeduction) => {
     expect(deductEntry(entry)).toMatchObject({ improvementDeduction, repairDeduction });
   });

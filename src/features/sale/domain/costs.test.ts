@@ -73,7 +73,9 @@ describe('an unlinked refund', () => {
   it('is a negative cost whose reductions take its sign', () => {
     const refund = buildEntry({ amount: -2_000_00, rotAmount: 600_00, excludedAmount: 100_00 });
 
-    expect(listCosts([refund])).toMatchObject([{ eligibleAmount: -1_900_00, netAmount: -1_300_00 }]);
+    expect(listCosts([refund])).toMatchObject([
+      { eligibleAmount: -1_900_00, netAmount: -1_300_00 },
+    ]);
   });
 
   it('does not become positive through its reductions', () => {

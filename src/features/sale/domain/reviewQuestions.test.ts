@@ -53,6 +53,8 @@ describe('"redone since"', () => {
   ])('is not asked when the later repair is %s', (_, overrides) => {
     const repair = { ...ASSESSED, roomName: 'Kök' };
 
-    expect(listOpenKinds({ ...repair, date: '2023-01-01' }, { ...repair, ...overrides })).toEqual([]);
+    expect(listOpenKinds({ ...repair, date: '2023-01-01' }, { ...repair, ...overrides })).toEqual(
+      [],
+    );
   });
 });

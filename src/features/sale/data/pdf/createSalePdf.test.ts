@@ -28,7 +28,9 @@ async function createFixture(homeOverrides: Partial<Home> = {}) {
     async createPdf(overrides: Partial<SalePdfServices> = {}, task = BACKGROUND_TASK) {
       const defaults = { files, printPdf: printPlainPdf, downloadAttachments: async () => {} };
       const pdf = await createSalePdf(ledger, { ...defaults, ...overrides }, home, 2027, task);
-      const volumes = (await Promise.all(pdf.volumeUris.map(files.readBytes))).map(extractPageTexts);
+      const volumes = (await Promise.all(pdf.volumeUris.map(files.readBytes))).map(
+        extractPageTexts,
+      );
       return { ...pdf, volumes, pages: volumes.flat(), text: volumes.flat().join(' ') };
     },
   };

@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+
+import { t, type TranslationKey } from '@/infrastructure/localization/translate';
+
+import { openPreview, openTab, pressButton, test } from '../preview';
+import { captureScreen } from './captureScreen';
+
+async function openSale(page: Page, scenario: string): Promise<void> {
+  await openPreview(page, `scenario=${scenario}`);
+  await openTab(page, t('navigation.More'));
+  await pressButton(page, new RegExp(`^${t('sale.title')}`));
+}
+
+async function goBack(page: Page): Promise<void> {
+  const closeButton = page.getByRole('button', { name: t('common.close') });
+  await page.getByLabel(/back$/i).or(closeButton).filter({ visible: true }).last().click();
+}
+
+/** Opens a screen from Sale, captures it and returns. */
+async function visitScreen(
+  page: Page,
+  label: TranslationKey | RegExp,
+  name: string,
+): Promise<void> {
+  await pressButton(page, typeof label === 'string' ? t(label) : label);
+  await captureScreen(page, name);
+  await goBack(page);
+}
+
+test('sale', async ({ page }) => {
+  await openSale(page, 'demo');
+  await captureScreen(page, 'sale');
+  await visitScreen(page, /^2024:/, 'sale-year');
+  await visitScreen(page, /^2019:/, 'sale-year-left-out');
+  await visitScreen(page, 'sale.gain.title', 'sale-gain');
+  await visitScreen(page, 'sale.comparison.title', 'sale-comparison');
+  await visitScreen(page, 'sale.details.link', 'sale-details');
+  await pressButton(page, t('sale.constants.title'));
+  await page.getByLabel(t('sale.constants.taxRatePct')).fill('130');
+  await pressButton(page, t('common.save'));
+  await captureScreen(page, 'sale-constants');
+});
+
+test('review and PDF', async ({ page }) => {
+  await openSale(page, 'demo');
+  await pressButton(page, t('sale.createPdf'));
+  await captureScreen(page, 'sale-review');
+  await pressButton(page, /Fönsterbyte/);
+  await captureScreen(page, 'sale-review-replacement');
+  await pressButton(page, t('sale.review.replacement.likeForLike'));
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await pressButton(page, t('sale.review.applyToAll'));
+  await captureScreen(page, 'sale-review-all');
+  await goBack(page);
+  await page.getByRole('radio').filter({ visible: true }).last().click();
+  await captureScreen(page, 'sale-review-answered');
+  await pressButton(page, t('sale.review.continue'));
+  await captureScreen(page, 'sale-pdf-check');
+  await pressButton(page, t('sale.createPdf'));
+  await page.getByTitle('PDF').waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'sale-pdf-preview');
+});
+
+test('sale of a fresh install', async ({ page }) => {
+  await openSale(page, 'empty');
+  await captureScreen(page, 'sale-no-year');
+  await pressButton(page, '2027');
+  await captureScreen(page, 'sale-empty');
+  await visitScreen(page, 'sale.review.title', 'sale-review-done');
+});
+
+test('sale of a flat with long content', async ({ page }) => {
+  await openSale(page, 'long');
+  await pressButton(page, '2027');
+  await pressButton(page, t('sale.line.price'));
+  await page.getByRole('textbox', { name: t('sale.line.price') }).fill('48500000');
+  await captureScreen(page, 'sale-details-flat');
+  await pressButton(page, t('common.save'));
+  await captureScreen(page, 'sale-long');
+  await visitScreen(page, 'sale.gain.title', 'sale-gain-long');
+  await visitScreen(page, 'sale.review.title', 'sale-review-long');
+});
+
+test('sale of a read-only home', async ({ page }) => {
+  await openSale(page, 'readOnly');
+  await captureScreen(page, 'sale-read-only');
+  await visitScreen(page, 'sale.details.link', 'sale-details-read-only');
+});
