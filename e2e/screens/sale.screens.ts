@@ -2,18 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { t, type TranslationKey } from '@/infrastructure/localization/translate';
 
-import { openPreview, openTab, pressButton, test } from '../preview';
+import { goBack, openPreview, openTab, pressButton, test } from '../preview';
 import { captureScreen } from './captureScreen';
 
 async function openSale(page: Page, scenario: string): Promise<void> {
   await openPreview(page, `scenario=${scenario}`);
   await openTab(page, t('navigation.More'));
   await pressButton(page, new RegExp(`^${t('sale.title')}`));
-}
-
-async function goBack(page: Page): Promise<void> {
-  const closeButton = page.getByRole('button', { name: t('common.close') });
-  await page.getByLabel(/back$/i).or(closeButton).filter({ visible: true }).last().click();
 }
 
 /** Opens a screen from Sale, captures it and returns. */

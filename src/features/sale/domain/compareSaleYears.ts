@@ -1,13 +1,22 @@
 import { calculateSaleEstimate, type SaleEstimate, type SaleInput } from './calculateSaleEstimate';
 import { sumDeductions } from './costDeduction';
 
+/** What changes from one sale year to the next. */
+export interface SaleYearChange {
+  deduction: number;
+  tax: number | null;
+  /** True when an unassessed repair drops out, which may have been worth less. */
+  isUpperBound: boolean;
+  reducedEntryIds: string[];
+}
+
 export interface SaleYearComparison {
   saleYear: number;
   deduction: number;
   isUpperBound: boolean;
   outcome: SaleEstimate['outcome'];
-  /** What changes from the year before. Null for the first year of the comparison. */
-  change: { deduction: number; tax: number | null; reducedEntryIds: string[] } | null;
+  /** Null for the first year of the comparison. */
+  change: SaleYearChange | null;
 }
 
 const COMPARED_YEAR_COUNT = 6;
@@ -20,13 +29,11 @@ function listReducedEntryIds(previous: SaleEstimate, current: SaleEstimate): str
     .map((row) => row.cost.entry.id);
 }
 
-function describeChange(
-  previous: SaleEstimate,
-  current: SaleEstimate,
-): SaleYearComparison['change'] {
+function describeChange(previous: SaleEstimate, current: SaleEstimate): SaleYearChange {
   return {
     deduction: sumDeductions(current) - sumDeductions(previous),
     tax: current.outcome && previous.outcome && current.outcome.tax - previous.outcome.tax,
+    isUpperBound: previous.unassessedCount > current.unassessedCount,
     reducedEntryIds: listReducedEntryIds(previous, current),
   };
 }

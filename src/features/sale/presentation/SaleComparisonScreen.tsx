@@ -16,9 +16,9 @@ import { formatMoney } from '@/lib/money';
 
 import { loadSaleComparison } from '../data/loadSaleEstimate';
 import { getSaleScenario } from '../data/saleScenario';
-import type { SaleYearComparison } from '../domain/compareSaleYears';
+import type { SaleYearChange, SaleYearComparison } from '../domain/compareSaleYears';
 import { resolveTaxConstants } from '../domain/taxConstants';
-import { formatDeduction, formatTaxRange } from './formatEstimate';
+import { formatBound, formatTaxRange } from './formatEstimate';
 import { MissingPricesBanner } from './MissingPricesBanner';
 
 export function SaleComparisonScreen({
@@ -60,7 +60,7 @@ function YearCard({ comparison, isChosen }: YearCardProps): ReactElement {
         title={joinDetails([String(saleYear), isChosen && t('sale.comparison.chosen')])}
         titleColor={isChosen ? 'link' : 'text'}
         subtitle={t('sale.comparison.deductions', {
-          amount: formatDeduction(deduction, isUpperBound),
+          amount: formatBound(formatMoney(deduction), isUpperBound),
         })}
         value={outcome ? formatTaxRange(outcome) : undefined}
         detail={outcome && t('sale.summary.tax')}
@@ -70,22 +70,25 @@ function YearCard({ comparison, isChosen }: YearCardProps): ReactElement {
   );
 }
 
-function formatChange(amount: number): string {
-  return `${amount > 0 ? '+' : ''}${formatMoney(amount)}`;
+function formatChange(amount: number, isUpperBound: boolean): string {
+  return formatBound(`${amount > 0 ? '+' : ''}${formatMoney(amount)}`, isUpperBound);
 }
 
 interface ChangeRowProps {
   saleYear: number;
-  change: NonNullable<SaleYearComparison['change']>;
+  change: SaleYearChange;
 }
 
 function ChangeRow({ saleYear, change }: ChangeRowProps): ReactElement {
   const navigation = useNavigation();
-  const { deduction, tax, reducedEntryIds: ids } = change;
-  const subtitle = joinDetails([
-    deduction !== 0 && t('sale.comparison.deductionChange', { amount: formatChange(deduction) }),
-    !!tax && t('sale.comparison.taxChange', { amount: formatChange(tax) }),
-  ]);
+  const { deduction, tax, isUpperBound, reducedEntryIds: ids } = change;
+  const subtitle = [
+    deduction !== 0 &&
+      t('sale.comparison.deductionChange', { amount: formatChange(deduction, isUpperBound) }),
+    !!tax && t('sale.comparison.taxChange', { amount: formatChange(tax, isUpperBound) }),
+  ]
+    .filter(Boolean)
+    .join('\n');
   if (ids.length === 0) {
     const title = t(deduction > 0 ? 'sale.comparison.added' : 'sale.comparison.unchanged');
     return (

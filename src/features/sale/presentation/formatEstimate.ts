@@ -4,6 +4,7 @@ import { t } from '@/infrastructure/localization/translate';
 import { formatAmount, formatMoney } from '@/lib/money';
 
 import type { SaleOutcome } from '../domain/calculateSaleEstimate';
+import type { Deductions } from '../domain/costDeduction';
 import { getWorkName, type LabelledEntry } from '../domain/labelledEntry';
 
 /** Returns `259 600 kr`, or `259 600–279 620 kr` while repairs are unassessed. */
@@ -11,8 +12,8 @@ export function formatTaxRange({ tax, maxTax }: Pick<SaleOutcome, 'tax' | 'maxTa
   return tax === maxTax ? formatMoney(tax) : `${formatAmount(tax)}–${formatMoney(maxTax)}`;
 }
 
-export function formatDeduction(amount: number, isUpperBound: boolean): string {
-  return isUpperBound ? t('sale.upTo', { amount: formatMoney(amount) }) : formatMoney(amount);
+export function formatBound(amountText: string, isUpperBound: boolean): string {
+  return isUpperBound ? t('sale.upTo', { amount: amountText }) : amountText;
 }
 
 /** Unassessed repairs make a gain a lower bound, and a loss an upper bound. */
@@ -21,10 +22,7 @@ export function getGainLabel(gain: number, hasUnassessedRepairs: boolean): strin
   return t(hasUnassessedRepairs ? 'sale.summary.minGain' : 'sale.summary.gain');
 }
 
-export function listDeductionStatistics(deductions: {
-  improvementDeduction: number;
-  repairDeduction: number;
-}): SummaryStatistic[] {
+export function listDeductionStatistics(deductions: Deductions): SummaryStatistic[] {
   return [
     { label: t('sale.table.improvements'), value: formatMoney(deductions.improvementDeduction) },
     { label: t('sale.table.repairs'), value: formatMoney(deductions.repairDeduction) },

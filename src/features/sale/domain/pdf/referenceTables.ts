@@ -41,8 +41,7 @@ export function createExclusionTable({ estimate }: SaleReport): Table {
   );
   return {
     title: 'Utgifter som inte dras av',
-    introduction:
-      'De här utgifterna ingår inte i punkt 4 eller 5, och deras kvitton är inte bifogade.',
+    introduction: 'De här utgifterna ingår inte i punkt 4 eller 5.',
     columns: [
       { title: 'Åtgärd' },
       { title: 'Datum', width: 76 },

@@ -77,7 +77,7 @@ function listNotes({ estimate, volumes }: SaleReport, problemCount: number): str
     estimate.unassessedCount > 0 &&
       `Skicket är inte bedömt för ${estimate.unassessedCount} av reparationerna. De är upptagna med hela utgiften, så punkt 5 är ett högsta belopp och vinsten kan vara större.`,
     problemCount > 0 &&
-      `${problemCount} av filerna kunde inte bifogas. De är angivna i förteckningen över bilagor.`,
+      `${problemCount} av filerna kunde inte bifogas. Se förteckningen över bilagor.`,
     volumes.length > 1 && `Bilagorna är fördelade på ${volumes.length} delar. Det här är del 1.`,
     `Ett års utgifter räknas om de sammanlagt är minst ${formatMoney(constants.yearThreshold)} för hela bostaden. Reparationer räknas för försäljningsåret och de ${constants.repairWindowYears} föregående åren. Skatten är beräknad som ${formatSwedishPercentage(constants.taxRatePct)} av ${fraction} av vinsten. Något nytt uppskov är inte beräknat.`,
     'Underlaget följer uppställningen i Skatteverkets hjälpblankett SKV 2197 men är inte blanketten. Det skickas inte in med deklarationen utan sparas och visas upp om Skatteverket frågar. Vinst och skatt är uppskattningar utifrån ägarnas egna uppgifter, inte skatterådgivning.',
@@ -142,6 +142,10 @@ function listOwnerResultRows(outcome: SaleOutcome, ownerIndex: number, pointSum:
 
 export function renderOwnerPages(report: SaleReport): Html[] {
   const { home, estimate } = report;
+  const boundNote =
+    estimate.unassessedCount === 0
+      ? ''
+      : ' Punkt 5 är ett högsta belopp, eftersom skicket inte är bedömt för alla reparationer.';
   return home.owners.map((owner, ownerIndex) => {
     const getShare = (amount: number): number => splitByShare(amount, home.owners)[ownerIndex] ?? 0;
     const rows: Row[] = estimate.gainLines.map((line) => ({
@@ -164,7 +168,7 @@ export function renderOwnerPages(report: SaleReport): Html[] {
     return html`${header}
     ${renderTable({
       title: 'Ägarens andel',
-      introduction: 'Beloppen fördelas efter ägarandel, oavsett vem som har betalat.',
+      introduction: `Beloppen fördelas efter ägarandel, oavsett vem som har betalat.${boundNote}`,
       columns: [...POINT_COLUMNS, { title: 'Ägarens andel, kr', width: 160, isAmount: true }],
       rows: outcome ? [...rows, ...listOwnerResultRows(outcome, ownerIndex, pointSum)] : rows,
     })}`;

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type FieldPathByValue, useForm, useFormState } from 'react-hook-form';
+import { type FieldPathByValue, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -9,7 +9,6 @@ import { AmountField } from '@/components/form/AmountField';
 import { DateField } from '@/components/form/DateField';
 import { SwitchField } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
-import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { Note } from '@/components/Note';
 import { Section } from '@/components/Section';
 import { AttachmentStrip } from '@/features/attachments/presentation/AttachmentStrip';
@@ -18,13 +17,14 @@ import { t } from '@/infrastructure/localization/translate';
 import { useLedger } from '@/ledger/useLedger';
 
 import { getSaleScenario, saveSaleDetails } from '../../data/saleScenario';
-import { FormScreen } from './FormScreen';
 import {
   createSaleDetailsInput,
   listSaleDetailChanges,
   type SaleDetailsInput,
   saleDetailsSchema,
+  type SaleDetailsOutput,
 } from './saleDetailsForm';
+import { SaleFormScreen } from './SaleFormScreen';
 
 type FocusField = 'price' | 'sellingCosts' | 'purchasePrice' | 'purchaseCosts';
 
@@ -33,23 +33,18 @@ const FLAT_FIELDS = ['capitalContribution', 'repairFundAtSale', 'repairFundAtPur
 export function SaleDetailsScreen({
   route,
 }: StaticScreenProps<{ focus?: FocusField } | undefined>): ReactElement {
-  const navigation = useNavigation();
   const ledger = useLedger();
   const home = useCurrentHome();
   const [defaultValues] = useState(() =>
     createSaleDetailsInput(home, getSaleScenario(ledger.database, home.id)),
   );
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     defaultValues,
     resolver: zodResolver(saleDetailsSchema),
   });
-  const { isDirty, isSubmitted, isValid } = useFormState({ control });
-  const liftGuard = useDiscardGuard(isDirty);
-  const submit = handleSubmit((output) => {
+  const { control } = form;
+  const save = (output: SaleDetailsOutput): void =>
     saveSaleDetails(ledger, home.id, listSaleDetailChanges(defaultValues, output));
-    liftGuard();
-    navigation.goBack();
-  });
 
   const isFlat = home.type === 'flat';
   const editable = !home.isReadOnly;
@@ -65,7 +60,7 @@ export function SaleDetailsScreen({
     />
   );
   return (
-    <FormScreen hasErrors={isSubmitted && !isValid} onSubmit={submit}>
+    <SaleFormScreen form={form} onSave={save}>
       <Section title={t('sale.details.sale')}>
         <Card>
           {renderAmount('scenario.price', t('sale.line.price'))}
@@ -140,7 +135,7 @@ export function SaleDetailsScreen({
         </Card>
         <Note>{`${t('homes.form.deferredGainHint')} ${t('sale.gain.deferralNote')}`}</Note>
       </Section>
-    </FormScreen>
+    </SaleFormScreen>
   );
 }
 

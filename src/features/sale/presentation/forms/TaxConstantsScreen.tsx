@@ -1,13 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { FieldRow } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
-import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
@@ -21,26 +18,20 @@ import {
   resolveTaxConstants,
   type TaxConstants,
 } from '../../domain/taxConstants';
-import { FormScreen } from './FormScreen';
+import { SaleFormScreen } from './SaleFormScreen';
 import { createTaxConstantsInput, taxConstantsSchema } from './taxConstantsForm';
 
 export function TaxConstantsScreen(): ReactElement {
-  const navigation = useNavigation();
   const ledger = useLedger();
   const home = useCurrentHome();
   const { taxOverrides } = useLedgerQuery(getSaleScenario, home.id);
   const defaultInput = createTaxConstantsInput(getDefaultTaxConstants(home));
-  const { control, handleSubmit, reset } = useForm({
+  const form = useForm({
     defaultValues: createTaxConstantsInput(resolveTaxConstants(home, taxOverrides)),
     resolver: zodResolver(taxConstantsSchema),
   });
-  const { isDirty, isSubmitted, isValid } = useFormState({ control });
-  const liftGuard = useDiscardGuard(isDirty);
-  const submit = handleSubmit((constants) => {
+  const save = (constants: TaxConstants): void =>
     updateSaleScenario(ledger, home.id, { taxOverrides: createTaxOverrides(home, constants) });
-    liftGuard();
-    navigation.goBack();
-  });
 
   const renderField = (
     name: keyof TaxConstants,
@@ -48,7 +39,7 @@ export function TaxConstantsScreen(): ReactElement {
     unit = '',
   ): ReactElement => (
     <TextField
-      control={control}
+      control={form.control}
       name={name}
       label={t(`sale.constants.${name}`)}
       hint={t('sale.constants.default', { value: `${defaultInput[name]} ${unit}`.trim() })}
@@ -58,7 +49,7 @@ export function TaxConstantsScreen(): ReactElement {
     />
   );
   return (
-    <FormScreen hasErrors={isSubmitted && !isValid} onSubmit={submit}>
+    <SaleFormScreen form={form} onSave={save}>
       <Text variant="small" color="secondaryText">
         {t('sale.constants.introduction')}
       </Text>
@@ -70,10 +61,8 @@ export function TaxConstantsScreen(): ReactElement {
       </Section>
       <Section title={t('sale.constants.tax')}>
         <Card>
-          <FieldRow
-            left={renderField('taxableNumerator', 'numeric')}
-            right={renderField('taxableDenominator', 'numeric')}
-          />
+          {renderField('taxableNumerator', 'numeric')}
+          {renderField('taxableDenominator', 'numeric')}
           {renderField('taxRatePct', 'decimal', '%')}
           {renderField('deductibleLossPct', 'decimal', '%')}
         </Card>
@@ -83,9 +72,9 @@ export function TaxConstantsScreen(): ReactElement {
           variant="secondary"
           icon="restore"
           label={t('sale.constants.reset')}
-          onPress={() => reset(defaultInput, { keepDefaultValues: true })}
+          onPress={() => form.reset(defaultInput, { keepDefaultValues: true })}
         />
       )}
-    </FormScreen>
+    </SaleFormScreen>
   );
 }

@@ -9,6 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Text, type TextProps } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { createThemedStyles } from '@/infrastructure/theme/useTheme';
@@ -87,10 +88,9 @@ function YearRow({ year, rules }: { year: YearDeduction; rules: DeductionRules }
       <Text variant="strong" style={styles.name}>
         {name}
       </Text>
-      {emptyText === null && (
+      {emptyText === null ? (
         <Cells texts={listDeductionStatistics(year).map(({ value }) => value)} />
-      )}
-      {emptyText !== null && (
+      ) : (
         <View style={styles.cells}>
           {isBelowThreshold(year) ? (
             <Badge label={emptyText} />
@@ -121,6 +121,7 @@ function Cells({ texts, ...textProps }: TextProps & { texts: string[] }): ReactE
 }
 
 function EmptyTable(): ReactElement {
+  const { isReadOnly } = useCurrentHome();
   const navigation = useNavigation();
   return (
     <Section title={t('sale.table.title')}>
@@ -131,11 +132,13 @@ function EmptyTable(): ReactElement {
             {t('sale.table.emptyMessage')}
           </Text>
         </View>
-        <Button
-          variant="secondary"
-          label={t('sale.table.import')}
-          onPress={() => navigation.navigate('Import')}
-        />
+        {!isReadOnly && (
+          <Button
+            variant="secondary"
+            label={t('sale.table.import')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { Footer, FooterCaption } from '@/components/Footer';
 import { useAction } from '@/components/hooks/useAction';
@@ -11,16 +12,15 @@ import { Note } from '@/components/Note';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { t } from '@/infrastructure/localization/translate';
-import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
 import { loadReviewQuestions, saveReviewAnswer } from '../../data/review';
 import type { ReviewAnswer } from '../../domain/reviewAnswer';
 import type { ReviewQuestion } from '../../domain/reviewQuestions';
-import { CardList } from '../CardList';
 import { AnswerSheet } from './AnswerSheet';
-import { groupQuestions } from './groupQuestions';
+import { KindRow, ProjectRow } from './GroupRows';
 import { QuestionRow } from './QuestionRow';
+import { listReviewSections, type ReviewItem } from './reviewSections';
 
 export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number }>): ReactElement {
   const { saleYear } = route.params;
@@ -46,12 +46,20 @@ export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number
     sheet.open();
   }
 
+  function renderRow(item: ReviewItem): ReactElement {
+    if (item.type === 'question') {
+      return <QuestionRow question={item.question} onPress={() => askQuestions([item.question])} />;
+    }
+    const Row = item.type === 'kind' ? KindRow : ProjectRow;
+    return <Row group={item} onPress={() => askQuestions(item.questions)} />;
+  }
+
   // The optional "redone" check boxes stay in the first segment, ticked or not, and are not counted.
   const answered = questions.filter(({ kind, isAnswered }) => kind !== 'redone' && isAnswered);
   const pending = questions.filter(({ kind, isAnswered }) => kind === 'redone' || !isAnswered);
   const openCount = pending.filter(({ kind }) => kind !== 'redone').length;
   const header = (
-    <View style={styles.header}>
+    <>
       <SegmentedControl
         options={[
           { value: false, label: t('sale.review.open', { number: openCount }) },
@@ -68,17 +76,14 @@ export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number
           message={t('sale.review.doneMessage')}
         />
       )}
-    </View>
+    </>
   );
   return (
     <View style={styles.screen}>
       <CardList
         header={header}
-        groups={groupQuestions(showsAnswered ? answered : pending, askQuestions)}
-        getItemKey={({ kind, entry }) => `${kind}:${entry.id}`}
-        renderItem={(question) => (
-          <QuestionRow question={question} onPress={() => askQuestions([question])} />
-        )}
+        sections={listReviewSections(showsAnswered ? answered : pending)}
+        renderRow={renderRow}
       />
       <Footer>
         {openCount > 0 && (
@@ -98,4 +103,4 @@ export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, header: { gap: spacing.margin } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

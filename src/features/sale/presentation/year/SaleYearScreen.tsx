@@ -1,22 +1,20 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
+import { CardList } from '@/components/CardList';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
-import { SectionLabel } from '@/components/Section';
+import { useScreenHeader } from '@/components/hooks/useScreenHeader';
 import { SummaryCard } from '@/components/SummaryCard';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { t } from '@/infrastructure/localization/translate';
-import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedgerQuery } from '@/ledger/useLedger';
 import { formatMoney } from '@/lib/money';
 
 import { loadLabelledEstimate } from '../../data/loadSaleEstimate';
 import { isUnassessed, sumDeductions } from '../../domain/costDeduction';
 import { isBelowThreshold, type YearDeduction } from '../../domain/yearDeductions';
-import { CardList } from '../CardList';
 import { listDeductionStatistics } from '../formatEstimate';
 import { DeductionRow } from './DeductionRow';
 
@@ -24,36 +22,30 @@ import { DeductionRow } from './DeductionRow';
 type SaleYearScreenProps = StaticScreenProps<{ saleYear: number; year: number | null }>;
 
 export function SaleYearScreen({ route }: SaleYearScreenProps): ReactElement {
-  const navigation = useNavigation();
   const home = useCurrentHome();
   const { years, rules } = useLedgerQuery(loadLabelledEstimate, home, route.params.saleYear);
   const { year: yearNumber } = route.params;
   const title =
     yearNumber === null ? t('common.noDate') : t('sale.year.title', { year: yearNumber });
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useScreenHeader(title, null);
 
   const year = years.find((candidate) => candidate.year === yearNumber);
   if (year === undefined) {
     return <EmptyState icon="check" title={title} message={t('sale.year.empty')} />;
   }
-  const groups = (['deducted', 'leftOut'] as const).map((key) => {
-    const items = year.rows.filter((row) => (row.exclusion === null) === (key === 'deducted'));
-    const header = (
-      <View style={styles.label}>
-        <SectionLabel
-          title={t(`sale.year.${key}`)}
-          value={t('common.entryCount', { count: items.length })}
-        />
-      </View>
-    );
-    return { key, items, header };
+  const sections = (['deducted', 'leftOut'] as const).map((key) => {
+    const rows = year.rows.filter((row) => (row.exclusion === null) === (key === 'deducted'));
+    return {
+      title: t(`sale.year.${key}`),
+      value: t('common.entryCount', { count: rows.length }),
+      items: rows.map((row) => ({ id: row.cost.entry.id, row })),
+    };
   });
   return (
     <CardList
       header={<YearHeader year={year} threshold={rules.constants.yearThreshold} />}
-      groups={groups}
-      getItemKey={(row) => row.cost.entry.id}
-      renderItem={(row) => <DeductionRow row={row} rules={rules} />}
+      sections={sections}
+      renderRow={({ row }) => <DeductionRow row={row} rules={rules} />}
     />
   );
 }
@@ -67,7 +59,7 @@ function YearHeader({ year, threshold }: { year: YearDeduction; threshold: numbe
     ({ exclusion }) => exclusion === 'beforePurchase' || exclusion === 'newAtPurchase',
   );
   return (
-    <View style={styles.header}>
+    <>
       {year.year !== null && (
         <SummaryCard
           label={t(isUpperBound ? 'sale.summary.deductionsUpTo' : 'sale.summary.deductions')}
@@ -98,11 +90,6 @@ function YearHeader({ year, threshold }: { year: YearDeduction; threshold: numbe
           onPress={() => navigation.navigate('SaleDetails')}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.gap },
-  label: { paddingTop: spacing.gap },
-});

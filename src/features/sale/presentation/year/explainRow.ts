@@ -57,7 +57,10 @@ export function explainRow(row: CostDeduction, rules: DeductionRules): string[] 
   const isSplit = row.improvementDeduction !== 0 && row.repairDeduction !== 0;
   const lines = [
     netAmount !== entry.amount &&
-      t('sale.year.afterReductions', { amount: formatMoney(netAmount) }),
+      t('sale.year.afterReductions', {
+        amount: formatMoney(entry.amount ?? 0),
+        netAmount: formatMoney(netAmount),
+      }),
     isSplit &&
       t('sale.year.split', {
         improvement: formatMoney(row.improvementDeduction),

@@ -78,7 +78,7 @@ export default {
     addEntry: 'Add an entry',
     checkPurchase: 'Check the details of the purchase',
     empty: 'No entry is left here.',
-    afterReductions: '%{amount} after reductions and refunds',
+    afterReductions: 'Your own cost is %{netAmount} of %{amount}',
     split: 'Improvement %{improvement} and repair %{repair}',
     repairPartLeftOut: 'The repair part of %{amount} is left out. %{reason}',
     condition: 'Condition from %{atPurchase} to %{atSale}, so %{percentage} of the repair counts',

@@ -5,7 +5,7 @@ export default {
   disclaimer: 'En uppskattning, inte skatterådgivning.',
   createPdf: 'Skapa PDF',
   notGiven: 'Inte angivet',
-  upTo: 'högst %{amount}',
+  upTo: 'upp till %{amount}',
   yearChoice: {
     label: 'År då kontraktet skrivs',
     other: 'Annat',
@@ -80,7 +80,7 @@ export default {
     addEntry: 'Lägg till utgift',
     checkPurchase: 'Kontrollera uppgifterna om köpet',
     empty: 'Här finns inga utgifter kvar.',
-    afterReductions: '%{amount} efter reduktioner och återbetalningar',
+    afterReductions: 'Egen utgift %{netAmount} av %{amount}',
     split: 'Förbättring %{improvement} och reparation %{repair}',
     repairPartLeftOut: 'Reparationsdelen på %{amount} räknas inte. %{reason}',
     condition: 'Skick från %{atPurchase} till %{atSale}, så %{percentage} av reparationen räknas',

@@ -1,0 +1,62 @@
+import type { CardListSection } from '@/components/CardList';
+import { t } from '@/infrastructure/localization/translate';
+import { groupBy } from '@/lib/groupBy';
+
+import type { QuestionKind, ReviewQuestion } from '../../domain/reviewQuestions';
+
+/** A row that acts on several questions: those of one kind, or of one kind and project. */
+export interface GroupItem {
+  type: 'kind' | 'project';
+  kind: QuestionKind;
+  name: string;
+  questions: ReviewQuestion[];
+}
+
+export type ReviewItem = { id: string } & (
+  GroupItem | { type: 'question'; question: ReviewQuestion }
+);
+
+/** A replacement has a repair part, so its answer can add a question about condition. */
+const KIND_ORDER: QuestionKind[] = ['replacement', 'condition', 'refund', 'redone'];
+
+function getMagnitude({ entry }: ReviewQuestion): number {
+  return Math.abs(entry.amount ?? 0);
+}
+
+function listProjectSections(
+  kind: QuestionKind,
+  kindQuestions: readonly ReviewQuestion[],
+): CardListSection<ReviewItem>[] {
+  const projects = [...groupBy(kindQuestions, ({ entry }) => entry.projectName)].sort(
+    ([first], [second]) => Number(first === null) - Number(second === null),
+  );
+  return projects.map(([projectName, questions], index) => {
+    const name = projectName ?? t('sale.review.noProject');
+    const items = questions.map((question): ReviewItem => ({
+      type: 'question',
+      id: `question:${kind}:${question.entry.id}`,
+      question,
+    }));
+    if (kind !== 'refund' && questions.length > 1) {
+      items.unshift({ type: 'project', id: `project:${kind}:${index}`, kind, name, questions });
+    }
+    return { title: name, items };
+  });
+}
+
+/** Groups `questions` by kind and then by project, with the largest amounts first. */
+export function listReviewSections(
+  questions: readonly ReviewQuestion[],
+): CardListSection<ReviewItem>[] {
+  const questionsByKind = groupBy(
+    [...questions].sort((a, b) => getMagnitude(b) - getMagnitude(a)),
+    (question) => question.kind,
+  );
+  return KIND_ORDER.flatMap((kind) => {
+    const kindQuestions = questionsByKind.get(kind);
+    if (kindQuestions === undefined) return [];
+    const name = t(`sale.review.${kind}.title`);
+    const item: ReviewItem = { type: 'kind', id: kind, kind, name, questions: kindQuestions };
+    return [{ items: [item] }, ...listProjectSections(kind, kindQuestions)];
+  });
+}
