@@ -1,6 +1,6 @@
-import { printPlainPdf } from '@dev/standIns/printPlainPdf';
 import type { CoreServices } from '@/infrastructure/services/coreServices';
 import type { DocumentServices } from '@/infrastructure/services/documentServices';
+import { printPlainPdf } from '@dev/standIns/printPlainPdf';
 
 import { FakePdfViewer } from './FakePdfViewer';
 

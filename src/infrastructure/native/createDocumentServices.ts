@@ -2,8 +2,8 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { type DocumentServices, PRINT_PAGE } from '../services/documentServices';
 import { NativePdfViewer } from './NativePdfViewer';
+import { type DocumentServices, PRINT_PAGE } from '../services/documentServices';
 
 async function printPdf(html: string): Promise<Uint8Array> {
   const { width, height, margin } = PRINT_PAGE;

@@ -6,8 +6,8 @@ import { isLiveIn } from '@/ledger/readRecords';
 import type { Home } from '@/ledger/records';
 import { attachments, entries } from '@/ledger/schema/entryTables';
 
-import { countOpenQuestions } from '../domain/reviewQuestions';
 import { loadLabelledEstimate } from './loadSaleEstimate';
+import { countOpenQuestions } from '../domain/reviewQuestions';
 
 export const ENTRY_CHECKS = ['incomplete', 'duplicate', 'noReceipt', 'noDescription'] as const;
 export type EntryCheck = (typeof ENTRY_CHECKS)[number];

@@ -1,6 +1,8 @@
 import type { Database } from '@/ledger/database';
 import type { Home } from '@/ledger/records';
 
+import { listLabelledEntries, listTaxEntries } from './listSaleEntries';
+import { getSaleScenario } from './saleScenario';
 import {
   calculateSaleEstimate,
   type SaleEstimate,
@@ -9,8 +11,6 @@ import {
 import { compareSaleYears, type SaleYearComparison } from '../domain/compareSaleYears';
 import type { TaxEntry } from '../domain/costs';
 import type { LabelledEntry } from '../domain/labelledEntry';
-import { listLabelledEntries, listTaxEntries } from './listSaleEntries';
-import { getSaleScenario } from './saleScenario';
 
 /** The sale year is an argument because a read-only home cannot save the chosen one. */
 function loadSaleInput<Source extends TaxEntry>(

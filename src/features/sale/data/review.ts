@@ -3,9 +3,9 @@ import { patchRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import type { Home } from '@/ledger/records';
 
+import { loadLabelledEstimate } from './loadSaleEstimate';
 import { createAnswerPatch, type ReviewAnswer } from '../domain/reviewAnswer';
 import { listReviewQuestions, type ReviewQuestion } from '../domain/reviewQuestions';
-import { loadLabelledEstimate } from './loadSaleEstimate';
 
 export function loadReviewQuestions(
   database: Database,

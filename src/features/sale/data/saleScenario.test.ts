@@ -1,6 +1,6 @@
+import { listRecords } from '@/ledger/readRecords';
 import { createTestLedger } from '@test/createTestLedger';
 import { addHome, ANNA, ERIK } from '@test/factories';
-import { listRecords } from '@/ledger/readRecords';
 
 import { saveSaleDetails } from './saleScenario';
 

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { ANNA, ERIK } from '@test/factories';
-import { estimateSale } from '@test/sale/saleFactories';
 import { NO_TAX_OVERRIDES } from '@/ledger/recordDefaults';
 import { DEDUCTION_CLASSES, type TaxOverrides } from '@/ledger/records';
 import { sumAmounts } from '@/lib/money';
+import { ANNA, ERIK } from '@test/factories';
+import { estimateSale } from '@test/sale/saleFactories';
 
 import { sumDeductions } from './costDeduction';
 

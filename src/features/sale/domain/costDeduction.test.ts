@@ -1,6 +1,6 @@
-import { type EntryOverrides, estimateSale } from '@test/sale/saleFactories';
 import { NO_TAX_OVERRIDES } from '@/ledger/recordDefaults';
 import type { Home } from '@/ledger/records';
+import { type EntryOverrides, estimateSale } from '@test/sale/saleFactories';
 
 /** Deducts one entry in a sale in 2027, with the threshold out of the way. */
 function deductEntry(entry: EntryOverrides, home?: Partial<Home>) {

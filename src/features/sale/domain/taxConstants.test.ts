@@ -1,5 +1,5 @@
-import { buildHome } from '@test/factories';
 import { NO_TAX_OVERRIDES } from '@/ledger/recordDefaults';
+import { buildHome } from '@test/factories';
 
 import { createTaxOverrides, getDefaultTaxConstants } from './taxConstants';
 

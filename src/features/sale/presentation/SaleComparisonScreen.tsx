@@ -14,12 +14,12 @@ import { useLedgerQuery } from '@/ledger/useLedger';
 import { getYear } from '@/lib/calendarDate';
 import { formatMoney } from '@/lib/money';
 
+import { formatBound, formatTaxRange } from './formatEstimate';
+import { MissingPricesBanner } from './MissingPricesBanner';
 import { loadSaleComparison } from '../data/loadSaleEstimate';
 import { getSaleScenario } from '../data/saleScenario';
 import type { SaleYearChange, SaleYearComparison } from '../domain/compareSaleYears';
 import { resolveTaxConstants } from '../domain/taxConstants';
-import { formatBound, formatTaxRange } from './formatEstimate';
-import { MissingPricesBanner } from './MissingPricesBanner';
 
 export function SaleComparisonScreen({
   route,

@@ -14,11 +14,11 @@ import { useColors } from '@/infrastructure/theme/useTheme';
 import { useLedgerQuery } from '@/ledger/useLedger';
 import { formatMoney } from '@/lib/money';
 
+import { formatTaxRange, getGainLabel } from './formatEstimate';
+import { MissingPricesBanner } from './MissingPricesBanner';
 import { loadSaleEstimate } from '../data/loadSaleEstimate';
 import type { SaleOutcome } from '../domain/calculateSaleEstimate';
 import { getFormName } from '../domain/gainLines';
-import { formatTaxRange, getGainLabel } from './formatEstimate';
-import { MissingPricesBanner } from './MissingPricesBanner';
 
 export function SaleGainScreen({ route }: StaticScreenProps<{ saleYear: number }>): ReactElement {
   const home = useCurrentHome();

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { updateHomeState } from '@/ledger/homeState';
+import { findEntity } from '@/ledger/readRecords';
+import { NO_TAX_OVERRIDES } from '@/ledger/recordDefaults';
 import { printPlainPdf } from '@dev/standIns/printPlainPdf';
 import { addEntry, addProject, addRoom, ANNA, ERIK } from '@test/factories';
 import {
@@ -10,9 +13,6 @@ import {
   selectOption,
 } from '@test/renderApp';
 import { createSaleDevice, openSale, type SaleDevice } from '@test/sale/openSale';
-import { updateHomeState } from '@/ledger/homeState';
-import { findEntity } from '@/ledger/readRecords';
-import { NO_TAX_OVERRIDES } from '@/ledger/recordDefaults';
 
 import { getSaleScenario, updateSaleScenario } from '../data/saleScenario';
 

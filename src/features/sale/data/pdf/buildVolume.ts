@@ -3,6 +3,8 @@ import { PDFDocument, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 import type { Services } from '@/infrastructure/services/services';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
+import { drawFooter, drawPhoto } from './drawOnPage';
+import { copyPdfPages, embedAttachment, type EmbeddedAttachment } from './embedAttachment';
 import type { AppendixFile, FileProblem } from '../../domain/pdf/appendices';
 import {
   renderPhotoCaptions,
@@ -11,8 +13,6 @@ import {
 } from '../../domain/pdf/renderReport';
 import { getVolumeName, getVolumeTitle, type SaleReport } from '../../domain/pdf/saleReport';
 import { DOCUMENT_TITLE, joinParts } from '../../domain/pdf/wording';
-import { drawFooter, drawPhoto } from './drawOnPage';
-import { copyPdfPages, embedAttachment, type EmbeddedAttachment } from './embedAttachment';
 
 type EmbeddedFile = AppendixFile & EmbeddedAttachment;
 

@@ -1,11 +1,11 @@
+import type { Attachment, Entry, Home } from '@/ledger/records';
+import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
 import { printPlainPdf } from '@dev/standIns/printPlainPdf';
 import { createStorageServices, createTestLedger } from '@test/createTestLedger';
 import { addAttachment, addEntry, addHome, ANNA, buildHome, ERIK } from '@test/factories';
 import { extractPageTexts, printWithChromium } from '@test/sale/pdfTools';
 import { SALE_SCENARIO } from '@test/sale/saleFactories';
 import { createInvoicePdf, createJpegBytes } from '@test/sale/sampleFiles';
-import type { Attachment, Entry, Home } from '@/ledger/records';
-import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
 
 import { MAX_VOLUME_BYTES } from '../../domain/pdf/appendices';
 import { updateSaleScenario } from '../saleScenario';

@@ -1,5 +1,5 @@
-import { estimateSale } from '@test/sale/saleFactories';
 import type { Attachment } from '@/ledger/records';
+import { estimateSale } from '@test/sale/saleFactories';
 
 import { listAppendices, MAX_VOLUME_BYTES, planVolumes } from './appendices';
 

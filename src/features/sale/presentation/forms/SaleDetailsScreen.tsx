@@ -16,7 +16,6 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger } from '@/ledger/useLedger';
 
-import { getSaleScenario, saveSaleDetails } from '../../data/saleScenario';
 import {
   createSaleDetailsInput,
   listSaleDetailChanges,
@@ -25,6 +24,7 @@ import {
   type SaleDetailsOutput,
 } from './saleDetailsForm';
 import { SaleFormScreen } from './SaleFormScreen';
+import { getSaleScenario, saveSaleDetails } from '../../data/saleScenario';
 
 type FocusField = 'price' | 'sellingCosts' | 'purchasePrice' | 'purchaseCosts';
 

@@ -11,6 +11,8 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
+import { SaleFormScreen } from './SaleFormScreen';
+import { createTaxConstantsInput, taxConstantsSchema } from './taxConstantsForm';
 import { getSaleScenario, updateSaleScenario } from '../../data/saleScenario';
 import {
   createTaxOverrides,
@@ -18,8 +20,6 @@ import {
   resolveTaxConstants,
   type TaxConstants,
 } from '../../domain/taxConstants';
-import { SaleFormScreen } from './SaleFormScreen';
-import { createTaxConstantsInput, taxConstantsSchema } from './taxConstantsForm';
 
 export function TaxConstantsScreen(): ReactElement {
   const ledger = useLedger();

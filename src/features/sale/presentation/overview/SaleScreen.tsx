@@ -13,15 +13,15 @@ import { t } from '@/infrastructure/localization/translate';
 import type { SaleScenario } from '@/ledger/records';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { loadSaleEstimate } from '../../data/loadSaleEstimate';
-import { loadReviewQuestions } from '../../data/review';
-import { getSaleScenario, updateSaleScenario } from '../../data/saleScenario';
 import { DeductionTable } from './DeductionTable';
 import { PriceRows } from './PriceRows';
 import { SaleBanners } from './SaleBanners';
 import { SaleLinks } from './SaleLinks';
 import { SaleSummary } from './SaleSummary';
 import { YearChoice } from './YearChoice';
+import { loadSaleEstimate } from '../../data/loadSaleEstimate';
+import { loadReviewQuestions } from '../../data/review';
+import { getSaleScenario, updateSaleScenario } from '../../data/saleScenario';
 
 export function SaleScreen(): ReactElement {
   const ledger = useLedger();

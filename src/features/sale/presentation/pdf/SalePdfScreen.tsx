@@ -14,10 +14,10 @@ import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
+import { PdfCheckList } from './PdfCheckList';
 import { loadPdfCheck } from '../../data/loadPdfCheck';
 import { createSalePdf } from '../../data/pdf/createSalePdf';
 import { getFormName } from '../../domain/gainLines';
-import { PdfCheckList } from './PdfCheckList';
 
 export function SalePdfScreen({ route }: StaticScreenProps<{ saleYear: number }>): ReactElement {
   const { saleYear } = route.params;

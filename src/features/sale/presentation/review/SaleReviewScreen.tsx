@@ -14,13 +14,13 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { loadReviewQuestions, saveReviewAnswer } from '../../data/review';
-import type { ReviewAnswer } from '../../domain/reviewAnswer';
-import type { ReviewQuestion } from '../../domain/reviewQuestions';
 import { AnswerSheet } from './AnswerSheet';
 import { KindRow, ProjectRow } from './GroupRows';
 import { QuestionRow } from './QuestionRow';
 import { listReviewSections, type ReviewItem } from './reviewSections';
+import { loadReviewQuestions, saveReviewAnswer } from '../../data/review';
+import type { ReviewAnswer } from '../../domain/reviewAnswer';
+import type { ReviewQuestion } from '../../domain/reviewQuestions';
 
 export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number }>): ReactElement {
   const { saleYear } = route.params;
