@@ -1,7 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenHeader } from '@/components/hooks/useScreenHeader';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
@@ -30,7 +31,7 @@ export function AttachmentViewerScreen({ route }: Props): ReactElement | null {
   const isEmpty = attachment === undefined;
   const title = attachment?.originalName || t('attachments.viewer.photo');
 
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useScreenHeader(title, null);
   useEffect(() => {
     if (isEmpty) navigation.goBack();
   }, [navigation, isEmpty]);

@@ -1,6 +1,7 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 
+import { useScreenHeader } from '@/components/hooks/useScreenHeader';
 import type { AttachmentTarget } from '@/features/attachments/domain/attachmentTarget';
 import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
@@ -15,15 +16,12 @@ type Props = StaticScreenProps<{ target?: AttachmentTarget } | undefined>;
 /** Without `target`, what is captured becomes new entries, whose forms then replace this screen. */
 export function CaptureScreen({ route }: Props): ReactElement {
   const target = route.params?.target;
-  const navigation = useNavigation();
   const { camera } = useServices();
   const permission = useCameraPermission();
   const session = useCaptureSession(target);
   const [hasFailed, setHasFailed] = useState(false);
 
-  useLayoutEffect(() => {
-    if (target) navigation.setOptions({ title: t('capture.titleWithTarget') });
-  }, [navigation, target]);
+  useScreenHeader(t(target ? 'capture.titleWithTarget' : 'capture.title'), null);
 
   if (permission === 'denied') {
     return <CameraUnavailable cause="denied" session={session} onResolve={camera.openSettings} />;
