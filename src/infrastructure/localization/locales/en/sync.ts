@@ -11,7 +11,7 @@ export default {
   },
   transport: {
     icloud: {
-      title: 'Your devices, through iCloud',
+      title: 'Your devices',
       synced: 'Your changes are handed over to iCloud, which uploads them in the background.',
     },
     server: {
@@ -52,7 +52,7 @@ export default {
     skippedCount: 'Changes left out',
     lastSync: 'Last sync',
     savedLocally: 'Everything is saved on this phone first, so Stomme also works offline.',
-    private: 'This home is kept only on your devices and in your own iCloud.',
+    private: 'This home is not shared, so nothing about it is sent to Stomme’s server.',
     shared: 'This home is shared, so it is also stored on Stomme’s server.',
   },
   searching: {

@@ -13,7 +13,7 @@ export default {
   },
   transport: {
     icloud: {
-      title: 'Dina enheter, via iCloud',
+      title: 'Dina enheter',
       synced: 'Dina ändringar är lämnade till iCloud, som laddar upp dem i bakgrunden.',
     },
     server: {
@@ -53,7 +53,7 @@ export default {
     skippedCount: 'Överhoppade ändringar',
     lastSync: 'Senast synkat',
     savedLocally: 'Allt sparas först i telefonen, så Stomme fungerar även utan uppkoppling.',
-    private: 'Bostaden finns bara på dina enheter och i ditt eget iCloud.',
+    private: 'Bostaden är inte delad, så inget om den skickas till Stommes server.',
     shared: 'Bostaden är delad och lagras därför också på Stommes server.',
   },
   searching: {
