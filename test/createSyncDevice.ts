@@ -1,5 +1,3 @@
-import type { CloudAccount } from '@dev/standIns/createMemoryCloud';
-import type { MemoryServer } from '@dev/standIns/server/createMemoryServer';
 import {
   createSyncEngine,
   POLL_INTERVAL_MS,
@@ -14,6 +12,8 @@ import type { TransportBacklog } from '@/features/sync/domain/syncStatus';
 import { createApiClient } from '@/infrastructure/api/createApiClient';
 import type { Ledger } from '@/ledger/ledger';
 import { listEntities } from '@/ledger/readRecords';
+import type { CloudAccount } from '@dev/standIns/createMemoryCloud';
+import type { MemoryServer } from '@dev/standIns/server/createMemoryServer';
 
 import {
   createStorageServices,

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { SyncStandIns } from '@dev/standIns/createSyncStandIns';
 import { cloudPaths, SHARE_FILE_NAME } from '@/features/sync/domain/cloudFormat';
 import { t } from '@/infrastructure/localization/translate';
 import { ENTRY_DEFAULTS, HOME_DEFAULTS } from '@/ledger/recordDefaults';
 import { SCHEMA_VERSION } from '@/ledger/records';
+import type { SyncStandIns } from '@dev/standIns/createSyncStandIns';
 
 import { openPreview, openTab, pressButton, test } from '../preview';
 import { captureScreen } from './captureScreen';

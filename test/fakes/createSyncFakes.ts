@@ -1,7 +1,7 @@
+import type { SyncServices } from '@/infrastructure/services/syncServices';
 import { createNetworkStandIns, type NetworkStandIns } from '@dev/standIns/createNetworkStandIns';
 import { createMemoryServer, type MemoryServer } from '@dev/standIns/server/createMemoryServer';
 import type { ServerDependencies } from '@dev/standIns/server/serverState';
-import type { SyncServices } from '@/infrastructure/services/syncServices';
 
 import { createManualTimers, type ManualTimers } from './createManualTimers';
 

@@ -1,7 +1,7 @@
 import { downloadAttachments } from '@/features/sync/data/downloadAttachments';
 import { deleteRecords } from '@/ledger/editRecords';
-import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
 import { startTimer } from '@/lib/startTimer';
+import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
 
 import { findBacklog, readAttachmentFile, type SyncDevice, syncDevices } from '../createSyncDevice';
 import { addAttachment } from '../factories';

@@ -1,9 +1,9 @@
-import { createRandom } from '@dev/sampleData/createRandom';
-import type { MemoryServer } from '@dev/standIns/server/createMemoryServer';
 import { createSyncEngine } from '@/features/sync/data/createSyncEngine';
 import { getLocalPath, removeUnreferencedFiles } from '@/ledger/attachmentFiles';
 import { deleteRecords, patchRecords, undeleteRecords } from '@/ledger/editRecords';
 import { listEntities, listRecords } from '@/ledger/readRecords';
+import { createRandom } from '@dev/sampleData/createRandom';
+import type { MemoryServer } from '@dev/standIns/server/createMemoryServer';
 
 import {
   addMember,

@@ -2,9 +2,9 @@ import createClient from 'openapi-fetch';
 
 import { startTimer } from '@/lib/startTimer';
 
-import type { SyncServices } from '../services/syncServices';
 import { ApiError, hasErrorCode, ServerUnreachableError } from './apiErrors';
 import { encodeMultipartFile } from './encodeMultipartFile';
+import type { SyncServices } from '../services/syncServices';
 import type { components, paths } from './generated/schema';
 
 type Schemas = components['schemas'];

@@ -54,7 +54,9 @@ export const cloudFiles: CloudFiles = {
     return (await ignoreErrorCode(CloudStorageErrorCode.DIRECTORY_NOT_FOUND, lookup)) !== null;
   },
   async listNames(directory) {
-    if (!(await CloudStorage.exists(directory, SCOPE))) return [];
+    // Only a missing directory is requested, since a request downloads everything in it.
+    if (!(await CloudStorage.exists(directory, SCOPE)) && !(await requestItem(directory)))
+      return [];
     const names = await CloudStorage.readdir(directory, SCOPE);
     return names.map((name) => name.replace(PLACEHOLDER_NAME_PATTERN, '$1'));
   },

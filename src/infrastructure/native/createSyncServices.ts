@@ -1,16 +1,18 @@
-import { addEventListener as addNetInfoListener } from '@react-native-community/netinfo';
+import NetInfo from '@react-native-community/netinfo';
 import { fetch } from 'expo/fetch';
 import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { startTimer } from '@/lib/startTimer';
 
-import type { SyncServices } from '../services/syncServices';
 import { cloudFiles } from './cloudFiles';
+import type { SyncServices } from '../services/syncServices';
 
 /** A sync that is running when the phone locks can still read its token. */
 const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
 
 export function createSyncServices(): SyncServices {
+  // By default, NetInfo checks the connection with a request to Google every minute.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     cloudFiles,
     tokenStore: {
@@ -20,7 +22,7 @@ export function createSyncServices(): SyncServices {
     },
     // NetInfo reports null while the state is unknown.
     subscribeToConnectivity: (listener) =>
-      addNetInfoListener((state) => listener(state.isConnected !== false)),
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     startTimer,
     fetch: (request) => fetch(request),
     serverUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000',

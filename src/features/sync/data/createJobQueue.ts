@@ -1,7 +1,7 @@
-import { getJobKey, getRetryDelayMs, type JobTarget, type SyncJob } from '../domain/syncJob';
 import { type JobResult, runJob } from './runJob';
 import type { SyncContext } from './syncContext';
 import type { SyncStore } from './syncStore';
+import { getJobKey, getRetryDelayMs, type JobTarget, type SyncJob } from '../domain/syncJob';
 
 export interface JobQueue {
   /** Runs the job within `delayMs`, unless it is running or backing off after a failure. */

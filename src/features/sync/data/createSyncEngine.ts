@@ -1,12 +1,12 @@
 import type { TaskControl } from '@/lib/task';
 
-import { DISCOVERY_TARGET, getJobKey, type JobTarget } from '../domain/syncJob';
 import { createJobQueue } from './createJobQueue';
 import { listSyncTargets, type SyncTarget } from './listSyncTargets';
 import type { JobResult } from './runJob';
 import { exchangeServerRecords } from './server/runServerJob';
 import type { SyncContext } from './syncContext';
 import { createSyncStore, type SyncStore } from './syncStore';
+import { DISCOVERY_TARGET, getJobKey, type JobTarget } from '../domain/syncJob';
 
 export interface SyncEngine extends SyncContext {
   store: SyncStore;

@@ -1,13 +1,13 @@
 import type { Database } from '@/ledger/database';
 import { getHomeState } from '@/ledger/homeState';
 
-import type { SyncProblem, TransportName } from '../domain/syncJob';
-import type { TransportBacklog } from '../domain/syncStatus';
 import { listPendingFiles } from './fileStates';
 import { listQuarantinedRecords } from './quarantine';
 import { findShare } from './shareState';
 import { findTransportState, isPausedForUpdate } from './transportState';
 import { countUnsentRecords } from './unsentRecords';
+import type { SyncProblem, TransportName } from '../domain/syncJob';
+import type { TransportBacklog } from '../domain/syncStatus';
 
 /** Returns the home's backlog for iCloud and, if it is shared, for the server. */
 export function listBacklogs(database: Database, homeId: string): TransportBacklog[] {

@@ -4,12 +4,12 @@ import type { LedgerRecord } from '@/ledger/records';
 import { mergeRecords } from '@/ledger/writeRecords';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
-import type { JobOutcome } from '../domain/syncJob';
 import { forgetDeletedFiles, listDeletedAttachments } from './fileStates';
 import { type RefusedRecord, updateQuarantine } from './quarantine';
 import type { SyncContext } from './syncContext';
 import type { Link, Transport } from './transport';
 import { pauseForUpdate, requireTransportState } from './transportState';
+import type { JobOutcome } from '../domain/syncJob';
 
 /** Commits a page's records and its cursor together, so a crash neither skips nor splits it. */
 function applyPage(

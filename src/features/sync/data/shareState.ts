@@ -5,9 +5,9 @@ import { updateHomeState } from '@/ledger/homeState';
 import type { Ledger } from '@/ledger/ledger';
 import { serverDeletions, shareStates } from '@/ledger/schema/syncTables';
 
-import type { Share, ShareVersion } from '../domain/share';
 import type { SyncContext } from './syncContext';
 import { eraseTransportState, isHomeDeleted } from './transportState';
+import type { Share, ShareVersion } from '../domain/share';
 
 type ShareState = typeof shareStates.$inferSelect;
 

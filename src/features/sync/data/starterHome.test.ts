@@ -1,8 +1,8 @@
+import { listHomes } from '@/features/homes/data/listHomes';
+import { reconcilePlaceholderHome } from '@/features/homes/data/placeholderHome';
 import { createSyncDevice, listDescriptions } from '@test/createSyncDevice';
 import { TEST_START_TIME } from '@test/createTestLedger';
 import { addEntry, addHome, addProject } from '@test/factories';
-import { listHomes } from '@/features/homes/data/listHomes';
-import { reconcilePlaceholderHome } from '@/features/homes/data/placeholderHome';
 
 import { acceptMoveOffer, declineMoveOffer, findMoveOffer } from './starterHome';
 

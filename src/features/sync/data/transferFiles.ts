@@ -1,9 +1,9 @@
 import { removeUnreferencedFiles } from '@/ledger/attachmentFiles';
 
-import { combineOutcomes, type JobOutcome } from '../domain/syncJob';
 import { type AttachmentFile, listPendingFiles, markFileUploaded } from './fileStates';
 import type { SyncContext } from './syncContext';
 import type { Transport } from './transport';
+import { combineOutcomes, type JobOutcome } from '../domain/syncJob';
 
 /** Ends a run early, so that a new edit does not wait behind years of receipts. */
 const MAX_TRANSFER_COUNT_PER_RUN = 20;

@@ -12,8 +12,8 @@ import {
   uploadedFiles,
 } from '@/ledger/schema/syncTables';
 
-import { SyncError, TRANSPORT_NAMES } from '../domain/syncJob';
 import type { Link } from './transport';
+import { SyncError, TRANSPORT_NAMES } from '../domain/syncJob';
 
 export type TransportState = typeof transportStates.$inferSelect;
 export type TransportKey = Pick<Link, 'homeId' | 'transport'>;

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/infrastructure/localization/translate';
 
-import { getOverallState } from '../domain/syncStatus';
 import { STATE_ICONS } from './stateAppearance';
 import { useTransportStatuses } from './useTransportStatuses';
+import { getOverallState } from '../domain/syncStatus';
 
 export function SyncStatusButton(): ReactElement {
   const navigation = useNavigation();

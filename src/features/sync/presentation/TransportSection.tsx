@@ -7,8 +7,8 @@ import { Section } from '@/components/Section';
 import { formatTimestamp } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
-import type { TransportStatus } from '../domain/syncStatus';
 import { STATE_ICONS, STATE_TONES } from './stateAppearance';
+import type { TransportStatus } from '../domain/syncStatus';
 
 const COUNT_FIELDS = ['unsentCount', 'pendingFileCount', 'rejectedCount', 'skippedCount'] as const;
 

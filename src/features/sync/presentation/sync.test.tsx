@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 
+import { deleteHome } from '@/features/homes/data/deleteHome';
+import { listHomes } from '@/features/homes/data/listHomes';
+import { reconcilePlaceholderHome } from '@/features/homes/data/placeholderHome';
 import { advanceSync } from '@test/advanceSync';
 import { createSyncDevice, shareHome, syncDevices } from '@test/createSyncDevice';
 import { createTestDevice } from '@test/createTestDevice';
 import { addAttachment, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { flushUpdates, pressButton, pressDialogButton, renderApp } from '@test/renderApp';
-import { deleteHome } from '@/features/homes/data/deleteHome';
-import { listHomes } from '@/features/homes/data/listHomes';
-import { reconcilePlaceholderHome } from '@/features/homes/data/placeholderHome';
 
 const DEVICE_ONLY = 'Saved on this device only';
 

@@ -2,8 +2,8 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import type { Attachment } from '@/ledger/records';
 import type { TaskControl } from '@/lib/task';
 
-import { downloadAttachments } from '../data/downloadAttachments';
 import { useSyncEngine } from './SyncProvider';
+import { downloadAttachments } from '../data/downloadAttachments';
 
 type AttachmentDownloader = (
   attachments: readonly Pick<Attachment, 'kind' | 'sha256'>[],

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
+import { useSyncEngine } from './SyncProvider';
 import { listBacklogs } from '../data/listBacklogs';
 import { DISCOVERY_TARGET, getJobKey } from '../domain/syncJob';
 import { getTransportStatus, type TransportStatus } from '../domain/syncStatus';
-import { useSyncEngine } from './SyncProvider';
 
 /** The current home's status in iCloud and, if it is shared, on the server. */
 export function useTransportStatuses(): TransportStatus[] {
