@@ -31,16 +31,25 @@ interface KeywordMatch {
 
 const CONTEXT_LENGTH = 24;
 
+/** Returns null when the keyword from `start` to `end` is part of an unrelated compound. */
+function classifyKeyword(text: string, start: number, end: number): KeywordMatch | null {
+  const before = text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+  const keyword = text.slice(start, end);
+  const after = text.slice(end, end + CONTEXT_LENGTH);
+  const word = `${/[a-z]*$/.exec(before)?.[0]}${keyword}${/^[a-z]*/.exec(after)?.[0]}`;
+  const part = PART_PATTERNS.find(({ pattern }) => pattern.test(word));
+  if (part === undefined || UNRELATED_WORD_PATTERN.test(word)) return null;
+  return { kind: part.kind, context: before + keyword + after };
+}
+
 function findKeywords(text: string): KeywordMatch[] {
-  return [...text.matchAll(KEYWORD_PATTERN)].flatMap((match) => {
-    const end = match.index + match[0].length;
-    const before = text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index);
-    const after = text.slice(end, end + CONTEXT_LENGTH);
-    const word = `${/[a-z]*$/.exec(before)?.[0]}${match[0]}${/^[a-z]*/.exec(after)?.[0]}`;
-    const part = PART_PATTERNS.find(({ pattern }) => pattern.test(word));
-    if (part === undefined || UNRELATED_WORD_PATTERN.test(word)) return [];
-    return { kind: part.kind, context: before + match[0] + after };
-  });
+  const keywords: KeywordMatch[] = [];
+  // `matchAll` would copy the large pattern on each call, which costs more than the search.
+  for (let match = KEYWORD_PATTERN.exec(text); match; match = KEYWORD_PATTERN.exec(text)) {
+    const keyword = classifyKeyword(text, match.index, KEYWORD_PATTERN.lastIndex);
+    if (keyword !== null) keywords.push(keyword);
+  }
+  return keywords;
 }
 
 /** Returns the matches of the kind that is mentioned most, or first on a tie. */

@@ -1,3 +1,5 @@
+import { and, eq } from 'drizzle-orm';
+
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import { recordTables } from '@/ledger/recordTables';
@@ -23,4 +25,17 @@ export function listReferenceOptions(
     .where(isLiveIn(table, homeId))
     .all()
     .sort((a, b) => compare(a.name, b.name));
+}
+
+/** Finds the record that is spelled exactly `name`, as one picked from the options is. */
+export function findReferenceId(
+  database: Database,
+  homeId: string,
+  type: ReferenceType,
+  name: string,
+): string | undefined {
+  if (name === '') return undefined;
+  const table = recordTables[type];
+  const condition = and(isLiveIn(table, homeId), eq(table.name, name));
+  return database.select({ id: table.id }).from(table).where(condition).get()?.id;
 }

@@ -35,6 +35,16 @@ test('another spelling of a saved company uses that company', () => {
   expect(findEntry()?.companyId).toBe(companyId);
 });
 
+test('the exact spelling wins among companies that are not merged', () => {
+  addCompany(ledger, homeId, 'Söders Tak');
+  const companyId = addCompany(ledger, homeId, 'Söders Tak AB');
+  addCompany(ledger, homeId, 'SODERS TAK');
+
+  saveEdit({ companyName: 'Söders Tak AB' });
+
+  expect(findEntry()?.companyId).toBe(companyId);
+});
+
 test('an entry stays in its own room when two rooms share a name', () => {
   addRoom(ledger, homeId, 'Sovrum');
   const roomId = addRoom(ledger, homeId, 'Sovrum');

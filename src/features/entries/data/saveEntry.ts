@@ -11,6 +11,7 @@ import { normalizeCompanyName, truncateText } from '@/lib/text';
 import { type EntryDraft, listChangedGroups } from '../domain/entryDraft';
 import { createReferenceResolver, type ReferenceType } from './createReferenceResolver';
 import { findStoredEntry } from './findStoredEntry';
+import { findReferenceId } from './listReferenceOptions';
 
 export interface EntrySave {
   entryId: string;
@@ -56,7 +57,8 @@ export function saveEntry(
   const resolveId = (type: ReferenceType): string | null =>
     stored?.draft[`${type}Name`] === draft[`${type}Name`]
       ? stored.data[`${type}Id`]
-      : resolver.resolveName(type, draft[`${type}Name`]);
+      : (findReferenceId(ledger.database, homeId, type, draft[`${type}Name`]) ??
+        resolver.resolveName(type, draft[`${type}Name`]));
   const previous = stored?.data ?? { ...ENTRY_DEFAULTS, createdAt: ledger.getTime() };
   const data = {
     ...previous,

@@ -11,10 +11,10 @@ export interface ReferenceNames {
 /** The fields that the form edits. The fields of one group only make sense together. */
 export const DRAFT_GROUPS = {
   amount: ['amount', 'payments'],
-  rotAmount: ['rotAmount'],
-  date: ['date', 'datePrecision'],
-  companyName: ['companyName'],
   description: ['description'],
+  companyName: ['companyName'],
+  date: ['date', 'datePrecision'],
+  rotAmount: ['rotAmount'],
   refundOfEntryId: ['refundOfEntryId'],
   deductionClass: ['deductionClass', 'replacementCost'],
   roomName: ['roomName'],

@@ -1,21 +1,32 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { AmountField } from '@/components/form/AmountField';
 import { Text } from '@/components/Text';
 import { t } from '@/infrastructure/localization/translate';
-import { formatMoney } from '@/lib/money';
+import { useColors } from '@/infrastructure/theme/useTheme';
+import { formatAmount, formatMoney, parseAmountInput } from '@/lib/money';
 
 import { getPaidAmount } from '../../domain/entryAmounts';
 import { hasExcessParts } from '../../domain/entryDraft';
-import { useDraft, useEntryForm } from './entryFormContext';
+import { type EntryForm, useDraft, useEntryForm } from './entryFormContext';
 import { ReadingCheck, useReadingMark } from './ReadingCheck';
+
+type ReductionName = 'rotAmount' | 'otherReductionAmount';
+
+/** Rewrites `125000` as `125 000`, which makes an extra zero easy to see. */
+function groupDigits(form: EntryForm, name: 'amount' | ReductionName): void {
+  const amount = parseAmountInput(form.getValues(name));
+  if (amount !== null) form.setValue(name, formatAmount(amount));
+}
 
 export function TotalField(): ReactElement {
   const { form } = useEntryForm();
   const { warning, markEdited } = useReadingMark('amount');
-  const isMissing = useDraft((draft) => draft.amount === null);
+  const colors = useColors();
+  const text = useWatch({ control: form.control, name: 'amount' });
   const isNegative = useDraft((draft) => (draft.amount ?? 0) < 0);
   return (
     <View>
@@ -25,10 +36,12 @@ export function TotalField(): ReactElement {
         label={t('entryForm.label.amount')}
         textVariant="title"
         placeholder={t('entryForm.missing.amount')}
+        placeholderTextColor={colors.warning}
         leading={isNegative && <Text variant="title">−</Text>}
         hint={isNegative ? t('entryForm.refund.switch') : undefined}
-        warning={isMissing ? '' : warning}
+        warning={text.trim() === '' ? '' : warning}
         onChangeText={markEdited}
+        onBlur={() => groupDigits(form, 'amount')}
       />
       <ReadingCheck field="amount" />
     </View>
@@ -36,7 +49,7 @@ export function TotalField(): ReactElement {
 }
 
 interface ReductionFieldProps {
-  name: 'rotAmount' | 'otherReductionAmount';
+  name: ReductionName;
   hint?: string;
 }
 
@@ -53,6 +66,7 @@ export function ReductionField({ name, hint }: ReductionFieldProps): ReactElemen
         hint={hint}
         warning={warning}
         onChangeText={markEdited}
+        onBlur={() => groupDigits(form, name)}
       />
       <ReadingCheck field={name} />
     </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Chip, ChipScroller } from '@/components/Chip';
 import { TextField } from '@/components/form/TextField';
 import { t } from '@/infrastructure/localization/translate';
+import { useColors } from '@/infrastructure/theme/useTheme';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
 import { listReferenceOptions } from '../../data/listReferenceOptions';
@@ -15,6 +16,7 @@ import { ReadingCheck, useReadingMark } from './ReadingCheck';
 /** A new name creates the company on save. Saved companies are offered while the user types. */
 export function CompanyField(): ReactElement {
   const { form, home } = useEntryForm();
+  const colors = useColors();
   const name = useWatch({ control: form.control, name: 'companyName' });
   const companies = useLedgerQuery(listReferenceOptions, home.id, 'company');
   const { warning, markEdited } = useReadingMark('company');
@@ -26,6 +28,7 @@ export function CompanyField(): ReactElement {
         name="companyName"
         label={t('entryForm.label.companyName')}
         placeholder={t('entryForm.missing.companyName')}
+        placeholderTextColor={colors.warning}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"

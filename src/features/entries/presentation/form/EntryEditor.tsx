@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { type Resolver, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { RowGroup } from '@/components/Card';
 import { FieldRow } from '@/components/form/Field';
@@ -43,10 +43,7 @@ interface EntryEditorProps {
   params: EntryFormParams;
 }
 
-// The schema covers only the typed fields, and `raw` passes all values through unchanged.
-const resolver = zodResolver(entryFormSchema, undefined, {
-  raw: true,
-}) as unknown as Resolver<EntryFormValues>;
+const resolver = zodResolver(entryFormSchema, undefined, { raw: true });
 
 export function EntryEditor({ home, entryId, params }: EntryEditorProps): ReactElement {
   const { database } = useLedger();

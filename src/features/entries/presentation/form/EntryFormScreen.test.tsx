@@ -209,6 +209,16 @@ describe('amounts', () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
+  test('an amount is grouped in thousands when the user leaves it', async () => {
+    await renderEntryForm(device);
+    await enterText(AMOUNT, '125000.5');
+
+    fireEvent(screen.getByLabelText(AMOUNT), 'blur');
+    await flushUpdates();
+
+    expect(screen.getByLabelText(AMOUNT)).toHaveDisplayValue('125 000,50');
+  });
+
   test('a refund asks for its purchase, is negative and joins the purchase’s room', async () => {
     const roomId = addRoom(device.ledger, homeId, 'Kök');
     const purchaseId = addEntry(device.ledger, homeId, { description: 'Lister', roomId });

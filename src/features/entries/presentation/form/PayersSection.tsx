@@ -3,11 +3,14 @@ import { useController } from 'react-hook-form';
 
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
 import { createCustomSplit, isCustomSplit, type PayerSplit } from '../../domain/payerSplit';
 import type { PayerChoice } from '../../domain/payments';
-import { useEntryForm } from './entryFormContext';
+import { describePayments } from './describeEntry';
+import { useDraft, useEntryForm } from './entryFormContext';
 import { convertToDraft } from './entryFormValues';
 import { PaymentFields } from './PaymentFields';
 
@@ -54,9 +57,20 @@ export function PayersSection(): ReactElement {
           />
         )}
       </ChipGroup>
+      {(split === 'equal' || split === 'byShare') && <PaymentSummary />}
       {isCustomSplit(split) && (
         <PaymentFields split={split} invalidInputRef={ref} onChange={onChange} />
       )}
     </Field>
+  );
+}
+
+function PaymentSummary(): ReactElement {
+  const { home } = useEntryForm();
+  const payments = useDraft((draft) => draft.payments);
+  return (
+    <Text variant="small" color="secondaryText">
+      {joinDetails(describePayments(payments, home.owners))}
+    </Text>
   );
 }

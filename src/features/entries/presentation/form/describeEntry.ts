@@ -1,6 +1,6 @@
 import { formatDate, joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
-import type { Entry, Owner } from '@/ledger/records';
+import type { Entry, Owner, Payment } from '@/ledger/records';
 import { formatMoney } from '@/lib/money';
 
 import type { DraftGroup, EntryDraft } from '../../domain/entryDraft';
@@ -44,7 +44,7 @@ export function describeGroup(
     case 'amount':
       return draft.amount === null
         ? []
-        : [formatMoney(draft.amount), ...describePayments(draft, owners)];
+        : [formatMoney(draft.amount), ...describePayments(draft.payments, owners)];
     case 'rotAmount':
     case 'otherReductionAmount':
     case 'excludedAmount':
@@ -66,7 +66,7 @@ export function describeGroup(
   }
 }
 
-function describePayments({ payments }: EntryDraft, owners: readonly Owner[]): string[] {
+export function describePayments(payments: readonly Payment[], owners: readonly Owner[]): string[] {
   return payments.map(
     ({ ownerId, amount }) => `${getOwnerName(owners, ownerId)} ${formatMoney(amount)}`,
   );

@@ -19,7 +19,7 @@ import {
 import type { FieldSources } from '../../domain/receiptPrefill';
 
 /** Typed amounts are the only values that can be invalid. A missing value never is. */
-export const entryFormSchema = z.object({
+const typedValuesSchema = z.object({
   amount: optionalAmountSchema,
   rotAmount: optionalAmountSchema,
   split: z
@@ -34,7 +34,7 @@ export const entryFormSchema = z.object({
   replacementCost: optionalAmountSchema,
 });
 
-type TypedValues = z.input<typeof entryFormSchema>;
+type TypedValues = z.input<typeof typedValuesSchema>;
 
 export interface EntryFormValues
   extends TypedValues, Omit<EntryDraft, keyof TypedValues | 'payments'> {
@@ -45,6 +45,11 @@ export interface EntryFormValues
   sources: FieldSources;
   distinctEntryIds: Entry['distinctEntryIds'];
 }
+
+export const entryFormSchema = z
+  .custom<EntryFormValues>()
+  .transform((values): TypedValues => values)
+  .pipe(typedValuesSchema);
 
 export function createFormValues(base: EntryDraft, home: PayerHome): EntryFormValues {
   const { payments, ...fields } = base;
