@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { type ReactElement, useEffect } from 'react';
 
-import { clearDialogQueue, DialogHost } from '@dev/standIns/DialogHost';
 import { Button } from '@/components/Button';
 import type { EntryFormParams } from '@/features/entries/presentation/form/entryFormParams';
 import { useHomeSelection } from '@/features/homes/presentation/CurrentHomeProvider';
@@ -13,6 +12,7 @@ import type { Ledger } from '@/ledger/ledger';
 import { useLedger } from '@/ledger/useLedger';
 import { entryFormScreens } from '@/navigation/screens/entryFormScreens';
 import { SessionGate } from '@/startup/SessionGate';
+import { clearDialogQueue, DialogHost } from '@dev/standIns/DialogHost';
 
 import type { TestDevice } from './createTestDevice';
 import { flushUpdates, pressButton } from './renderApp';

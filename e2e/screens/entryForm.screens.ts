@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createFakePdf } from '@test/fakes/fakeFiles';
 import { t } from '@/infrastructure/localization/translate';
+import { createFakePdf } from '@test/fakes/fakeFiles';
 
 import { openPreview, openTab, pressButton, test } from '../preview';
 import { captureScreen } from './captureScreen';

@@ -2,8 +2,8 @@ import { mergeEntries } from '@/features/duplicates/data/mergeEntries';
 import type { Ledger } from '@/ledger/ledger';
 import type { Entry } from '@/ledger/records';
 
-import { getReceiptTakeover } from '../domain/getReceiptTakeover';
 import { type EntrySave, saveEntry } from './saveEntry';
+import { getReceiptTakeover } from '../domain/getReceiptTakeover';
 
 /** Moves the form's receipt to `savedEntry`, whose empty fields are filled from the draft. */
 export function attachToSavedEntry(

@@ -4,8 +4,8 @@ import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import { entries } from '@/ledger/schema/entryTables';
 
-import type { EntryDraft } from '../domain/entryDraft';
 import { loadReferenceNames } from './findStoredEntry';
+import type { EntryDraft } from '../domain/entryDraft';
 
 export type LastUsedValues = Pick<EntryDraft, 'roomName' | 'projectName' | 'deductionClass'>;
 

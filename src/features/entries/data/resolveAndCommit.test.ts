@@ -1,13 +1,13 @@
-import { createStorageServices, createTestLedger } from '@test/createTestLedger';
-import { addEntry, addHome } from '@test/factories';
 import { patchRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import type { Entry } from '@/ledger/records';
+import { createStorageServices, createTestLedger } from '@test/createTestLedger';
+import { addEntry, addHome } from '@test/factories';
 
-import type { EntryDraft } from '../domain/entryDraft';
 import { deleteEntries, purgeEntries } from './deleteEntries';
 import { findStoredEntry } from './findStoredEntry';
 import { type ConflictChoice, resolveAndCommit } from './resolveAndCommit';
+import type { EntryDraft } from '../domain/entryDraft';
 
 let ledger: Ledger;
 let homeId: string;

@@ -1,8 +1,8 @@
 import type { Database } from '@/ledger/database';
 
+import { findStoredEntry } from './findStoredEntry';
 import { type DraftGroup, type EntryDraft, pickGroups } from '../domain/entryDraft';
 import { mergeDrafts } from '../domain/mergeDrafts';
-import { findStoredEntry } from './findStoredEntry';
 
 export type ConflictChoice = 'edited' | 'stored' | 'cancel';
 

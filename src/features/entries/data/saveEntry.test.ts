@@ -1,13 +1,13 @@
-import { createTestLedger } from '@test/createTestLedger';
-import { addCompany, addEntry, addHome, addRoom } from '@test/factories';
-import { buildReading } from '@test/receipts/buildReading';
 import type { Ledger } from '@/ledger/ledger';
 import { findEntity } from '@/ledger/readRecords';
 import { MAX_RECOGNIZED_TEXT_LENGTH } from '@/ledger/records';
+import { createTestLedger } from '@test/createTestLedger';
+import { addCompany, addEntry, addHome, addRoom } from '@test/factories';
+import { buildReading } from '@test/receipts/buildReading';
 
-import { BLANK_DRAFT, type EntryDraft } from '../domain/entryDraft';
 import { findStoredEntry } from './findStoredEntry';
 import { type EntrySave, saveEntry } from './saveEntry';
+import { BLANK_DRAFT, type EntryDraft } from '../domain/entryDraft';
 
 const ENTRY_ID = 'entry';
 

@@ -8,10 +8,10 @@ import { MAX_RECOGNIZED_TEXT_LENGTH } from '@/ledger/records';
 import { writeRecords } from '@/ledger/writeRecords';
 import { normalizeCompanyName, truncateText } from '@/lib/text';
 
-import { type EntryDraft, listChangedGroups } from '../domain/entryDraft';
 import { createReferenceResolver, type ReferenceType } from './createReferenceResolver';
 import { findStoredEntry } from './findStoredEntry';
 import { findReferenceId } from './listReferenceOptions';
+import { type EntryDraft, listChangedGroups } from '../domain/entryDraft';
 
 export interface EntrySave {
   entryId: string;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { ANNA, ERIK } from '@test/factories';
 import { sumAmounts } from '@/lib/money';
+import { ANNA, ERIK } from '@test/factories';
 
 import { inferSplit, resolvePayments } from './payerSplit';
 

@@ -9,10 +9,10 @@ import { t } from '@/infrastructure/localization/translate';
 import { useColors } from '@/infrastructure/theme/useTheme';
 import { formatAmount, formatMoney, parseAmountInput } from '@/lib/money';
 
-import { getPaidAmount } from '../../domain/entryAmounts';
-import { hasExcessParts } from '../../domain/entryDraft';
 import { type EntryForm, useDraft, useEntryForm } from './entryFormContext';
 import { ReadingCheck, useReadingMark } from './ReadingCheck';
+import { getPaidAmount } from '../../domain/entryAmounts';
+import { hasExcessParts } from '../../domain/entryDraft';
 
 type ReductionName = 'rotAmount' | 'otherReductionAmount';
 

@@ -8,10 +8,10 @@ import { t } from '@/infrastructure/localization/translate';
 import { useColors } from '@/infrastructure/theme/useTheme';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { listReferenceOptions } from '../../data/listReferenceOptions';
-import { listCompletions } from '../../domain/companyNames';
 import { updateValues, useEntryForm } from './entryFormContext';
 import { ReadingCheck, useReadingMark } from './ReadingCheck';
+import { listReferenceOptions } from '../../data/listReferenceOptions';
+import { listCompletions } from '../../domain/companyNames';
 
 /** A new name creates the company on save. Saved companies are offered while the user types. */
 export function CompanyField(): ReactElement {

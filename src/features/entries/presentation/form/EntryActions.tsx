@@ -7,9 +7,9 @@ import { useDialogs } from '@/components/hooks/useDialogs';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger } from '@/ledger/useLedger';
 
-import { deleteEntries } from '../../data/deleteEntries';
 import { useEntryForm } from './entryFormContext';
 import { useFinishEntry } from './EntryFormExit';
+import { deleteEntries } from '../../data/deleteEntries';
 
 export function HistoryButton({ entryId }: { entryId: string }): ReactElement {
   const navigation = useNavigation();

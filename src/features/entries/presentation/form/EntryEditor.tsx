@@ -12,8 +12,6 @@ import { useReceiptReading } from '@/features/capture/presentation/useReceiptRea
 import type { DeviceHome } from '@/features/homes/data/listHomes';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { findStoredEntry, loadReferenceNames } from '../../data/findStoredEntry';
-import { BLANK_DRAFT } from '../../domain/entryDraft';
 import { AmountNotes, ReductionField, TotalField } from './AmountFields';
 import { CompanyField } from './CompanyField';
 import { DeductionRow } from './DeductionRow';
@@ -36,6 +34,8 @@ import { SaveFooter } from './SaveFooter';
 import { StoredChangeBanner } from './StoredChangeBanner';
 import { LastUsedSuggestion, PartSuggestion } from './Suggestions';
 import { useReceiptPrefill } from './useReceiptPrefill';
+import { findStoredEntry, loadReferenceNames } from '../../data/findStoredEntry';
+import { BLANK_DRAFT } from '../../domain/entryDraft';
 
 interface EntryEditorProps {
   home: DeviceHome;

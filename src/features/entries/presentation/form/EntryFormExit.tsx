@@ -13,10 +13,10 @@ import type { Dialog, DialogButton } from '@/infrastructure/services/coreService
 import { useServices } from '@/infrastructure/services/useServices';
 import { useLedger } from '@/ledger/useLedger';
 
-import { deleteEntries } from '../../data/deleteEntries';
-import { isBlankDraft } from '../../domain/entryDraft';
 import { useEntryForm } from './entryFormContext';
 import type { EntryFormParams } from './entryFormParams';
+import { deleteEntries } from '../../data/deleteEntries';
+import { isBlankDraft } from '../../domain/entryDraft';
 
 type CloseChoice = 'keep' | 'keepAll' | 'discard' | 'stay';
 

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
+import { listEntities } from '@/ledger/readRecords';
+import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
+import type { RecordType } from '@/ledger/records';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { addAttachment, addEntry, addHome } from '@test/factories';
 import { createFakePhoto } from '@test/fakes/fakeFiles';
 import { ROOF_INVOICE } from '@test/receipts/roofInvoice';
 import { enterText, pressButton, pressDialogButton } from '@test/renderApp';
 import { renderEntryForm } from '@test/renderEntryForm';
-import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
-import { listEntities } from '@/ledger/readRecords';
-import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
-import type { RecordType } from '@/ledger/records';
 
 const AMOUNT = 'Amount incl. VAT, before ROT';
 const INVOICE_VALUES = { amount: 1_250_000, rotAmount: 300_000, date: '2026-11-18' };

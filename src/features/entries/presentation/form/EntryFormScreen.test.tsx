@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { sql } from 'drizzle-orm';
+import * as Haptics from 'expo-haptics';
 
+import * as TextModule from '@/components/Text';
+import { deleteRecords, patchRecords } from '@/ledger/editRecords';
+import { updateHomeState } from '@/ledger/homeState';
+import { findEntity, listEntities } from '@/ledger/readRecords';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { addCompany, addEntry, addHome, addRoom, ANNA, ERIK } from '@test/factories';
 import {
@@ -13,10 +17,6 @@ import {
   selectOption,
 } from '@test/renderApp';
 import { renderEntryForm } from '@test/renderEntryForm';
-import * as TextModule from '@/components/Text';
-import { deleteRecords, patchRecords } from '@/ledger/editRecords';
-import { updateHomeState } from '@/ledger/homeState';
-import { findEntity, listEntities } from '@/ledger/readRecords';
 
 const AMOUNT = 'Amount incl. VAT, before ROT';
 

@@ -7,11 +7,11 @@ import { Screen } from '@/components/Screen';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger } from '@/ledger/useLedger';
 
-import { findStoredEntry } from '../../data/findStoredEntry';
 import { EntryEditor } from './EntryEditor';
 import type { EntryFormParams } from './entryFormParams';
 import { ReadOnlyEntry } from './ReadOnlyEntry';
 import { useOpenedHome } from './useOpenedHome';
+import { findStoredEntry } from '../../data/findStoredEntry';
 
 function getTitle(params: EntryFormParams, isReadOnly: boolean): string {
   const { stepNumber = 1, nextEntryIds = [] } = params;

@@ -11,10 +11,10 @@ import { Text } from '@/components/Text';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 
-import type { EntryDraft } from '../../domain/entryDraft';
 import { ReductionField } from './AmountFields';
 import { ConditionPicker } from './ConditionPicker';
 import { updateValues, useDraft, useEntryForm } from './entryFormContext';
+import type { EntryDraft } from '../../domain/entryDraft';
 
 const AMOUNT_NAMES = ['otherReductionAmount', 'excludedAmount', 'replacementCost'] as const;
 

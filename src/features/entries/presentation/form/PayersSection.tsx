@@ -7,12 +7,12 @@ import { Text } from '@/components/Text';
 import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
-import { createCustomSplit, isCustomSplit, type PayerSplit } from '../../domain/payerSplit';
-import type { PayerChoice } from '../../domain/payments';
 import { describePayments } from './describeEntry';
 import { useDraft, useEntryForm } from './entryFormContext';
 import { convertToDraft } from './entryFormValues';
 import { PaymentFields } from './PaymentFields';
+import { createCustomSplit, isCustomSplit, type PayerSplit } from '../../domain/payerSplit';
+import type { PayerChoice } from '../../domain/payments';
 
 export function PayersSection(): ReactElement {
   const { form, home } = useEntryForm();

@@ -10,6 +10,8 @@ import { Text } from '@/components/Text';
 import { t } from '@/infrastructure/localization/translate';
 import { formatAmount, formatMoney } from '@/lib/money';
 
+import { getOwnerName } from './describeEntry';
+import { useDraft, useEntryForm } from './entryFormContext';
 import {
   adjustCustomSplit,
   createCustomSplit,
@@ -19,8 +21,6 @@ import {
   resolvePayments,
 } from '../../domain/payerSplit';
 import { scalePayments } from '../../domain/payments';
-import { getOwnerName } from './describeEntry';
-import { useDraft, useEntryForm } from './entryFormContext';
 
 interface PaymentFieldsProps {
   split: CustomSplit;

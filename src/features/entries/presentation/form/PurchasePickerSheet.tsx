@@ -7,9 +7,9 @@ import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
+import { describeValues, getEntryTitle } from './describeEntry';
 import { listPurchases } from '../../data/listPurchases';
 import { rankPurchases, type Refund } from '../../domain/rankPurchases';
-import { describeValues, getEntryTitle } from './describeEntry';
 
 interface PurchasePickerSheetProps {
   controller: SheetController;

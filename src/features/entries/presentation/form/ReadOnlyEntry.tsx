@@ -11,11 +11,11 @@ import { t } from '@/infrastructure/localization/translate';
 import type { Home } from '@/ledger/records';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { findStoredEntry } from '../../data/findStoredEntry';
-import { BLANK_DRAFT, DRAFT_GROUP_NAMES } from '../../domain/entryDraft';
 import { describeGroup } from './describeEntry';
 import { HistoryButton } from './EntryActions';
 import { ImportedTextBanner } from './ImportedTextBanner';
+import { findStoredEntry } from '../../data/findStoredEntry';
+import { BLANK_DRAFT, DRAFT_GROUP_NAMES } from '../../domain/entryDraft';
 
 export function ReadOnlyEntry({ home, entryId }: { home: Home; entryId: string }): ReactElement {
   const stored = useLedgerQuery(findStoredEntry, home.id, entryId);

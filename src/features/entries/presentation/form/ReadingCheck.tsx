@@ -10,9 +10,9 @@ import { formatDate } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { formatMoney } from '@/lib/money';
 
-import type { EntryDraft } from '../../domain/entryDraft';
 import { useEntryForm } from './entryFormContext';
 import { applyPrefill } from './useReceiptPrefill';
+import type { EntryDraft } from '../../domain/entryDraft';
 
 interface ReadingMark {
   /** Set while the field holds an uncertain value from the receipt. */

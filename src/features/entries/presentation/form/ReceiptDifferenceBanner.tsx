@@ -6,10 +6,10 @@ import { Chip, ChipGroup } from '@/components/Chip';
 import type { ReceiptReading } from '@/features/capture/domain/reading/receiptReading';
 import { t } from '@/infrastructure/localization/translate';
 
-import { createPrefill, listDifferingFields } from '../../domain/receiptPrefill';
 import { describeValues } from './describeEntry';
 import { useEntryForm } from './entryFormContext';
 import { applyPrefill } from './useReceiptPrefill';
+import { createPrefill, listDifferingFields } from '../../domain/receiptPrefill';
 
 /** Offers the receipt's values where they differ from saved ones, which a reading never replaces. */
 export function ReceiptDifferenceBanner({

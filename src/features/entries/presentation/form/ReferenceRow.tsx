@@ -6,9 +6,9 @@ import { OptionSheet } from '@/components/OptionSheet';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { listReferenceOptions } from '../../data/listReferenceOptions';
 import { useEntryForm } from './entryFormContext';
 import { FormRow } from './FormRow';
+import { listReferenceOptions } from '../../data/listReferenceOptions';
 
 const ICONS = { room: 'floor-plan', project: 'hammer-wrench' } as const;
 

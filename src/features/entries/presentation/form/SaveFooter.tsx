@@ -7,9 +7,9 @@ import { t } from '@/infrastructure/localization/translate';
 import { listMissingFields } from '@/ledger/entryStatus';
 import { useLedger } from '@/ledger/useLedger';
 
-import { saveEntry } from '../../data/saveEntry';
 import { useDraft, useEntryForm } from './entryFormContext';
 import { useSubmitEntry } from './useSubmitEntry';
+import { saveEntry } from '../../data/saveEntry';
 
 export function SaveFooter({ hasNextEntry }: { hasNextEntry: boolean }): ReactElement {
   const ledger = useLedger();

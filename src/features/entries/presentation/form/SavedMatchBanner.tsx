@@ -9,11 +9,11 @@ import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { attachToSavedEntry } from '../../data/attachToSavedEntry';
-import { getReceiptTakeover, type ReceiptValues } from '../../domain/getReceiptTakeover';
 import { describeValues } from './describeEntry';
 import { updateValues, useDraft, useEntryForm } from './entryFormContext';
 import { useSubmitEntry } from './useSubmitEntry';
+import { attachToSavedEntry } from '../../data/attachToSavedEntry';
+import { getReceiptTakeover, type ReceiptValues } from '../../domain/getReceiptTakeover';
 
 /** Offers to attach the receipt to a saved entry of the same cost, so that it counts once. */
 export function SavedMatchBanner(): ReactElement | null {

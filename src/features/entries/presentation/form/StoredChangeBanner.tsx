@@ -4,9 +4,9 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Banner } from '@/components/Banner';
 import { t } from '@/infrastructure/localization/translate';
 
-import { listChangedGroups } from '../../domain/entryDraft';
 import { useEntryForm } from './entryFormContext';
 import { createFormValues } from './entryFormValues';
+import { listChangedGroups } from '../../domain/entryDraft';
 
 /** An untouched form follows a change from sync or history. An edited form says that one came. */
 export function StoredChangeBanner(): ReactElement | null {

@@ -8,10 +8,10 @@ import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
+import { updateValues, useDraft, useEntryForm } from './entryFormContext';
 import { findLastUsedValues } from '../../data/findLastUsedValues';
 import { listReferenceOptions } from '../../data/listReferenceOptions';
 import { findCompanyId } from '../../domain/companyNames';
-import { updateValues, useDraft, useEntryForm } from './entryFormContext';
 
 /** Offers a building part when the entry's texts name one. Only a tap links it. */
 export function PartSuggestion(): ReactElement | null {

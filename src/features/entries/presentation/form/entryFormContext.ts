@@ -4,9 +4,9 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import type { ReceiptReading } from '@/features/capture/domain/reading/receiptReading';
 import type { DeviceHome } from '@/features/homes/data/listHomes';
 
+import { convertToDraft, type EntryFormValues } from './entryFormValues';
 import type { StoredEntry } from '../../data/findStoredEntry';
 import type { EntryDraft } from '../../domain/entryDraft';
-import { convertToDraft, type EntryFormValues } from './entryFormValues';
 
 export type EntryForm = UseFormReturn<EntryFormValues>;
 

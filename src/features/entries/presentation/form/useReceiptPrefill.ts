@@ -2,10 +2,10 @@ import { useEffectEvent, useLayoutEffect } from 'react';
 
 import type { ReceiptReading } from '@/features/capture/domain/reading/receiptReading';
 
-import type { PayerHome } from '../../domain/payerSplit';
-import { createPrefill, listFillableFields, type Prefill } from '../../domain/receiptPrefill';
 import { type EntryForm, updateValues } from './entryFormContext';
 import { convertReceiptPatch, convertToDraft } from './entryFormValues';
+import type { PayerHome } from '../../domain/payerSplit';
+import { createPrefill, listFillableFields, type Prefill } from '../../domain/receiptPrefill';
 
 export function applyPrefill(form: EntryForm, { patch, sources }: Prefill): void {
   const previous = form.getValues();

@@ -7,14 +7,14 @@ import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 import { useLedger } from '@/ledger/useLedger';
 
-import { findStoredEntry } from '../../data/findStoredEntry';
-import { type ConflictChoice, resolveAndCommit } from '../../data/resolveAndCommit';
-import type { EntrySave } from '../../data/saveEntry';
-import type { DraftGroup, EntryDraft } from '../../domain/entryDraft';
 import { describeGroup } from './describeEntry';
 import { useEntryForm } from './entryFormContext';
 import { useFinishEntry } from './EntryFormExit';
 import { convertToDraft, type EntryFormValues } from './entryFormValues';
+import { findStoredEntry } from '../../data/findStoredEntry';
+import { type ConflictChoice, resolveAndCommit } from '../../data/resolveAndCommit';
+import type { EntrySave } from '../../data/saveEntry';
+import type { DraftGroup, EntryDraft } from '../../domain/entryDraft';
 
 /** Validates the form, settles changes that arrived meanwhile, calls `write` and leaves. */
 export function useSubmitEntry(write: (save: EntrySave) => void): Action<[]> {
