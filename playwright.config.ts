@@ -27,7 +27,7 @@ export default defineConfig({
   webServer: {
     command: `expo start dev --web --port ${previewPort}`,
     url: baseURL,
-    env: { BROWSER: 'none', EXPO_OFFLINE: '1' },
+    env: { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_METRO_LAZY: '1' },
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
     timeout: 180_000,
   },

@@ -20,6 +20,8 @@ function startExpo(args: string[], serverHost: string, stdin: 'inherit' | 'ignor
     EXPO_PUBLIC_SERVER_URL: `http://${serverHost}:${SERVER_PORT}`,
     // The project uses none of Expo's hosted services.
     EXPO_OFFLINE: '1',
+    // Lazy bundles cannot be served from outside the preview's project root.
+    EXPO_NO_METRO_LAZY: '1',
     BROWSER: 'none',
     ...process.env,
   };

@@ -1,4 +1,9 @@
+import { TextDecoder } from 'node:util';
+
 import 'react-native-gesture-handler/jestSetup';
+
+// Where Buffer exists, @exodus/bytes expects Node's TextDecoder, not Expo's UTF-8-only one.
+Object.assign(globalThis, { TextDecoder });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -18,3 +23,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 375, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 375, height: 60 }),
 }));
+
+// Metro bundles this source. The CommonJS build hides its gesture callbacks from the worklet plugin.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -31,6 +31,8 @@ export async function findAccessibilityFaults(page: Page): Promise<string[]> {
       );
       const smallControls = [...document.querySelectorAll<HTMLElement>(selector)]
         .filter((control) => control.offsetParent !== null)
+        // On iOS the header's back button is the system's own.
+        .filter((control) => !control.ariaLabel?.endsWith('back'))
         .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
         .map((control) => `touch-size: ${control.ariaLabel ?? control.textContent}`);
       return [...violationTexts, ...smallControls];

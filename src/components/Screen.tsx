@@ -13,6 +13,9 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   footer?: ReactNode;
 }
 
+/** Room for the error or the suggestions below a focused field. */
+const FIELD_MESSAGE_HEIGHT = 56;
+
 /** Margins for scrolling content, clear of the home indicator and the raised capture button. */
 export function useContentPadding(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
@@ -30,7 +33,7 @@ export function Screen({ children, footer, refreshControl }: ScreenProps): React
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.large}
+        bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={refreshControl}

@@ -20,6 +20,9 @@ interface SummaryCardProps {
   children?: ReactNode;
 }
 
+/** A longer figure gets smaller type, so that it fits the narrowest phone. */
+const MAX_FIGURE_LENGTH = 14;
+
 /** The navy card with a screen's main figure. */
 export function SummaryCard({
   label,
@@ -40,7 +43,13 @@ export function SummaryCard({
         <Text variant="caption" color="onSummaryMuted">
           {label}
         </Text>
-        <Text variant="figure" color="onSummary" numberOfLines={1} adjustsFontSizeToFit isNumeric>
+        <Text
+          variant={figure.length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}
+          color="onSummary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isNumeric
+        >
           {figure}
         </Text>
       </View>

@@ -14,7 +14,10 @@ export function isAnyOf(column: SQLiteColumn | SQL, values: readonly (string | n
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-/** Inserts or replaces whole rows. A batch crosses into SQLite as one JSON parameter. */
+/**
+ * Inserts or replaces whole rows. A batch crosses into SQLite as one JSON parameter, and is
+ * materialized as JSONB so that each row is parsed once rather than once per column.
+ */
 export function upsertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
@@ -28,8 +31,9 @@ export function upsertRows<Table extends SQLiteTable>(
       .slice(start, start + UPSERT_BATCH_SIZE)
       .map((row) => columnNames.map((name) => row[name]));
     database.run(
-      sql`insert or replace into ${table} (${columnList})
-          select ${valueList} from json_each(${JSON.stringify(batch)})`,
+      sql`with batch as materialized
+            (select jsonb(value) as value from json_each(${JSON.stringify(batch)}))
+          insert or replace into ${table} (${columnList}) select ${valueList} from batch`,
     );
   }
 }

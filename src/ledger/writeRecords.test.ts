@@ -80,6 +80,12 @@ describe('writeRecords', () => {
     expect(() => addEntry(ledger, homeId)).toThrow(ReadOnlyHomeError);
   });
 
+  test('refuses a home that does not exist', async () => {
+    const { ledger } = await setUp();
+
+    expect(() => addEntry(ledger, 'erased')).toThrow('Home erased does not exist');
+  });
+
   test('notifies subscribers once per call', async () => {
     const { ledger, homeId } = await setUp();
     const listener = jest.fn();

@@ -1,6 +1,6 @@
 import { getHomeState } from './homeState';
 import type { Ledger } from './ledger';
-import { listRecordsByIds } from './readRecords';
+import { listRecords, listRecordsByIds } from './readRecords';
 import {
   type LedgerRecord,
   RECORD_TYPES,
@@ -73,6 +73,11 @@ export function writeRecords(
   homeId: string,
   changes: readonly RecordChange[],
 ): void {
+  const hasHome =
+    changes.some((change) => change.type === 'home') ||
+    listRecords(ledger.database, homeId, 'home').length > 0;
+  // Sync can erase a home while a screen awaits something; its write must not vanish with it.
+  if (!hasHome) throw new Error(`Home ${homeId} does not exist`);
   const now = ledger.getTime();
   commitVersions(ledger, homeId, changes, 'local', (change, previous) => {
     const record = {

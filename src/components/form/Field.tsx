@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/infrastructure/theme/metrics';
 
@@ -11,6 +11,8 @@ export interface FieldProps {
   /** Marks the value as missing or uncertain in amber, and says why. */
   warning?: string;
 }
+
+const MIN_COLUMN_WIDTH = 150;
 
 /** A label above an input, and its error, warning or hint below. */
 export function Field({
@@ -41,10 +43,14 @@ export function Field({
 
 /** Lays fields out side by side, or stacked when the screen is too narrow for them. */
 export function FieldRow({ left, right }: { left: ReactNode; right: ReactNode }): ReactElement {
+  const columnStyle = [
+    styles.column,
+    { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale },
+  ];
   return (
     <View style={styles.row}>
-      <View style={styles.column}>{left}</View>
-      <View style={styles.column}>{right}</View>
+      <View style={columnStyle}>{left}</View>
+      <View style={columnStyle}>{right}</View>
     </View>
   );
 }
@@ -52,5 +58,5 @@ export function FieldRow({ left, right }: { left: ReactNode; right: ReactNode })
 const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,8 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { t } from '@/infrastructure/localization/translate';
-
 import { useDialogs } from './useDialogs';
 
 /**
@@ -11,18 +9,8 @@ import { useDialogs } from './useDialogs';
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation();
-  const { askConfirmation } = useDialogs();
+  const { confirmDiscard } = useDialogs();
   const isLifted = useRef(false);
-
-  function confirmDiscard(): Promise<boolean> {
-    return askConfirmation({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.keepEditing'),
-      isDestructive: true,
-    });
-  }
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (isLifted.current || (await confirmDiscard())) navigation.dispatch(data.action);

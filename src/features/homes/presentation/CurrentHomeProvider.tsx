@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useLedgerQuery } from '@/ledger/useLedger';
@@ -23,6 +23,11 @@ export function CurrentHomeProvider({ store, children }: CurrentHomeProviderProp
   const homes = useLedgerQuery(listHomes);
   const selectedHomeId = useStore(store, (state) => state.homeId);
   const currentHome = homes.find((home) => home.id === selectedHomeId) ?? homes[0];
+  const currentHomeId = currentHome?.id ?? null;
+  // Remembers a fallback too, so that an older home arriving by sync does not take its place.
+  useEffect(() => {
+    store.setState({ homeId: currentHomeId });
+  }, [store, currentHomeId]);
   if (currentHome === undefined) throw new Error('The ledger has no home, not even a placeholder');
   const selectHome = (homeId: string): void => store.setState({ homeId });
   return (
