@@ -22,7 +22,8 @@ async function setUp(home: Partial<Home> = {}) {
   const read = (...lines: string[]) => readDraft([HEADER, ...lines].join('\n'), home.owners);
   const commit = (draft: ImportDraft) => commitImport(ledger, homeId, draft);
   const listEntries = () => listEntities(ledger.database, homeId, 'entry');
-  const findEntry = (description: string) => listEntries().find((entry) => entry.description === description)!;
+  const findEntry = (description: string) =>
+    listEntries().find((entry) => entry.description === description)!;
   return {
     clock,
     ledger,
@@ -34,7 +35,8 @@ async function setUp(home: Partial<Home> = {}) {
     importLines: async (...lines: string[]) => commit(await read(...lines)),
     editEntry: (description: string, patch: Partial<Entry>) =>
       patchRecords(ledger, homeId, 'entry', [findEntry(description).id], () => patch),
-    listNames: (type: 'company' | 'room') => listEntities(ledger.database, homeId, type).map(({ name }) => name),
+    listNames: (type: 'company' | 'room') =>
+      listEntities(ledger.database, homeId, type).map(({ name }) => name),
   };
 }
 
@@ -44,12 +46,18 @@ describe('commitImport', () => {
 
     await importLines('2024-02-30;Jula;100');
 
-    expect(listEntries()).toMatchObject([{ date: null, amount: 10_000, importedText: '2024-02-30' }]);
+    expect(listEntries()).toMatchObject([
+      { date: null, amount: 10_000, importedText: '2024-02-30' },
+    ]);
   });
 
   test('an unticked row is not saved', async () => {
     const { read, commit, listEntries } = await setUp();
-    const draft = editRow(await read(JULA, IKEA), { tableIndex: 0, rowIndex: 0 }, { isSelected: false });
+    const draft = editRow(
+      await read(JULA, IKEA),
+      { tableIndex: 0, rowIndex: 0 },
+      { isSelected: false },
+    );
 
     commit(draft);
 
@@ -66,7 +74,11 @@ describe('commitImport', () => {
 
   test('a failure on the last row saves nothing', async () => {
     const { read, commit, listEntries, listNames } = await setUp();
-    const draft = editRow(await read(JULA, IKEA), { tableIndex: 0, rowIndex: 1 }, { values: { amount: 0.5 } });
+    const draft = editRow(
+      await read(JULA, IKEA),
+      { tableIndex: 0, rowIndex: 1 },
+      { values: { amount: 0.5 } },
+    );
 
     expect(() => commit(draft)).toThrow();
 
@@ -90,7 +102,11 @@ describe('duplicates', () => {
 
   test('a company matches whatever its case and legal form', async () => {
     const { ledger, homeId, importLines } = await setUp();
-    addEntry(ledger, homeId, { date: '2024-03-05', amount: 10_000, companyId: addCompany(ledger, homeId, 'JULA AB') });
+    addEntry(ledger, homeId, {
+      date: '2024-03-05',
+      amount: 10_000,
+      companyId: addCompany(ledger, homeId, 'JULA AB'),
+    });
 
     expect(await importLines(JULA)).toMatchObject({ addedCount: 0, skippedCount: 1 });
   });
@@ -105,7 +121,9 @@ describe('duplicates', () => {
 
   test('a row that was corrected in the preview is skipped the next time', async () => {
     const { read, commit, importLines } = await setUp();
-    commit(editRow(await read(JULA), { tableIndex: 0, rowIndex: 0 }, { values: { amount: 15_000 } }));
+    commit(
+      editRow(await read(JULA), { tableIndex: 0, rowIndex: 0 }, { values: { amount: 15_000 } }),
+    );
 
     expect(await importLines(JULA)).toMatchObject({ skippedCount: 1 });
   });
@@ -154,7 +172,9 @@ describe('undoImport', () => {
   test('keeps an entry that has gained an attachment', async () => {
     const { ledger, homeId, importLines, findEntry, listEntries } = await setUp();
     const { batchId } = await importLines(JULA, IKEA);
-    await addAttachment(ledger, createStorageServices(), homeId, Uint8Array.of(1), { entryId: findEntry('Skruv').id });
+    await addAttachment(ledger, createStorageServices(), homeId, Uint8Array.of(1), {
+      entryId: findEntry('Skruv').id,
+    });
 
     undoImport(ledger, homeId, batchId!);
 

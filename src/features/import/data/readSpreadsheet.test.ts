@@ -18,8 +18,12 @@ test.each(fixtureNames)('%s gives its expected rows', async (name) => {
 });
 
 describe('the same table in every spelling', () => {
-  const MONTHS = 'januari februari mars april maj juni juli augusti september oktober november december'.split(' ');
-  const groupDigits = (digits: string, separator: string) => digits.replace(/\B(?=(\d{3})+$)/g, separator);
+  const MONTHS =
+    'januari februari mars april maj juni juli augusti september oktober november december'.split(
+      ' ',
+    );
+  const groupDigits = (digits: string, separator: string) =>
+    digits.replace(/\B(?=(\d{3})+$)/g, separator);
   const dateSpellings: ((year: string, month: string, day: string) => string)[] = [
     (year, month, day) => `${year}-${month}-${day}`,
     (year, month, day) => `${year.slice(2)}${month}${day}`,
@@ -66,10 +70,14 @@ describe('the same table in every spelling', () => {
           style.spellAmount(String(amount).slice(0, -2), String(amount).slice(-2)),
         ]);
         const lines = [['Datum', 'Företag', 'Belopp'], ...cellRows].map((cells) =>
-          cells.map((cell) => (cell.includes(style.delimiter) ? `"${cell}"` : cell)).join(style.delimiter),
+          cells
+            .map((cell) => (cell.includes(style.delimiter) ? `"${cell}"` : cell))
+            .join(style.delimiter),
         );
 
-        const draft = await readDraft(style.encode([...style.titleLines, ...lines].join(style.lineEnd)));
+        const draft = await readDraft(
+          style.encode([...style.titleLines, ...lines].join(style.lineEnd)),
+        );
 
         expect(listRows(draft)).toMatchObject(rows.map((row) => ({ ...row, uncertainFields: [] })));
       }),
@@ -82,7 +90,8 @@ test('the guard before text that looks like a formula is removed', async () => {
 });
 
 test('an HTML table saved as .xls keeps its decimal commas', async () => {
-  const html = '<table><tr><td>Datum</td><td>Belopp</td></tr><tr><td>2024-03-05</td><td>99,90</td></tr></table>';
+  const html =
+    '<table><tr><td>Datum</td><td>Belopp</td></tr><tr><td>2024-03-05</td><td>99,90</td></tr></table>';
 
   expect(await readRows(html)).toMatchObject([{ date: '2024-03-05', amount: 9_990 }]);
 });

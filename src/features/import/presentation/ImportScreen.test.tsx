@@ -6,7 +6,13 @@ import { addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { createFakePdf, createTextFile } from '@test/fakes/fakeFiles';
 import { createSpreadsheetPage } from '@test/import/createSpreadsheetPage';
 import { openImport } from '@test/import/openImport';
-import { enterText, pressButton, pressDialogButton, renderApp, selectOption } from '@test/renderApp';
+import {
+  enterText,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+  selectOption,
+} from '@test/renderApp';
 import { listEntities } from '@/ledger/readRecords';
 import type { Home } from '@/ledger/records';
 
@@ -31,7 +37,9 @@ async function setUp(home: Partial<Home> = {}) {
     pickFile: (file: FileContent) => openImport(device, file),
     async waitForEntries() {
       await screen.findByText('Import finished');
-      return listEntities(device.ledger.database, homeId, 'entry').sort((a, b) => a.amount! - b.amount!);
+      return listEntities(device.ledger.database, homeId, 'entry').sort(
+        (a, b) => a.amount! - b.amount!,
+      );
     },
   };
 }

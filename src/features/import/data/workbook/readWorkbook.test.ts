@@ -12,7 +12,11 @@ const HEADERS = ['Datum', 'Firma', 'Belopp'];
 function createWorkbook(sheets: Record<string, unknown[][] | WorkSheet>, bookType = 'xlsx') {
   const workbook = utils.book_new();
   for (const [name, sheet] of Object.entries(sheets)) {
-    utils.book_append_sheet(workbook, Array.isArray(sheet) ? utils.aoa_to_sheet(sheet) : sheet, name);
+    utils.book_append_sheet(
+      workbook,
+      Array.isArray(sheet) ? utils.aoa_to_sheet(sheet) : sheet,
+      name,
+    );
   }
   return new Uint8Array(write(workbook, { type: 'array', bookType: bookType as 'xlsx' }));
 }
@@ -25,21 +29,33 @@ async function readWorkbookRows(...args: Parameters<typeof createWorkbook>) {
   return listRows(await readDraft(createWorkbook(...args)));
 }
 
-test.each(['xlsx', 'xls', 'ods'])('an %s file gives its date and number cells', async (bookType) => {
-  const rows = await readWorkbookRows({ Blad1: [HEADERS, [createDateCell(45_356.9), 'Jula', 1.005]] }, bookType);
+test.each(['xlsx', 'xls', 'ods'])(
+  'an %s file gives its date and number cells',
+  async (bookType) => {
+    const rows = await readWorkbookRows(
+      { Blad1: [HEADERS, [createDateCell(45_356.9), 'Jula', 1.005]] },
+      bookType,
+    );
 
-  expect(rows).toMatchObject([{ date: '2024-03-05', company: 'Jula', amount: 101 }]);
-});
+    expect(rows).toMatchObject([{ date: '2024-03-05', company: 'Jula', amount: 101 }]);
+  },
+);
 
 test.each([
   ['shown as a month', createDateCell(45_352, 'mmm-yy'), '2024-03-01', 'month'],
   ['holding a typed year', createDateCell(2014), '2014-01-01', 'year'],
 ])('a date cell %s keeps that precision', async (_, cell, date, datePrecision) => {
-  expect(await readWorkbookRows({ Blad1: [HEADERS, [cell, 'Jula', 100]] })).toMatchObject([{ date, datePrecision }]);
+  expect(await readWorkbookRows({ Blad1: [HEADERS, [cell, 'Jula', 100]] })).toMatchObject([
+    { date, datePrecision },
+  ]);
 });
 
 test('a company merged over two rows applies to both', async () => {
-  const sheet = utils.aoa_to_sheet([HEADERS, ['2024-03-05', 'Jula', 100], ['2024-03-06', null, 200]]);
+  const sheet = utils.aoa_to_sheet([
+    HEADERS,
+    ['2024-03-05', 'Jula', 100],
+    ['2024-03-06', null, 200],
+  ]);
   sheet['!merges'] = [utils.decode_range('B2:B3')];
 
   const rows = await readWorkbookRows({ Blad1: sheet });
@@ -49,7 +65,11 @@ test('a company merged over two rows applies to both', async () => {
 
 test('one sheet per year is selected, and the summary is not', async () => {
   const rows = await readWorkbookRows({
-    Översikt: [['År', 'Summa'], [2022, 100], [2023, 200]],
+    Översikt: [
+      ['År', 'Summa'],
+      [2022, 100],
+      [2023, 200],
+    ],
     '2022': [HEADERS, ['5 mars', 'Jula', 100]],
     '2023': [HEADERS, ['6 april', 'IKEA', 200]],
   });
@@ -79,15 +99,22 @@ test('a zip of other files is refused as unsupported', async () => {
 });
 
 test('unzipping stops at the limit', async () => {
-  const zip = new JSZip().file('a.xml', new Uint8Array(60_000)).file('b.xml', new Uint8Array(60_000));
+  const zip = new JSZip()
+    .file('a.xml', new Uint8Array(60_000))
+    .file('b.xml', new Uint8Array(60_000));
   const bytes = await zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
 
-  await expect(unzipWithLimit(bytes, 100_000)).rejects.toMatchObject({ reason: 'tooLargeUnzipped' });
+  await expect(unzipWithLimit(bytes, 100_000)).rejects.toMatchObject({
+    reason: 'tooLargeUnzipped',
+  });
 });
 
 describe('Numbers archives', () => {
   function createArchive(type: number, content: number[]) {
-    const header = [...writeField(1, 7), ...writeField(2, [...writeField(1, type), ...writeField(3, content.length)])];
+    const header = [
+      ...writeField(1, 7),
+      ...writeField(2, [...writeField(1, type), ...writeField(3, content.length)]),
+    ];
     return Uint8Array.from([header.length, ...header, ...content]);
   }
 
@@ -106,7 +133,9 @@ describe('Numbers archives', () => {
   test('a Snappy copy can overlap its own output', () => {
     const chunk = [7, 1 << 2, 97, 98, ((5 - 4) << 2) | 1, 2];
 
-    const text = new TextDecoder().decode(decompressIwa(Uint8Array.from([0, chunk.length, 0, 0, ...chunk])));
+    const text = new TextDecoder().decode(
+      decompressIwa(Uint8Array.from([0, chunk.length, 0, 0, ...chunk])),
+    );
 
     expect(text).toBe('abababa');
   });

@@ -14,7 +14,9 @@ const WIDE = [12, 24, 36, 12, 10];
 const NARROW = [12, 14, 18, 12, 10];
 
 function readCells(...pages: [string[][], SpreadsheetLayout][]) {
-  const sheet = convertPagesToSheet(pages.map(([rows, layout]) => createSpreadsheetPage(rows, layout)));
+  const sheet = convertPagesToSheet(
+    pages.map(([rows, layout]) => createSpreadsheetPage(rows, layout)),
+  );
   return sheet.rows.map((row) => row.cells);
 }
 
@@ -36,13 +38,19 @@ test.each<[string, SpreadsheetLayout]>([
 test('a title across the columns does not merge them', () => {
   const title = ['Renovering av Björkvägen 12, alla kostnader sedan köpet'];
 
-  expect(readCells([[title, HEADERS, ...ROWS], { widths: WIDE }]).slice(1)).toEqual([HEADERS, ...ROWS]);
+  expect(readCells([[title, HEADERS, ...ROWS], { widths: WIDE }]).slice(1)).toEqual([
+    HEADERS,
+    ...ROWS,
+  ]);
 });
 
 test('a page without a header keeps the columns of the page before it', () => {
   const layout = { widths: WIDE };
 
-  const cells = readCells([[HEADERS, ...ROWS.slice(0, 2)], layout], [[ROWS[2]!, ['Sida 2 av 2']], layout]);
+  const cells = readCells(
+    [[HEADERS, ...ROWS.slice(0, 2)], layout],
+    [[ROWS[2]!, ['Sida 2 av 2']], layout],
+  );
 
   expect(cells).toEqual([HEADERS, ...ROWS.slice(0, 3)]);
 });

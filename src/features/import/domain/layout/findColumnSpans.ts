@@ -23,7 +23,10 @@ function shareLine(a: ColumnSpan, b: ColumnSpan): boolean {
  * Two neighbours that no line fills both of are one column, such as a left-aligned header and its
  * right-aligned numbers. Text in a data row is left-aligned, so it always starts a column.
  */
-function mergeExclusiveSpans(spans: readonly ColumnSpan[], dataTexts: readonly TextBox[]): ColumnSpan[] {
+function mergeExclusiveSpans(
+  spans: readonly ColumnSpan[],
+  dataTexts: readonly TextBox[],
+): ColumnSpan[] {
   const merged: ColumnSpan[] = [];
   for (const span of spans) {
     const previous = merged.at(-1);
@@ -61,7 +64,10 @@ export function findColumnSpans(lines: readonly (readonly TextBox[])[]): ColumnS
   const dataTexts = lines
     .filter((line) => line.some(({ text }) => isValueCell(text)))
     .flatMap((line) => line.filter(({ text }) => !isValueCell(text)));
-  return mergeExclusiveSpans(spans.sort((a, b) => a.left - b.left), dataTexts);
+  return mergeExclusiveSpans(
+    spans.sort((a, b) => a.left - b.left),
+    dataTexts,
+  );
 }
 
 /** Text belongs to the first column that it reaches into, or else to the nearest. */

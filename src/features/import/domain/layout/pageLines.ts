@@ -59,7 +59,11 @@ function extractRowNumbers(lines: readonly PageLine[]): PageLine[] {
   const spannedCount = lines.filter(({ y }) => y >= top && y <= bottom).length;
   // Years count up too, and days of the month do so by chance.
   const areYears = counting.every((word) => /^(?:19|20)\d\d$/.test(word.text));
-  const minCount = Math.max(MIN_ROW_NUMBER_COUNT, spannedCount / 3, numbers.filter(isInMargin).length * 0.75);
+  const minCount = Math.max(
+    MIN_ROW_NUMBER_COUNT,
+    spannedCount / 3,
+    numbers.filter(isInMargin).length * 0.75,
+  );
   if (counting.length < minCount || areYears) return [...lines];
   return lines.map((line) => {
     const [word, ...others] = line.words;

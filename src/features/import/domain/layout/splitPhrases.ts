@@ -47,7 +47,8 @@ function createAlignmentCounter(positions: readonly number[], tolerance: number)
   const counts = new Map<number, number>();
   for (const position of positions) {
     const cell = Math.round(position / cellWidth);
-    for (let near = cell - 2; near <= cell + 2; near += 1) counts.set(near, (counts.get(near) ?? 0) + 1);
+    for (let near = cell - 2; near <= cell + 2; near += 1)
+      counts.set(near, (counts.get(near) ?? 0) + 1);
   }
   return (x) => counts.get(Math.round(x / cellWidth)) ?? 0;
 }
@@ -73,7 +74,10 @@ function cutValues(lines: readonly Run[][], tolerance: number): Run[][] {
   const valueLineCount = lines.filter((line) => /\d/.test(joinWords(line.flat()))).length;
   const wholeValues = runs.filter(isValueRun);
   const countWholeValues = createAlignmentCounter(wholeValues.map(getEnd), tolerance);
-  const leadingEnds = runs.map(findLeadingValue).filter((run) => run.length > 0).map(getEnd);
+  const leadingEnds = runs
+    .map(findLeadingValue)
+    .filter((run) => run.length > 0)
+    .map(getEnd);
   const countLeadingValues = createAlignmentCounter(leadingEnds, tolerance);
   const countStarts = createAlignmentCounter(runs.map(getStart), tolerance);
 
@@ -98,15 +102,20 @@ function cutValues(lines: readonly Run[][], tolerance: number): Run[][] {
 
 /** Cuts text that fills its cell from the next cell's, where more lines start a cell than cross. */
 function cutTexts(lines: readonly Run[][], tolerance: number): Run[][] {
-  const texts = lines.flatMap((line) => (line.length > 1 ? line : [])).filter((run) => !isValueRun(run));
+  const texts = lines
+    .flatMap((line) => (line.length > 1 ? line : []))
+    .filter((run) => !isValueRun(run));
   const countStarts = createAlignmentCounter(texts.map(getStart), tolerance);
   const innerStarts = texts.flatMap((run) => run.slice(1).map((word) => word.x));
   const countInnerStarts = createAlignmentCounter(innerStarts, tolerance);
-  const isCellStart = ({ x }: TextBox): boolean => countStarts(x) > Math.max(1, countInnerStarts(x) / 2);
+  const isCellStart = ({ x }: TextBox): boolean =>
+    countStarts(x) > Math.max(1, countInnerStarts(x) / 2);
 
   function cutRun(run: Run): Run[] {
     const minX = getStart(run) + 2 * tolerance;
-    const index = isValueRun(run) ? -1 : run.findIndex((word) => word.x > minX && isCellStart(word));
+    const index = isValueRun(run)
+      ? -1
+      : run.findIndex((word) => word.x > minX && isCellStart(word));
     return index < 0 ? [run] : [run.slice(0, index), ...cutRun(run.slice(index))];
   }
 
@@ -114,7 +123,9 @@ function cutTexts(lines: readonly Run[][], tolerance: number): Run[][] {
 }
 
 function createPhrase(run: Run): TextBox[] {
-  return run.slice(0, 1).map((first) => ({ ...first, text: joinWords(run), width: getEnd(run) - first.x }));
+  return run
+    .slice(0, 1)
+    .map((first) => ({ ...first, text: joinWords(run), width: getEnd(run) - first.x }));
 }
 
 /**
@@ -123,7 +134,8 @@ function createPhrase(run: Run): TextBox[] {
  */
 export function splitPhrases(lines: readonly PageLine[]): TextBox[][] {
   const words = lines.flatMap((line) => line.words);
-  const characterWidth = words.reduce((sum, word) => sum + word.width / word.text.length, 0) / words.length;
+  const characterWidth =
+    words.reduce((sum, word) => sum + word.width / word.text.length, 0) / words.length;
   const tolerance = ALIGNMENT_TOLERANCE * characterWidth;
   return cutTexts(cutValues(lines.map(listRuns), tolerance), tolerance).map((runs) =>
     runs.flatMap(createPhrase),

@@ -1,10 +1,17 @@
 import type { Owner } from '@/ledger/records';
 import { ORE_PER_KRONA, sumAmounts } from '@/lib/money';
 
-import { type Column, filterByRole, type ImportField, isNumericColumn } from './columns';
+import {
+  type Column,
+  filterByRole,
+  type ImportField,
+  isNumericColumn,
+  measureShare,
+} from './columns';
 import type { HeaderRole } from '../tables/headerRoles';
 import type { Table } from '../tables/table';
 import { FOREIGN_CURRENCY_PATTERN, parseAmount } from '../values/parseAmount';
+import { parseClassHeader } from '../values/parseDeductionClass';
 import { findOwner } from '../values/parsePayer';
 
 interface NumberColumn extends Column {
@@ -15,11 +22,13 @@ interface NumberColumn extends Column {
 type AmountColumns = Partial<Record<ImportField, Column[]>>;
 
 const SAMPLE_ROW_COUNT = 200;
+const NEARLY_FULL_SHARE = 0.8;
 /** Roles that name the whole cost, the most explicit first. */
 const WHOLE_COST_ROLES: HeaderRole[] = ['gross', 'inclVat', 'total', 'amount', 'price', 'paid'];
 /** ROT has never been more than half of the labour cost. */
 const MAX_ROT_SHARE = 0.5;
-const MIN_UNNAMED_ROT_AMOUNT = 100 * ORE_PER_KRONA;
+/** Smaller numbers are more often quantities or percentages. */
+const MIN_TYPICAL_PRICE = 100 * ORE_PER_KRONA;
 
 function isClose(a: number, b: number): boolean {
   return Math.abs(a - b) <= ORE_PER_KRONA;
@@ -52,22 +61,30 @@ function isIdentifier({ samples }: Column): boolean {
   return isCode || (isSequence && samples.length > 1);
 }
 
-/** Picks the cost among columns with unknown headers: the fullest, then the largest. */
+/** Prices are formatted or end in 0, 5 or 9 far more often than quantities and order numbers. */
+function scorePriceColumn(column: NumberColumn): number {
+  const isSmall = column.amounts.every((amount) => Math.abs(amount) < MIN_TYPICAL_PRICE);
+  return measureShare(column, (cell) => /\D|[059]$/.test(cell)) - Number(isSmall);
+}
+
+/** Picks the cost among columns with unknown headers: a full column of prices, or the largest. */
 function findUnnamedAmounts(columns: readonly NumberColumn[]): NumberColumn[] {
-  const measure = (column: NumberColumn): number =>
-    sumAmounts(column.amounts.map(Math.abs)) *
-    (column.samples.some((cell) => /[^\d]/.test(cell)) ? 1000 : 1);
+  const sumColumn = (column: NumberColumn): number => sumAmounts(column.amounts.map(Math.abs));
   const candidates = columns.filter((column) => columns.length === 1 || !isIdentifier(column));
   // Columns that take turns, such as one per payer or room, are parts of one amount.
   const usedRowIndexes = (candidates[0]?.amounts ?? []).flatMap((_, index) =>
     sumRow(candidates, index) === 0 ? [] : index,
   );
   const isNearlyFull = ({ amounts }: NumberColumn): boolean =>
-    usedRowIndexes.filter((index) => amounts[index] !== 0).length >= 0.8 * usedRowIndexes.length;
+    usedRowIndexes.filter((index) => amounts[index] !== 0).length >=
+    NEARLY_FULL_SHARE * usedRowIndexes.length;
   if (!candidates.some(isNearlyFull)) return candidates;
   return candidates
     .filter(isNearlyFull)
-    .sort((a, b) => measure(b) - measure(a))
+    .sort(
+      (a, b) =>
+        Math.round(scorePriceColumn(b) - scorePriceColumn(a)) || sumColumn(b) - sumColumn(a),
+    )
     .slice(0, 1);
 }
 
@@ -77,11 +94,13 @@ function findCostColumns(
 ): NumberColumn[] {
   const named = filterByRole(columns, WHOLE_COST_ROLES);
   const maxFilledCount = Math.max(...named.map((column) => column.filledCount));
-  const filled = named.filter((column) => column.filledCount * 2 > maxFilledCount);
+  const filled = named.filter((column) => column.filledCount >= NEARLY_FULL_SHARE * maxFilledCount);
   const whole = filled.find(({ header }) => !FOREIGN_CURRENCY_PATTERN.test(header)) ?? filled[0];
   if (whole) return [whole];
-  const ownerColumns = columns.filter(({ header }) => findOwner(header, owners));
-  if (ownerColumns.length > 0) return ownerColumns;
+  const shares = columns.filter(
+    ({ header }) => findOwner(header, owners) ?? parseClassHeader(header),
+  );
+  if (shares.length > 0) return shares;
   const [exclVat] = filterByRole(columns, ['exclVat']);
   const parts = exclVat ? [exclVat] : filterByRole(columns, ['part']);
   if (parts.length > 0) return [...parts, ...filterByRole(columns, ['vat']).slice(0, 1)];
@@ -99,7 +118,7 @@ function findUnnamedRot(columns: NumberColumn[], costs: NumberColumn[]): NumberC
       amounts.every(
         (amount, index) =>
           amount === 0 ||
-          (Math.abs(amount) >= MIN_UNNAMED_ROT_AMOUNT &&
+          (Math.abs(amount) >= MIN_TYPICAL_PRICE &&
             Math.abs(amount) <= MAX_ROT_SHARE * sumRow(costs, index)),
       ),
   );
@@ -113,6 +132,10 @@ function isAfterRot(cost: NumberColumn, rot: NumberColumn, columns: NumberColumn
     holdsMostly(rot, (index) => isClose(sumRow(gross, index), sumRow([cost, rot], index))),
   );
   return isDifference || cost.role === 'paid';
+}
+
+function isRateColumn({ header, amounts }: NumberColumn): boolean {
+  return /%|procent/i.test(header) && amounts.every((amount) => amount < MIN_TYPICAL_PRICE);
 }
 
 /** Chooses the columns for the amount, ROT, the amount after ROT and refunds. */
@@ -133,18 +156,31 @@ export function suggestAmountColumns(
   );
   const costs = findCostColumns(numbers, owners);
   const rot =
-    filterByRole(numbers, ['rot']).find((column) => !column.header.includes('%')) ??
+    filterByRole(numbers, ['rot']).find((column) => !isRateColumn(column)) ??
     (table.headers === null ? findUnnamedRot(numbers, costs) : undefined);
   const columns: AmountColumns = {
     amount: costs,
     amountAfterRot: filterByRole(numbers, ['afterRot']).slice(0, 1),
     // A column of `ja` or `30 %` is mapped too, so that the user is asked for the amounts.
-    rotAmount: rot ? [rot] : filterByRole(freeColumns, ['rot']).slice(0, 1),
+    rotAmount: rot
+      ? [rot]
+      : filterByRole(freeColumns, ['rot'])
+          .filter((column) => !isNumericColumn(column))
+          .slice(0, 1),
     refund: filterByRole(numbers, ['refund']).slice(0, 1),
   };
   const [cost] = costs;
   if (!cost && columns.amountAfterRot?.length === 0) {
     return { ...columns, amount: filterByRole(freeColumns, ['inclVat', 'amount']).slice(0, 1) };
+  }
+  // "Varav ROT" is part of the amount beside it, although "inkl. ROT" otherwise means after ROT.
+  if (
+    !cost &&
+    rot &&
+    /varav|of which/i.test(rot.header) &&
+    /inkl|incl/i.test(columns.amountAfterRot?.[0]?.header ?? '')
+  ) {
+    return { ...columns, amount: columns.amountAfterRot, amountAfterRot: [] };
   }
   if (cost && costs.length === 1 && rot && isAfterRot(cost, rot, numbers)) {
     return { ...columns, amount: [], amountAfterRot: costs };

@@ -84,7 +84,12 @@ test.each([
 });
 
 test('a running total is not taken for the amount', async () => {
-  const fields = await suggestFields('Vad;Kostnad;Summa', 'Gips;100;100', 'Reglar;250;350', 'Skruv;30;380');
+  const fields = await suggestFields(
+    'Vad;Kostnad;Summa',
+    'Gips;100;100',
+    'Reglar;250;350',
+    'Skruv;30;380',
+  );
 
   expect(fields).toBe('description amount -');
 });

@@ -14,21 +14,29 @@ import { parseDeductionClass } from '../values/parseDeductionClass';
 import { parsePayer } from '../values/parsePayer';
 
 const COMPANY_PATTERN =
-  /\b(?:ab|hb|kb|aktiebolag|ltd|inc|llc|co|soner|sons)\b|firma|\.(?:se|com)\b|\w (?:bygg|vvs|el|ror|maleri|tak|plat|golv|snickeri|entreprenad)$/;
+  /\b(?:ab|hb|kb|aktiebolag|ltd|inc|llc|co|soner|sons)\b|firma|\.(?:se|com)\b/;
+const TRADE_NAME_PATTERN = /\S (?:Bygg|VVS|El|Rör|Måleri|Tak|Plåt|Golv|Snickeri|Entreprenad)$/;
 const ROOM_PATTERN =
   /^(?:\w+ )?(?:\w*rum(?:met)?|\w*room|kok(?:et)?|hall(?:en|way)?|kallare|vind|garage|tvattstuga|toalett|wc|entre|kontor|altan|tradgard|ute|utomhus|forrad|kitchen|basement|attic|laundry|garden|office)(?: \w+)?$/;
 /** Yes-or-no columns, such as "receipt saved", hold no name or description. */
-const FLAG_PATTERN = /^(?:ja|nej|yes|no|x|ok|true|false|sant|falskt|sek|betald|paid|[^\p{L}\d"”]+)$/iu;
+const FLAG_PATTERN =
+  /^(?:ja|nej|yes|no|x|ok|true|false|sant|falskt|sek|betald|paid|[^\p{L}\d"”]+)$/iu;
 
 function isCompanyName(cell: string): boolean {
-  return COMPANY_PATTERN.test(foldText(cell)) || findChain(cell) !== undefined;
+  return (
+    COMPANY_PATTERN.test(foldText(cell)) ||
+    TRADE_NAME_PATTERN.test(cell) ||
+    findChain(cell) !== undefined
+  );
 }
 
 /** Returns 0–1. Capitalized words, as in `Nils Ek` or `BAUHAUS`, are weaker evidence. */
 function scoreCompanyColumn(column: Column): number {
   const capitalizedPattern = /^\p{Lu}\S*(?: [\p{Lu}&]\S*)+$|^[\p{Lu} -]{4,}$/u;
   const capitalizedShare = measureShare(column, (cell) => capitalizedPattern.test(cell));
-  return Math.max(measureShare(column, isCompanyName), capitalizedShare / 2);
+  const isUnknownHeader = column.header !== '' && column.role === null;
+  const weight = isUnknownHeader && !isVaried(column) ? 0 : 0.5;
+  return Math.max(measureShare(column, isCompanyName), capitalizedShare * weight);
 }
 
 function isRoomColumn(column: Column): boolean {

@@ -81,7 +81,11 @@ function isNoteRow({ source, values }: ImportRow, mapping: Mapping): boolean {
   if (values.amount !== null) return values.amount === 0 && !hasText && values.date === null;
   if (listFilledCells(source).length < 2) return true;
   if (values.date !== null && values.datePrecision === 'day') return false;
-  return !hasText || source.cells.filter((cell, index) => cell !== '' && mapping[index]).length < 2;
+  const fields = mapping.filter(
+    (field, index) =>
+      field && source.cells[index] && (field !== 'date' || /\d/.test(source.cells[index])),
+  );
+  return !hasText || fields.length < 2;
 }
 
 /** Sets `omission` on the rows that are repeated headers, totals or notes. */

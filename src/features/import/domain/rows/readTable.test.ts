@@ -37,7 +37,11 @@ describe('rows that are not entries', () => {
   });
 
   test('a company whose name starts with Total is an entry', async () => {
-    const rows = await readRows('Datum;Företag;Belopp', '2024-01-02;Jula;100', ';Total Bygg AB;20000');
+    const rows = await readRows(
+      'Datum;Företag;Belopp',
+      '2024-01-02;Jula;100',
+      ';Total Bygg AB;20000',
+    );
 
     expect(rows.map((row) => row.company)).toEqual(['Jula', 'Total Bygg AB']);
   });
@@ -72,7 +76,9 @@ describe('amounts', () => {
     ['is in another currency', 'Datum;Belopp;Valuta', '2024-01-02;800;EUR'],
     ['an unquoted decimal comma has split', 'Datum,Belopp', '2024-01-02,800,50'],
   ])('an amount that %s is uncertain', async (_, headers, cells) => {
-    expect(await readRows(headers, cells)).toMatchObject([{ amount: 80_000, uncertainFields: ['amount'] }]);
+    expect(await readRows(headers, cells)).toMatchObject([
+      { amount: 80_000, uncertainFields: ['amount'] },
+    ]);
   });
 
   test('a column in thousands is scaled', async () => {
@@ -116,7 +122,9 @@ describe('dates', () => {
   });
 
   test('a date in the future is uncertain', async () => {
-    expect(await readRows('Datum;Pris', '2042-03-05;100')).toMatchObject([{ uncertainFields: ['date'] }]);
+    expect(await readRows('Datum;Pris', '2042-03-05;100')).toMatchObject([
+      { uncertainFields: ['date'] },
+    ]);
   });
 
   test('the user’s date order settles the column', async () => {

@@ -4,13 +4,19 @@ import { createAmountReader, type RowAmounts } from './createAmountReader';
 import { type ImportRow, joinCells } from './importRow';
 import { markOmissions } from './markOmissions';
 import { type AmbiguousDate, readDates } from './readDates';
-import { type Column, filterByField, type ImportField, type Mapping } from '../mapping/columns';
+import {
+  type Column,
+  filterByField,
+  type ImportField,
+  isBankStatement,
+  type Mapping,
+} from '../mapping/columns';
 import type { ImportContext } from '../mapping/suggestMapping';
 import type { SheetRow } from '../tables/sheet';
 import type { Table } from '../tables/table';
 import { parseAmount } from '../values/parseAmount';
 import type { DateOrder } from '../values/parseDate';
-import { parseDeductionClass } from '../values/parseDeductionClass';
+import { parseClassHeader, parseDeductionClass } from '../values/parseDeductionClass';
 import { findOwner, parsePayer, type Payer } from '../values/parsePayer';
 
 /** What the user can change about a table. Null leaves the choice to the values. */
@@ -70,9 +76,15 @@ function createColumnPayerReader(
 }
 
 /** Banks write purchases as negative amounts. Stomme's own export, with its class, never does. */
-function hasNegativePurchases(amounts: readonly RowAmounts[], mapping: Mapping): boolean {
+function hasNegativePurchases(
+  amounts: readonly RowAmounts[],
+  columns: readonly Column[],
+  mapping: Mapping,
+): boolean {
   if (mapping.includes('amountAfterRot') && mapping.includes('deductionClass')) return false;
-  return amounts.reduce((lead, { cost }) => lead - Math.sign(cost ?? 0), 0) > 0;
+  const negativeLead = amounts.reduce((lead, { cost }) => lead - Math.sign(cost ?? 0), 0);
+  const hasNegative = amounts.some(({ cost }) => cost !== null && cost < 0);
+  return negativeLead > 0 || (negativeLead === 0 && hasNegative && isBankStatement(columns));
 }
 
 function combineAmounts({ cost, refund }: RowAmounts, isSignFlipped: boolean): number | null {
@@ -101,6 +113,7 @@ export function readTable(
     createTextReader('deductionClass'),
     createTextReader('payer'),
   ];
+  const classColumns = listMapped('amount').filter(({ header }) => parseClassHeader(header));
   const parseClassText = cacheByText(parseDeductionClass);
   const parsePayerText = cacheByText((text) => parsePayer(text, owners));
   const readColumnPayer = createColumnPayerReader(listMapped('amount'), owners);
@@ -111,13 +124,16 @@ export function readTable(
   const readAmounts = createAmountReader(table, columns, mapping);
   const inputs = sources.map((source) => ({ source, amounts: readAmounts(source) }));
   const bodyAmounts = inputs.slice(titleCount).map((input) => input.amounts);
-  const isSignFlipped = chosenFlip ?? hasNegativePurchases(bodyAmounts, mapping);
+  const isSignFlipped = chosenFlip ?? hasNegativePurchases(bodyAmounts, columns, mapping);
 
   const rows = inputs.map(({ source, amounts }, index): ImportRow => {
     const { reading, doubt } = dates[index] ?? {};
     const doubts = doubt ? [doubt, ...amounts.doubts] : amounts.doubts;
-    const classText = readClassText(source);
-    const deductionClass = parseClassText(classText);
+    const classHeaders = classColumns.filter(({ index }) =>
+      /[1-9]/.test(source.cells[index] ?? ''),
+    );
+    const classText = readClassText(source) || classHeaders.map(({ header }) => header).join(' + ');
+    const deductionClass = classHeaders.length > 1 ? null : parseClassText(classText);
     if (!deductionClass) {
       doubts.push({ field: 'deductionClass', reason: 'unreadable', text: classText });
     }

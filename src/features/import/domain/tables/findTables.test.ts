@@ -3,7 +3,9 @@ import { parseCsv } from './parseCsv';
 
 function listTables(...lines: string[]) {
   return findTables(parseCsv(lines.join('\n'))).map(({ headers, rows }) =>
-    [headers ?? [], ...rows.map((row) => row.cells)].map((cells) => cells.join(';').replace(/;+$/, '')),
+    [headers ?? [], ...rows.map((row) => row.cells)].map((cells) =>
+      cells.join(';').replace(/;+$/, ''),
+    ),
   );
 }
 
@@ -40,5 +42,7 @@ test('a header on two rows is joined', () => {
 test('one column per year becomes one row per amount', () => {
   const tables = listTables('Åtgärd;2019;2020', 'Tak;185000;', 'Färg;2000;3000');
 
-  expect(tables).toEqual([['Åtgärd;År;Belopp', 'Tak;2019;185000', 'Färg;2019;2000', 'Färg;2020;3000']]);
+  expect(tables).toEqual([
+    ['Åtgärd;År;Belopp', 'Tak;2019;185000', 'Färg;2019;2000', 'Färg;2020;3000'],
+  ]);
 });

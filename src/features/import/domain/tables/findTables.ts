@@ -21,7 +21,8 @@ function hasDateAndAmount({ cells }: SheetRow): boolean {
 
 /** Joins a header to the qualifiers below it, or fills its gaps from group names above it. */
 function mergeHeaderRows(upper: SheetRow, lower: SheetRow): SheetRow {
-  const isLowerLeading = !isSubheaderRow(lower) && countHeaderRoles(lower.cells) >= countHeaderRoles(upper.cells);
+  const isLowerLeading =
+    !isSubheaderRow(lower) && countHeaderRoles(lower.cells) >= countHeaderRoles(upper.cells);
   const length = Math.max(upper.cells.length, lower.cells.length);
   const cells = Array.from({ length }, (_, index) => {
     const [above = '', below = ''] = [upper.cells[index], lower.cells[index]];
@@ -50,16 +51,24 @@ function takeTrailingTitles(rows: SheetRow[]): SheetRow[] {
   return titleRows;
 }
 
+/** A row such as `Byggfirman; Extra kostnad` has a header's words, but not above the next values. */
+function isNewHeader(row: SheetRow, header: SheetRow, nextRow: SheetRow | undefined): boolean {
+  if (!nextRow || createHeaderKey(row.cells) === createHeaderKey(header.cells)) return false;
+  return nextRow.cells.every(
+    (cell, index) => !isValueCell(cell) || !!row.cells[index] || !header.cells[index],
+  );
+}
+
 /** Starts a section at each header that differs from the one above it. */
 function splitAtHeaders(rows: readonly SheetRow[]): Section[] {
   let section: Section = { titleRows: [], header: null, rows: [] };
   const sections = [section];
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     const { header } = section;
     const isHeader = isHeaderRow(row.cells);
     if (header && section.rows.length === 0 && (isHeader || isSubheaderRow(row))) {
       section.header = mergeHeaderRows(header, row);
-    } else if (isHeader && createHeaderKey(row.cells) !== createHeaderKey(header?.cells ?? [])) {
+    } else if (isHeader && (!header || isNewHeader(row, header, rows[index + 1]))) {
       section = { titleRows: takeTrailingTitles(section.rows), header: row, rows: [] };
       sections.push(section);
     } else {

@@ -22,7 +22,7 @@ const ROLE_PATTERNS = {
   rotBasis: /grundande|berattigad|underlag|eligible|avdragsgillt belopp|^arbets?kostnad.* rot/,
   rot: /\brot(?:avdr\w*|belopp)?\b|skattered|tax (?:reduction|deduction|relief)|^(?:avdrag|deduction)$/,
   payer:
-    /betalare|betal\w+ av|^vem(?: betal\w+)?$|payer|paid by|who paid|^(?:agare|owner|who|person)$|utlagg av/,
+    /betalare|betal\w+ av|^vem(?: betal\w+)?$|payer|paid by|who paid|^(?:agare|owner|who|person)$|utlagg av|kort(?:medlem|innehavare)|card ?(?:member|holder)/,
   exclVat: /\b(?:exkl\w*|ex|excl\w*|utan|fore|before) (?:\d+ )?(?:moms|vat|tax)|^(?:netto|net)\b/,
   inclVat: /\b(?:inkl?\w*|inc\w*|med) (?:\d+ )?(?:moms|vat|tax)|^(?:brutto|gross)/,
   vat: /moms|\b(?:vat|tax)\b/,
@@ -31,7 +31,8 @@ const ROLE_PATTERNS = {
   share: /andel|procent|\bshare\b|percent|\bkurs\b|\brate\b/,
   refund:
     /^(?:insattning\w*|insatt|inbetal\w+|in|in pa konto\w*|kredit|credit|deposits?|(?:paid|money) in|inflow|inkomst\w*|income|aterbetal\w+|retur\w*|refunds?)(?: amount| belopp)?$/,
-  category: /kategori|category|^(?:typ|type|slag)$|(?:kostnads|utgifts|transaktions)(?:typ|slag)/,
+  category:
+    /kategori|category|^(?:typ|type|slag)$|^(?:typ av|type of) |(?:kostnads|utgifts|transaktions)(?:typ|slag)/,
   deductionClass: /avdrags(?:typ|gill|slag)|klass|\bclass|deductible|deduction type|forbattring/,
   total: /total|summa|\bsum\b/,
   part: /^(?:varav )?(?:material|arbets?|arbete|frakt|rese|resor|ovrigt|labou?r|shipping|delivery)(?:s| ?kostnad\w*| costs?)?$|^(?:kostnad|cost) (?:material|arbete|labou?r)/,
@@ -47,7 +48,7 @@ const ROLE_PATTERNS = {
   place: /^(?:plats|var|vart|where|place|location)$/,
   text: /^(?:text|rubrik|namn|name|transaktion\w*|transaction\w*(?: details| description)?|referens|reference|meddelande|narrative)$/,
   description:
-    /beskrivning|atgard|specifikation|benamning|description|^(?:vad|avser|vara|varor|artikel|produkt|arbete|jobb|inkop|kop|post|sak|andamal|renovering|aktivitet|typ av|what|items?|products?|work|job|details?|purchase|purpose|task)\b/,
+    /beskrivning|atgard|specifikation|benamning|description|^(?:vad|avser|vara|varor|artikel|produkt|arbete|jobb|inkop|kop|post|sak|andamal|renovering|aktivitet|what|items?|products?|work|job|details?|purchase|purpose|task)\b/,
   note: /kommentar|anteckning|notering|anmarkning|^(?:anm|info|notes?|comments?|remarks?|memo)\b/,
 };
 

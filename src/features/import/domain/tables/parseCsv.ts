@@ -33,8 +33,8 @@ function detectDelimiter(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map((delimiter) => scoreDelimiter(sample, delimiter));
   const bestScore = Math.max(...scores);
-  const best = DELIMITERS.filter((_, index) => scores[index] === bestScore);
-  return best.find((delimiter) => sample.includes(delimiter)) ?? best[0] ?? ';';
+  if (bestScore === 0) return DELIMITERS.find((delimiter) => sample.includes(delimiter)) ?? ';';
+  return DELIMITERS[scores.indexOf(bestScore)] ?? ';';
 }
 
 /** Parses CSV or TSV text with any common delimiter and line end. */

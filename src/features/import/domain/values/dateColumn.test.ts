@@ -63,11 +63,20 @@ test('a column that fits both orders is read day first, with both dates as choic
 test('a column that mixes the orders leaves its ambiguous dates in doubt', () => {
   const readings = readDates(['25/3/2024', '26/3/2024', '3/27/2024', '4/5/2024']);
 
-  expect(readings.map((reading) => reading?.choices !== undefined)).toEqual([false, false, false, true]);
+  expect(readings.map((reading) => reading?.choices !== undefined)).toEqual([
+    false,
+    false,
+    false,
+    true,
+  ]);
 });
 
 test('two-digit dates are read in the order that keeps them within few years', () => {
   const readings = readDates(['05-03-24', '12-04-24', '19-06-24']);
 
-  expect(readings.map((reading) => reading?.date)).toEqual(['2024-03-05', '2024-04-12', '2024-06-19']);
+  expect(readings.map((reading) => reading?.date)).toEqual([
+    '2024-03-05',
+    '2024-04-12',
+    '2024-06-19',
+  ]);
 });

@@ -36,12 +36,18 @@ test.each([
   expect(parseAmount(text)).toEqual({ amount, doubt });
 });
 
-test.each(['gratis', '500+300', '12 50', '30 %', '#DIV/0!', '2024-03-05', '1.2.3', '9999999999999'])(
-  '%s is not an amount',
-  (text) => {
-    expect(parseAmount(text)).toBeNull();
-  },
-);
+test.each([
+  'gratis',
+  '500+300',
+  '12 50',
+  '30 %',
+  '#DIV/0!',
+  '2024-03-05',
+  '1.2.3',
+  '9999999999999',
+])('%s is not an amount', (text) => {
+  expect(parseAmount(text)).toBeNull();
+});
 
 test('three digits after the column’s decimal separator are decimals, with a doubt', () => {
   const format = detectNumberFormat(['438.50', '12.500']);

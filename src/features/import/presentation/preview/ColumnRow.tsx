@@ -84,5 +84,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
-  choice: { flexDirection: 'row', alignItems: 'center', gap: spacing.small, maxWidth: '100%' },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.small,
+    minWidth: 152,
+    maxWidth: '100%',
+  },
 });

@@ -32,7 +32,9 @@ export function PreviewFooter({
   const count = plan.addedRows.length;
   const payerOptions = listPayerOptions(draft.context.owners);
   const needsPayer = plan.hasRowsWithoutPayer && draft.defaultPayer === null;
+  const doubtCount = plan.addedRows.reduce((sum, row) => sum + row.doubts.length, 0);
   const summary = joinDetails([
+    doubtCount > 0 && t('import.section.doubts', { count: doubtCount }),
     skippedCount > 0 && t('import.section.skipped', { count: skippedCount }),
     flaggedCount > 0 && t('import.section.duplicates', { count: flaggedCount }),
     count > 0 && t('import.undoWindow'),
