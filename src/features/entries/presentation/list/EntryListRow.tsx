@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,6 +34,7 @@ export function EntryListRow({
 }: EntryListRowProps): ReactElement {
   const { isReadOnly } = useCurrentHome();
   const { entry } = rowProps;
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [entry.id, selection.isActive]);
 
   function requestDeletion(): void {
     const title = truncateText(getEntryTitle(entry), MAX_DIALOG_TITLE_LENGTH);
@@ -53,10 +55,10 @@ export function EntryListRow({
     );
   }
   return (
-    <SwipeToDelete onDelete={requestDeletion}>
+    <SwipeToDelete onDelete={requestDeletion} onSwipeChange={setIsSwiping}>
       <EntryRow
         {...rowProps}
-        onPress={onOpen}
+        onPress={() => !isSwiping && onOpen()}
         onLongPress={() => selection.toggle(entry.id)}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={requestDeletion}
