@@ -1,6 +1,6 @@
+import type { Ledger } from '@/ledger/ledger';
 import { createTestLedger } from '@test/createTestLedger';
 import { addEntry, addHome, buildEntry } from '@test/factories';
-import type { Ledger } from '@/ledger/ledger';
 
 import { findSavedMatches } from './findSavedMatches';
 

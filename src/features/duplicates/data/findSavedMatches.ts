@@ -6,6 +6,7 @@ import type { Entry } from '@/ledger/records';
 import { entries } from '@/ledger/schema/entryTables';
 import { addDays, type CalendarDate, getPeriodEnd, getYear } from '@/lib/calendarDate';
 
+import { listCosts } from './listCosts';
 import {
   type CostFields,
   countDaysBetween,
@@ -13,7 +14,6 @@ import {
   PAYMENT_WINDOW_DAYS,
 } from '../domain/costFields';
 import { isReceiptMatch } from '../domain/isReceiptMatch';
-import { listCosts } from './listCosts';
 
 export interface SavedMatch extends Entry {
   companyName: string | null;

@@ -1,7 +1,7 @@
 import type { Database } from '@/ledger/database';
 
-import { createDuplicateMatcher } from '../domain/createDuplicateMatcher';
 import { listCosts } from './listCosts';
+import { createDuplicateMatcher } from '../domain/createDuplicateMatcher';
 
 export interface PossibleDuplicate {
   entryId: string;

@@ -4,10 +4,10 @@ import type { NamedEntry } from '@/features/entries/domain/entryFields';
 import type { Database } from '@/ledger/database';
 import type { Attachment, Entry } from '@/ledger/records';
 
-import { isComparable } from '../domain/costFields';
-import { createDuplicateMatcher } from '../domain/createDuplicateMatcher';
 import { listCosts } from './listCosts';
 import { findEntryToMerge } from './mergeEntries';
+import { isComparable } from '../domain/costFields';
+import { createDuplicateMatcher } from '../domain/createDuplicateMatcher';
 
 export interface ComparedEntry extends NamedEntry {
   attachments: Attachment[];

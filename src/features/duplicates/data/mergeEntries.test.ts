@@ -1,10 +1,10 @@
-import { createStorageServices, createTestLedger } from '@test/createTestLedger';
-import { addAttachment, addEntry, addHome, addRecord, addRoom } from '@test/factories';
 import { deleteEntries } from '@/features/entries/data/deleteEntries';
 import { listDeletedEntryIds } from '@/features/entries/data/listDeletedEntries';
 import { listEntryAttachments } from '@/features/entries/data/listEntryAttachments';
 import type { Ledger } from '@/ledger/ledger';
 import { findEntity } from '@/ledger/readRecords';
+import { createStorageServices, createTestLedger } from '@test/createTestLedger';
+import { addAttachment, addEntry, addHome, addRecord, addRoom } from '@test/factories';
 
 import { mergeEntries } from './mergeEntries';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { buildEntry } from '@test/factories';
 import type { Entry } from '@/ledger/records';
 import { addDays } from '@/lib/calendarDate';
+import { buildEntry } from '@test/factories';
 
 import { createDuplicateMatcher } from './createDuplicateMatcher';
 import { isReceiptMatch } from './isReceiptMatch';

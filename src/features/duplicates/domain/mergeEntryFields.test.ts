@@ -24,6 +24,8 @@ it('fills only the empty fields', () => {
 it.each([
   ['invoice', INVOICE, PAYMENT],
   ['payment', PAYMENT, INVOICE],
+  ['payment with its ROT noted', { ...PAYMENT, rotAmount: 3_000_00 }, INVOICE],
+  ['invoice without its ROT', { ...INVOICE, rotAmount: 0 }, INVOICE],
 ])('subtracts ROT once when the %s is kept', (_name, kept, merged) => {
   expect(mergeEntryFields(kept, merged)).toMatchObject({ amount: 12_500_00, rotAmount: 3_000_00 });
 });

@@ -6,6 +6,7 @@ import {
   type Payment,
 } from '@/ledger/records';
 import { DATE_PRECISIONS } from '@/lib/calendarDate';
+import { roundToKronor } from '@/lib/money';
 import { truncateText } from '@/lib/text';
 
 import { isAmountOf, listReducedAmounts } from './costFields';
@@ -16,8 +17,10 @@ import { isAmountOf, listReducedAmounts } from './costFields';
  */
 function selectAmountSource(kept: Entry, merged: Entry): Entry {
   if (kept.amount === null) return merged;
-  const hasReduction = (entry: Entry): boolean => listReducedAmounts(entry).length > 0;
-  return !hasReduction(kept) && hasReduction(merged) && isAmountOf(kept, merged) ? merged : kept;
+  const reducedAmounts = listReducedAmounts(merged);
+  if (reducedAmounts.includes(roundToKronor(kept.amount))) return merged;
+  const lacksReduction = reducedAmounts.length > 0 && listReducedAmounts(kept).length === 0;
+  return lacksReduction && isAmountOf(kept, merged) ? merged : kept;
 }
 
 function selectDateSource(kept: Entry, merged: Entry): Entry {

@@ -8,8 +8,8 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { loadDuplicatePair } from '../data/loadDuplicatePair';
 import { PairComparison } from './PairComparison';
+import { loadDuplicatePair } from '../data/loadDuplicatePair';
 
 type CompareDuplicatesProps = StaticScreenProps<{ entryId: string; otherEntryId?: string }>;
 

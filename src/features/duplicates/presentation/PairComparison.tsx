@@ -19,11 +19,11 @@ import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger } from '@/ledger/useLedger';
 import { formatMoney } from '@/lib/money';
 
+import { CandidateCard } from './CandidateCard';
 import type { DuplicatePair } from '../data/loadDuplicatePair';
 import { markDistinct } from '../data/markDistinct';
 import { mergeEntries } from '../data/mergeEntries';
 import { mergeEntryFields } from '../domain/mergeEntryFields';
-import { CandidateCard } from './CandidateCard';
 
 interface PairComparisonProps {
   pair: DuplicatePair;
@@ -70,11 +70,11 @@ export function PairComparison({ pair, onResolved }: PairComparisonProps): React
   const footer = (
     <>
       <FooterCaption>{t('duplicates.result', { result: resultText })}</FooterCaption>
-      <View style={styles.columns}>
-        <View style={styles.column}>
+      <View style={styles.buttons}>
+        <View style={styles.button}>
           <Button variant="secondary" label={t('duplicates.keepBoth')} onPress={keepBoth.run} />
         </View>
-        <View style={styles.column}>
+        <View style={styles.button}>
           <Button label={t('duplicates.merge')} onPress={merge.run} />
         </View>
       </View>
@@ -109,5 +109,6 @@ export function PairComparison({ pair, onResolved }: PairComparisonProps): React
 const styles = StyleSheet.create({
   reason: { paddingHorizontal: spacing.tiny },
   columns: { flexDirection: 'row', gap: spacing.small },
-  column: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -1,3 +1,7 @@
+import type { Ledger } from '@/ledger/ledger';
+import { findEntity, listRecordsByIds } from '@/ledger/readRecords';
+import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
+import { entryVersions } from '@/ledger/schema/entryTables';
 import {
   createStorageServices,
   createTestClock,
@@ -6,10 +10,6 @@ import {
   type TestClock,
 } from '@test/createTestLedger';
 import { addAttachment, addEntry, addHome } from '@test/factories';
-import type { Ledger } from '@/ledger/ledger';
-import { findEntity, listRecordsByIds } from '@/ledger/readRecords';
-import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
-import { entryVersions } from '@/ledger/schema/entryTables';
 
 import { deleteEntries, purgeEntries, restoreEntries } from './deleteEntries';
 import { listDeletedEntries, listDeletedEntryIds } from './listDeletedEntries';

@@ -1,9 +1,9 @@
-import { createTestLedger } from '@test/createTestLedger';
-import { addEntry, addHome, addRoom } from '@test/factories';
 import { patchRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
 import type { Entry } from '@/ledger/records';
+import { createTestLedger } from '@test/createTestLedger';
+import { addEntry, addHome, addRoom } from '@test/factories';
 
 import { deleteEntries, restoreEntries } from './deleteEntries';
 import { loadEntryHistory, restoreEntryVersion } from './entryHistory';

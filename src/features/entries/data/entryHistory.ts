@@ -7,6 +7,7 @@ import { findEntity } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
 import { entryVersions } from '@/ledger/schema/entryTables';
 
+import { addReferenceNames } from './addReferenceNames';
 import {
   type EditableValues,
   type EntryField,
@@ -14,7 +15,6 @@ import {
   type NamedEntry,
   pickEditableValues,
 } from '../domain/entryFields';
-import { addReferenceNames } from './addReferenceNames';
 
 export interface EntryVersion {
   changeId: string;

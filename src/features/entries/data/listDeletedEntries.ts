@@ -3,8 +3,8 @@ import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Database } from '@/ledger/database';
 import { entries } from '@/ledger/schema/entryTables';
 
-import type { EntrySummary } from '../domain/entryGroups';
 import { selectEntrySummaries } from './selectEntrySummaries';
+import type { EntrySummary } from '../domain/entryGroups';
 
 export interface DeletedEntry extends EntrySummary {
   deletedAt: number;

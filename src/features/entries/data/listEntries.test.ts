@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { deleteRecords } from '@/ledger/editRecords';
+import type { Ledger } from '@/ledger/ledger';
+import type { Entry } from '@/ledger/records';
 import { createStorageServices, createTestLedger } from '@test/createTestLedger';
 import {
   addAttachment,
@@ -11,14 +14,11 @@ import {
   ANNA,
   ERIK,
 } from '@test/factories';
-import { deleteRecords } from '@/ledger/editRecords';
-import type { Ledger } from '@/ledger/ledger';
-import type { Entry } from '@/ledger/records';
 
-import type { EntryFilter } from '../domain/entryFilter';
 import { deleteEntries } from './deleteEntries';
 import { listEntries, listEntryIds } from './listEntries';
 import { listEntryYears } from './listEntryYears';
+import type { EntryFilter } from '../domain/entryFilter';
 
 let ledger: Ledger;
 let homeId: string;

@@ -7,10 +7,10 @@ import { selectRows } from '@/ledger/selectRows';
 import { getPeriodEnd } from '@/lib/calendarDate';
 import { sumAmounts } from '@/lib/money';
 
-import type { EntryFilter } from '../domain/entryFilter';
-import { type EntryGroup, groupEntries, type GroupPeriod } from '../domain/entryGroups';
 import { createEntryCondition } from './createEntryCondition';
 import { selectEntrySummaries } from './selectEntrySummaries';
+import type { EntryFilter } from '../domain/entryFilter';
+import { type EntryGroup, groupEntries, type GroupPeriod } from '../domain/entryGroups';
 
 export const PAGE_SIZE = 40;
 

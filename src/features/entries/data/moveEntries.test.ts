@@ -1,3 +1,7 @@
+import { updateHomeState } from '@/ledger/homeState';
+import type { Ledger } from '@/ledger/ledger';
+import { listEntities } from '@/ledger/readRecords';
+import { ReadOnlyHomeError } from '@/ledger/writeRecords';
 import { createStorageServices, createTestLedger } from '@test/createTestLedger';
 import {
   addAttachment,
@@ -8,10 +12,6 @@ import {
   addRecord,
   addRoom,
 } from '@test/factories';
-import { updateHomeState } from '@/ledger/homeState';
-import type { Ledger } from '@/ledger/ledger';
-import { listEntities } from '@/ledger/readRecords';
-import { ReadOnlyHomeError } from '@/ledger/writeRecords';
 
 import { purgeEntries } from './deleteEntries';
 import { moveEntries } from './moveEntries';

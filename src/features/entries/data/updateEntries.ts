@@ -3,8 +3,8 @@ import type { Ledger } from '@/ledger/ledger';
 import type { DeductionClass, Home } from '@/ledger/records';
 import { writeRecords } from '@/ledger/writeRecords';
 
-import { createPayments, type PayerChoice } from '../domain/payments';
 import { createReferenceResolver } from './createReferenceResolver';
+import { createPayments, type PayerChoice } from '../domain/payments';
 
 /** An existing room or project, none (a null id), or a name that may be new. */
 export type ReferenceChoice = { id: string | null } | { name: string };

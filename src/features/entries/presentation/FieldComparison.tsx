@@ -6,8 +6,8 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 
-import type { EntryField, NamedEntry } from '../domain/entryFields';
 import { formatEntryField } from './formatEntryField';
+import type { EntryField, NamedEntry } from '../domain/entryFields';
 
 export interface ComparisonColumn {
   /** Read by VoiceOver before the column's value. */

@@ -9,9 +9,9 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
+import { DeletedEntryRow } from './DeletedEntryRow';
 import { restoreEntries } from '../../data/deleteEntries';
 import { type DeletedEntry, listDeletedEntryIds } from '../../data/listDeletedEntries';
-import { DeletedEntryRow } from './DeletedEntryRow';
 
 interface DeletedEntrySheetProps {
   controller: SheetController;

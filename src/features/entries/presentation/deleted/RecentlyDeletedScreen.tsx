@@ -14,15 +14,15 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
+import { DeletedEntryRow } from './DeletedEntryRow';
+import { DeletedEntrySheet } from './DeletedEntrySheet';
+import { useEntryPurge } from './useEntryPurge';
 import {
   type DeletedEntry,
   listDeletedEntries,
   listDeletedEntryIds,
 } from '../../data/listDeletedEntries';
 import { PAGE_SIZE } from '../../data/listEntries';
-import { DeletedEntryRow } from './DeletedEntryRow';
-import { DeletedEntrySheet } from './DeletedEntrySheet';
-import { useEntryPurge } from './useEntryPurge';
 
 export function RecentlyDeletedScreen(): ReactElement {
   const ledger = useLedger();

@@ -11,8 +11,8 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { type EntryVersion, loadEntryHistory, restoreEntryVersion } from '../../data/entryHistory';
 import { VersionCard } from './VersionCard';
+import { type EntryVersion, loadEntryHistory, restoreEntryVersion } from '../../data/entryHistory';
 
 export function EntryHistoryScreen({
   route,

@@ -11,9 +11,9 @@ import { t } from '@/infrastructure/localization/translate';
 import { DEDUCTION_CLASSES } from '@/ledger/records';
 import { useLedger } from '@/ledger/useLedger';
 
-import { setEntriesClass, setEntriesPayer, setEntriesReference } from '../../data/updateEntries';
 import { ToolbarButton } from './ToolbarButton';
 import { useReferenceOptions } from './useReferenceOptions';
+import { setEntriesClass, setEntriesPayer, setEntriesReference } from '../../data/updateEntries';
 
 interface EditButtonProps<Value> {
   field: 'room' | 'project' | 'deductionClass' | 'payments';

@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { patchRecords } from '@/ledger/editRecords';
+import { updateHomeState } from '@/ledger/homeState';
+import { findEntity, listEntities } from '@/ledger/readRecords';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import {
@@ -11,9 +14,6 @@ import {
   renderApp,
   selectOption,
 } from '@test/renderApp';
-import { patchRecords } from '@/ledger/editRecords';
-import { updateHomeState } from '@/ledger/homeState';
-import { findEntity, listEntities } from '@/ledger/readRecords';
 
 import { deleteEntries } from '../../data/deleteEntries';
 import { listDeletedEntryIds } from '../../data/listDeletedEntries';

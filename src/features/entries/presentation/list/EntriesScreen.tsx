@@ -11,12 +11,12 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { hasEntries } from '../../data/listEntries';
-import { type EntryFilter, isFilterEmpty } from '../../domain/entryFilter';
 import { EntryList } from './EntryList';
 import { FilterChips } from './FilterChips';
 import { NoEntriesState } from './NoEntriesState';
 import { useRequestedFilter } from './useRequestedFilter';
+import { hasEntries } from '../../data/listEntries';
+import { type EntryFilter, isFilterEmpty } from '../../domain/entryFilter';
 
 type EntriesScreenProps = StaticScreenProps<{ filter?: EntryFilter } | undefined>;
 

@@ -13,7 +13,6 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { type EntryFilter, isFilterEmpty } from '../../domain/entryFilter';
 import { EntryListRow } from './EntryListRow';
 import { GroupedEntryList } from './GroupedEntryList';
 import { ListSummary } from './ListSummary';
@@ -21,6 +20,7 @@ import { SelectionBar } from './SelectionBar';
 import { useEntryDeletion } from './useEntryDeletion';
 import { useEntryPage } from './useEntryPage';
 import { useEntrySelection } from './useEntrySelection';
+import { type EntryFilter, isFilterEmpty } from '../../domain/entryFilter';
 
 interface EntryListProps {
   filter: EntryFilter;

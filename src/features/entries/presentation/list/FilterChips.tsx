@@ -7,9 +7,9 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
+import { useReferenceOptions } from './useReferenceOptions';
 import { listEntryYears } from '../../data/listEntryYears';
 import type { EntryFilter } from '../../domain/entryFilter';
-import { useReferenceOptions } from './useReferenceOptions';
 
 interface FilterChipsProps {
   filter: EntryFilter;

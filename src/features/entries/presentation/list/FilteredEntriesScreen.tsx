@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Note } from '@/components/Note';
 import { t } from '@/infrastructure/localization/translate';
 
-import type { EntryFilter } from '../../domain/entryFilter';
 import { EntryList } from './EntryList';
+import type { EntryFilter } from '../../domain/entryFilter';
 
 type FilteredEntriesProps = StaticScreenProps<{ title: string; filter: EntryFilter }>;
 

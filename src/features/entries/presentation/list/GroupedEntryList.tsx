@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +11,8 @@ import { spacing } from '@/infrastructure/theme/metrics';
 import { getYear } from '@/lib/calendarDate';
 import { formatMoney } from '@/lib/money';
 
-import type { EntryGroup, EntrySummary, GroupPeriod } from '../../domain/entryGroups';
 import type { PagedEntries } from './useEntryPage';
+import type { EntryGroup, EntrySummary, GroupPeriod } from '../../domain/entryGroups';
 
 type ListItem =
   | { type: 'group'; key: string; group: EntryGroup }

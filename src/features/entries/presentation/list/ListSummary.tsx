@@ -8,9 +8,9 @@ import { t } from '@/infrastructure/localization/translate';
 import { MIN_TOUCH_SIZE, spacing } from '@/infrastructure/theme/metrics';
 import { formatMoney } from '@/lib/money';
 
-import type { EntryPage } from '../../data/listEntries';
 import { TextButton } from './TextButton';
 import type { EntrySelection } from './useEntrySelection';
+import type { EntryPage } from '../../data/listEntries';
 
 interface ListSummaryProps {
   page: EntryPage;

@@ -21,7 +21,7 @@ export default {
   receiptCount: { one: '1 bilaga', other: '%{count} bilagor' },
   noReceipt: 'Utan kvitto',
   imported: 'Importerad',
-  keep: 'Utgå från den här',
+  keep: 'Utgå från denna',
   keepBoth: 'Behåll båda',
   merge: 'Slå ihop',
   result: 'Ihopslagen: %{result}',
