@@ -1,18 +1,29 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { openPreview, openTab, test } from '../preview';
+
+test.use({ hasTouch: true });
+
+/** Uses touch events, since a browser ends a mouse drag with a click that a phone never sends. */
+async function swipeLeft(page: Page, row: Locator): Promise<void> {
+  const y = ((await row.boundingBox())?.y ?? 0) + 20;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 300, y }],
+  });
+  for (let x = 280; x >= 120; x -= 20) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
 
 test('a swipe deletes an entry after confirmation', async ({ page }) => {
   await openPreview(page);
   await openTab(page, 'Entries');
   const row = page.getByRole('button', { name: /Hyllplan/ }).first();
-  await row.hover();
-  const { y = 0 } = (await row.boundingBox()) ?? {};
 
-  await page.mouse.move(300, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(120, y + 20, { steps: 8 });
-  await page.mouse.up();
+  await swipeLeft(page, row);
   await page.getByTestId('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(page.getByText('No date')).toBeHidden();

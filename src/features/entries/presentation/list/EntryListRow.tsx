@@ -1,4 +1,3 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +9,10 @@ import { ICON_TILE_SIZE } from '@/infrastructure/theme/metrics';
 import { formatMoney } from '@/lib/money';
 import { truncateText } from '@/lib/text';
 
+import type { EntrySummary } from '../../domain/entryGroups';
 import { EntryRow, getEntryTitle } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 import type { EntrySelection } from './useEntrySelection';
-import type { EntrySummary } from '../../domain/entryGroups';
 
 interface EntryListRowProps {
   entry: EntrySummary;
@@ -34,7 +33,6 @@ export function EntryListRow({
 }: EntryListRowProps): ReactElement {
   const { isReadOnly } = useCurrentHome();
   const { entry } = rowProps;
-  const [isSwiping, setIsSwiping] = useRecyclingState(false, [entry.id, selection.isActive]);
 
   function requestDeletion(): void {
     const title = truncateText(getEntryTitle(entry), MAX_DIALOG_TITLE_LENGTH);
@@ -55,10 +53,10 @@ export function EntryListRow({
     );
   }
   return (
-    <SwipeToDelete onDelete={requestDeletion} onSwipeChange={setIsSwiping}>
+    <SwipeToDelete onDelete={requestDeletion}>
       <EntryRow
         {...rowProps}
-        onPress={() => !isSwiping && onOpen()}
+        onPress={onOpen}
         onLongPress={() => selection.toggle(entry.id)}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={requestDeletion}

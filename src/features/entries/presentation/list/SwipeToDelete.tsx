@@ -10,8 +10,6 @@ import { createThemedStyles } from '@/infrastructure/theme/useTheme';
 interface SwipeToDeleteProps {
   /** Called at the end of a swipe. It must ask for confirmation. */
   onDelete: () => void;
-  /** Receives true when a drag starts, and false when the row is back at rest. */
-  onSwipeChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
@@ -20,11 +18,7 @@ const ACTION_WIDTH = 96;
 const UNREACHABLE_OFFSET = 10_000;
 
 /** The row closes again at once, so a recycled row is never left open. */
-export function SwipeToDelete({
-  onDelete,
-  onSwipeChange,
-  children,
-}: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   return (
@@ -34,8 +28,6 @@ export function SwipeToDelete({
       overshootRight={false}
       dragOffsetFromLeftEdge={UNREACHABLE_OFFSET}
       childrenContainerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => onSwipeChange(true)}
-      onSwipeableClose={() => onSwipeChange(false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onDelete();
