@@ -13,7 +13,7 @@ export function ReadOnlyBanner(): ReactElement | null {
       icon="lock-outline"
       title={t('sync.readOnly.title')}
       message={t('sync.readOnly.message')}
-      onPress={() => navigation.navigate('SyncDetails')}
+      onPress={() => navigation.navigate('Sharing')}
     />
   );
 }
