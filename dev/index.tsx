@@ -9,8 +9,8 @@ import { loadScenario } from './scenarios';
 import { createCaptureStandIns } from './standIns/createCaptureStandIns';
 import { createCoreStandIns } from './standIns/createCoreStandIns';
 import { createDocumentStandIns } from './standIns/createDocumentStandIns';
-import { createSharingStandIns } from './standIns/createSharingStandIns';
-import { createSyncStandIns } from './standIns/createSyncStandIns';
+import { createSharingStandIns, type SharingStandIns } from './standIns/createSharingStandIns';
+import { createSyncStandIns, type SyncStandIns } from './standIns/createSyncStandIns';
 import { DialogHost } from './standIns/DialogHost';
 import { openMemoryDatabase } from './standIns/openMemoryDatabase';
 
@@ -20,7 +20,7 @@ const IOS_LOOK_CSS = `
   div:has(> input[role=switch]) > div:nth-child(2) { background-color: white !important }
 `;
 
-async function createPreviewServices(): Promise<Services> {
+async function createPreviewServices(): Promise<Services & SyncStandIns & SharingStandIns> {
   const scenarioName = new URLSearchParams(location.search).get('scenario') ?? 'demo';
   const { database } = await openMemoryDatabase();
   const core = createCoreStandIns(database);
@@ -38,12 +38,13 @@ async function createPreviewServices(): Promise<Services> {
 const servicesPromise = createPreviewServices();
 
 function Preview(): ReactElement {
+  const services = use(servicesPromise);
   return (
     <>
       <style>{IOS_LOOK_CSS}</style>
-      <App services={use(servicesPromise)} />
+      <App services={services} />
       <DialogHost />
-      <StandInPanel />
+      <StandInPanel standIns={services} />
     </>
   );
 }
