@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { useAction } from '@/components/hooks/useAction';
+import { ListRow } from '@/components/ListRow';
+import { Note } from '@/components/Note';
+import { joinDetails } from '@/infrastructure/localization/format';
+import { t } from '@/infrastructure/localization/translate';
+import { useServices } from '@/infrastructure/services/useServices';
+
+import { formatByteCount } from './formatByteCount';
+import { MissingFileList } from './MissingFileList';
+import type { ExportVolume, ZipExport } from '../data/createZipExport';
+
+/** Leads through the share sheet once per volume. iOS does not tell whether a file was saved. */
+export function ExportResult({ zipExport }: { zipExport: ZipExport }): ReactElement {
+  const { volumes, missingPaths } = zipExport;
+  const navigation = useNavigation();
+  const { shareFile } = useServices();
+  const [offeredUris, setOfferedUris] = useState<string[]>([]);
+  const sharing = useAction(async ({ uri }: ExportVolume) => {
+    await shareFile(uri);
+    setOfferedUris((uris) => [...uris, uri]);
+  });
+
+  const total = volumes.length;
+  const nextIndex = volumes.findIndex(({ uri }) => !offeredUris.includes(uri));
+  const nextVolume = volumes[nextIndex];
+  const footer = nextVolume ? (
+    <Button
+      icon="export-variant"
+      label={t('export.result.save', { count: total, number: nextIndex + 1 })}
+      isBusy={sharing.isBusy}
+      onPress={() => sharing.run(nextVolume)}
+    />
+  ) : (
+    <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+  );
+  return (
+    <MissingFileList files={missingPaths.map((path) => ({ path }))} footer={footer}>
+      <Banner
+        tone="success"
+        title={t('export.result.title')}
+        message={t('export.result.message', { count: total })}
+      />
+      {missingPaths.length > 0 && (
+        <Banner
+          title={t('export.missingCount', { count: missingPaths.length })}
+          message={t('export.result.missingMessage')}
+        />
+      )}
+      <RowGroup>
+        {volumes.map((volume, index) => {
+          const isOffered = offeredUris.includes(volume.uri);
+          return (
+            <ListRow
+              key={volume.uri}
+              icon="folder-zip-outline"
+              title={total > 1 ? t('export.volume', { number: index + 1, total }) : volume.name}
+              subtitle={joinDetails([
+                formatByteCount(volume.byteCount),
+                isOffered && t('export.result.saveAgain'),
+              ])}
+              trailingIcon="export-variant"
+              onPress={() => sharing.run(volume)}
+            />
+          );
+        })}
+      </RowGroup>
+      <Note icon="shield-lock-outline">{t('export.result.note')}</Note>
+    </MissingFileList>
+  );
+}
