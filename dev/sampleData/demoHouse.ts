@@ -29,9 +29,10 @@ function createPart(id: PartKind, manualDoneYear: number, typicalLifeYears: numb
 // prettier-ignore
 const RECORDS: RecordChange[] = [
   createProject('kitchen', 'Nytt kök', 'done', 2024, 175_000_00),
-  createProject('bathroom', 'Badrumsrenovering', 'done', 2022, 110_000_00),
+  createProject('bathroom', 'Badrumsrenovering', 'done', 2022, 95_000_00),
   createProject('deck', 'Altan', 'done', 2020, null),
   createProject('basement', 'Inreda källaren', 'ongoing', 2026, 80_000_00),
+  createProject('door', 'Byta ytterdörr', 'planned', 2026, 24_000_00),
   createProject('drainage', 'Dränering', 'planned', 2028, 220_000_00),
   createProject('facade', 'Måla fasaden', 'planned', 2027, 85_000_00),
   createProject('solar', 'Solceller', 'planned', 2031, 150_000_00),

@@ -13,7 +13,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface Bar {
-  label: string;
+  year: number;
   amount: number;
   isHighlighted?: boolean;
   onPress?: () => void;
@@ -29,6 +29,7 @@ interface BarChartProps {
 /** The screen margin, the card's padding and its border, on both sides. */
 const HORIZONTAL_INSET = 2 * (2 * spacing.margin + 1);
 const MIN_COLUMN_WIDTH = 30;
+const MIN_FULL_YEAR_WIDTH = 38;
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 3;
 const CORNER_RADIUS = 6;
@@ -41,7 +42,7 @@ function formatThousands(amount: number): string {
   return formatAmount(Math.round(rounded * ORE_PER_KRONA)).replace(/(,\d)0$/, '$1');
 }
 
-/** A card with one bar per label, in thousands of kronor. Arrows page through bars that do not fit. */
+/** A card with one bar per year, in thousands of kronor. Arrows page through bars that do not fit. */
 export function BarChart({ title, bars, initialEdge = 'end' }: BarChartProps): ReactElement {
   const chartWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const minColumnWidth = bars.some((bar) => bar.onPress) ? MIN_TOUCH_SIZE : MIN_COLUMN_WIDTH;
@@ -49,6 +50,7 @@ export function BarChart({ title, bars, initialEdge = 'end' }: BarChartProps): R
   const maxStartIndex = Math.max(0, bars.length - visibleCount);
   const [requestedIndex, setRequestedIndex] = useState(initialEdge === 'end' ? Infinity : 0);
   const startIndex = Math.max(0, Math.min(requestedIndex, maxStartIndex));
+  const isNarrow = chartWidth / Math.min(bars.length, visibleCount) < MIN_FULL_YEAR_WIDTH;
   const maxAmount = Math.max(1, ...bars.map((bar) => bar.amount));
   return (
     <Card>
@@ -80,18 +82,29 @@ export function BarChart({ title, bars, initialEdge = 'end' }: BarChartProps): R
       </View>
       <View style={styles.columns}>
         {bars.slice(startIndex, startIndex + visibleCount).map((bar) => (
-          <BarColumn key={bar.label} bar={bar} fraction={bar.amount / maxAmount} />
+          <BarColumn
+            key={bar.year}
+            bar={bar}
+            fraction={bar.amount / maxAmount}
+            isNarrow={isNarrow}
+          />
         ))}
       </View>
     </Card>
   );
 }
 
-function BarColumn({ bar, fraction }: { bar: Bar; fraction: number }): ReactElement {
+interface BarColumnProps {
+  bar: Bar;
+  fraction: number;
+  isNarrow: boolean;
+}
+
+function BarColumn({ bar, fraction, isNarrow }: BarColumnProps): ReactElement {
   const colors = useColors();
   const height = Math.max(MIN_BAR_HEIGHT, fraction * MAX_BAR_HEIGHT);
   const barColor = bar.isHighlighted ? colors.primary : colors.accentMuted;
-  const accessibilityLabel = `${bar.label}: ${formatMoney(bar.amount)}`;
+  const accessibilityLabel = `${bar.year}: ${formatMoney(bar.amount)}`;
   const content = (
     <>
       <Text variant="tiny" color="secondaryText" align="center" isNumeric>
@@ -108,7 +121,7 @@ function BarColumn({ bar, fraction }: { bar: Bar; fraction: number }): ReactElem
         />
       </Svg>
       <Text variant="tiny" color="secondaryText" align="center" isNumeric>
-        {bar.label}
+        {isNarrow ? `’${String(bar.year).slice(2)}` : bar.year}
       </Text>
     </>
   );

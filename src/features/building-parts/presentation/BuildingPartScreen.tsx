@@ -16,7 +16,6 @@ import { useLedgerQuery } from '@/ledger/useLedger';
 import { getYear } from '@/lib/calendarDate';
 
 import { loadBuildingPart } from '../data/buildingParts';
-import { AgeBar } from './AgeBar';
 import { formatAge } from './describePart';
 import { PartSuggestions } from './PartSuggestions';
 
@@ -46,9 +45,7 @@ export function BuildingPartScreen({ route }: StaticScreenProps<{ kind: PartKind
             value: t('buildingParts.years', { count: part.typicalLifeYears }),
           },
         ]}
-      >
-        {part.age !== null && <AgeBar part={part} />}
-      </SummaryCard>
+      />
       {part.isDueByAverage ? (
         <Banner title={t('buildingParts.dueByAverage')} message={t('buildingParts.averageNote')} />
       ) : (

@@ -37,7 +37,7 @@ export function SpendingContent({ summary }: { summary: SpendingSummary }): Reac
         <BarChart
           title={t('overview.perYear')}
           bars={summary.years.map(({ year, amount }, index) => ({
-            label: String(year),
+            year,
             amount,
             isHighlighted: index === summary.years.length - 1,
             onPress: () => openYear(year),

@@ -83,7 +83,7 @@ export function PlansScreen(): ReactElement {
           title={t('projects.plans.perYear')}
           initialEdge="start"
           bars={forecast.map(({ year, budget }) => ({
-            label: String(year),
+            year,
             amount: budget,
             isHighlighted: year === currentYear,
           }))}
