@@ -46,7 +46,7 @@ export async function createTestDevice(): Promise<TestDevice> {
     ...createCaptureFakes(core),
     ...createDocumentFakes(core),
     ...createSyncFakes(core),
-    ...createSharingFakes(core),
+    ...createSharingFakes(),
   };
   return { services, ledger, clock };
 }

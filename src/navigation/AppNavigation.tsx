@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { fontFamilies } from '@/infrastructure/theme/typography';
 import { useColors, useIsDarkTheme } from '@/infrastructure/theme/useTheme';
 
-import { linking } from './linking';
+import { useLinkingOptions } from './linking';
 import { RootStack } from './rootStack';
 
 const Navigation = createStaticNavigation(RootStack);
@@ -23,5 +23,5 @@ export function AppNavigation(): ReactElement {
     colors: { primary, background, card: background, text, border, notification: error },
     fonts: FONTS,
   };
-  return <Navigation theme={theme} linking={linking} />;
+  return <Navigation theme={theme} linking={useLinkingOptions()} />;
 }

@@ -18,4 +18,3 @@ export function useLinkingOptions(): Omit<LinkingOptions<ParamListBase>, 'config
   };
 }
 
-export const linking = { enabled: false, prefixes: [] };
