@@ -54,7 +54,10 @@ async function pickFile(page: Page, name: string, buffer: Buffer): Promise<void>
 }
 
 async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: t('common.close') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('common.close') })
+    .click();
 }
 
 test('a workbook, then a bank file that overlaps it', async ({ page }) => {
@@ -88,7 +91,10 @@ test('a workbook, then a bank file that overlaps it', async ({ page }) => {
   await captureScreen(page, 'import-bank');
   await pressButton(page, t('import.confirm', { count: 2 }));
   await pressButton(page, t('import.undo.action'));
-  await page.getByTestId('dialog').getByRole('button', { name: t('import.undo.action') }).click();
+  await page
+    .getByTestId('dialog')
+    .getByRole('button', { name: t('import.undo.action') })
+    .click();
   await captureScreen(page, 'import-undone');
   await pressButton(page, t('common.done'));
   await pressButton(page, t('more.importHistory'));

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { listEntities } from '@/ledger/readRecords';
 import { createTestDevice } from '@test/createTestDevice';
 import { addCompany, addEntry, addHome } from '@test/factories';
 import { createTextFile } from '@test/fakes/fakeFiles';
 import { openImport } from '@test/import/openImport';
 import { pressButton } from '@test/renderApp';
-import { listEntities } from '@/ledger/readRecords';
 
 const CSV = `Datum;Företag;Belopp
 2024-03-05;Bauhaus;1 299,00

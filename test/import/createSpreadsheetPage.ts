@@ -64,7 +64,10 @@ function rotateBox(box: TextBox, degrees: number): TextBox {
 }
 
 /** Lays out `rows` as a spreadsheet shows them: numbers and dates right-aligned, text left. */
-export function createSpreadsheetPage(rows: readonly string[][], layout: SpreadsheetLayout): TextPage {
+export function createSpreadsheetPage(
+  rows: readonly string[][],
+  layout: SpreadsheetLayout,
+): TextPage {
   const { widths, rotation = 0, verticalAlignment = 'bottom', rowPadding = 0.35 } = layout;
   const cellWidths = widths.map((width) => width * CHARACTER_WIDTH + 2 * CELL_PADDING);
   const lefts = cellWidths.map((_, index) =>
@@ -84,13 +87,17 @@ export function createSpreadsheetPage(rows: readonly string[][], layout: Spreads
   }
   rows.forEach((row, rowIndex) => {
     const isTitle = row.length === 1;
-    const cellLines = row.map((text, column) => wrapText(text, isTitle ? 200 : (widths[column] ?? 1)));
+    const cellLines = row.map((text, column) =>
+      wrapText(text, isTitle ? 200 : (widths[column] ?? 1)),
+    );
     const lineCount = Math.max(1, ...cellLines.map((lines) => lines.length));
     const getY = (count: number): number =>
       top + (lineCount - count) * LINE_HEIGHT * VERTICAL_SHARES[verticalAlignment];
     const isCenteredHeader = layout.headerAlignment === 'center' && !/\d/.test(row.join());
     cellLines.forEach((lines, column) => {
-      const alignment = isCenteredHeader ? 0.5 : Number(/^-?\d[\d ,-]*(kr)?$/.test(row[column] ?? ''));
+      const alignment = isCenteredHeader
+        ? 0.5
+        : Number(/^-?\d[\d ,-]*(kr)?$/.test(row[column] ?? ''));
       lines.forEach((text, index) =>
         addText(text, column, getY(lines.length) + index * LINE_HEIGHT, alignment),
       );
@@ -101,7 +108,9 @@ export function createSpreadsheetPage(rows: readonly string[][], layout: Spreads
 
   const pageWidth = (lefts.at(-1) ?? 0) + (cellWidths.at(-1) ?? 0) + 2 * PAGE_MARGIN;
   const pageHeight = top + 2 * PAGE_MARGIN;
-  const boxes = (layout.boxes === 'words' ? cellBoxes.flatMap(splitIntoWords) : joinCloseBoxes(cellBoxes))
+  const boxes = (
+    layout.boxes === 'words' ? cellBoxes.flatMap(splitIntoWords) : joinCloseBoxes(cellBoxes)
+  )
     .map((box) => rotateBox(box, rotation))
     .map((box) => ({
       text: box.text,

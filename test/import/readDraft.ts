@@ -13,7 +13,8 @@ export function readDraft(
   content: string | Uint8Array,
   owners: readonly Owner[] = buildHome().owners,
 ): Promise<ImportDraft> {
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(`\ufeff${content}`) : content;
+  const bytes =
+    typeof content === 'string' ? new TextEncoder().encode(`\ufeff${content}`) : content;
   return readSpreadsheet('Renovering.csv', bytes, { today: '2027-01-10', owners }, BACKGROUND_TASK);
 }
 
@@ -22,7 +23,10 @@ export function listRows(draft: ImportDraft): ReadRow[] {
   return draft.tables
     .filter((table) => table.isSelected)
     .flatMap(listEntryRows)
-    .map(({ values, doubts }) => ({ ...values, uncertainFields: doubts.map(({ field }) => field) }));
+    .map(({ values, doubts }) => ({
+      ...values,
+      uncertainFields: doubts.map(({ field }) => field),
+    }));
 }
 
 export async function readRows(...lines: string[]): Promise<ReadRow[]> {

@@ -1,14 +1,14 @@
-import { createStorageServices, createTestClock, createTestLedger } from '@test/createTestLedger';
-import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
-import { readDraft } from '@test/import/readDraft';
 import { patchRecords } from '@/ledger/editRecords';
 import { listEntities } from '@/ledger/readRecords';
 import type { Entry, Home } from '@/ledger/records';
+import { createStorageServices, createTestClock, createTestLedger } from '@test/createTestLedger';
+import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
+import { readDraft } from '@test/import/readDraft';
 
-import { editRow, type ImportDraft } from '../domain/draft';
 import { commitImport } from './commitImport';
 import { listImports } from './listImports';
 import { UndoExpiredError, undoImport } from './undoImport';
+import { editRow, type ImportDraft } from '../domain/draft';
 
 const HOUR = 3_600_000;
 const HEADER = 'Datum;Företag;Belopp;Beskrivning;Rum';

@@ -1,36 +1,31 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
-
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import { entries } from '@/ledger/schema/entryTables';
 import { companies } from '@/ledger/schema/referenceTables';
+import { selectRows } from '@/ledger/selectRows';
 
 import type { SavedEntry } from '../domain/planImport';
 
+const ENTRY_COLUMNS = {
+  amount: entries.amount,
+  rotAmount: entries.rotAmount,
+  otherReductionAmount: entries.otherReductionAmount,
+  date: entries.date,
+  datePrecision: entries.datePrecision,
+  fingerprint: entries.fingerprint,
+  importKey: entries.importKey,
+  description: entries.description,
+  companyId: entries.companyId,
+};
+
 /** Lists the home's live entries with the fields that imported rows are compared on. */
 export function listSavedEntries(database: Database, homeId: string): SavedEntry[] {
-  // One JSON value crosses from SQLite several times faster than a row per entry.
-  const entriesJson = sql<string>`json_group_array(json_object(
-    'id', ${entries.id},
-    'amount', ${entries.amount},
-    'rotAmount', ${entries.rotAmount},
-    'otherReductionAmount', ${entries.otherReductionAmount},
-    'date', ${entries.date},
-    'datePrecision', ${entries.datePrecision},
-    'fingerprint', ${entries.fingerprint},
-    'importKey', ${entries.importKey},
-    'description', ${entries.description},
-    'companyName', ${companies.name}))`;
-  const isEntryCompany = and(
-    eq(companies.homeId, entries.homeId),
-    eq(companies.id, entries.companyId),
-    isNull(companies.deletedAt),
+  const companyColumns = { id: companies.id, name: companies.name };
+  const companyRows = selectRows(database, companies, companyColumns, isLiveIn(companies, homeId));
+  const companyNames = new Map<string | null, string>(
+    companyRows.map(({ id, name }) => [id, name]),
   );
-  const row = database
-    .select({ entriesJson })
-    .from(entries)
-    .leftJoin(companies, isEntryCompany)
-    .where(isLiveIn(entries, homeId))
-    .get();
-  return JSON.parse(row?.entriesJson ?? '[]') as SavedEntry[];
+  return selectRows(database, entries, ENTRY_COLUMNS, isLiveIn(entries, homeId)).map((entry) =>
+    Object.assign(entry, { companyName: companyNames.get(entry.companyId) ?? null }),
+  );
 }

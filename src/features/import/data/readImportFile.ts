@@ -3,6 +3,7 @@ import { UnreadableFileError } from '@/features/attachments/domain/unreadableFil
 import { readDocumentPages, type ReadingServices } from '@/features/capture/data/readDocumentPages';
 import type { IncomingFile } from '@/infrastructure/services/captureServices';
 import { MAX_FILE_BYTES } from '@/ledger/records';
+import { createSubtask } from '@/lib/createSubtask';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
 import { convertSheetsToDraft, readSpreadsheet } from './readSpreadsheet';
@@ -31,7 +32,7 @@ export async function readImportFile(
   const pages = await readDocumentPages(
     services,
     { uri, kind: isImage ? 'photo' : 'pdf' },
-    { ...task, reportProgress: (fraction) => task.reportProgress(fraction * RECOGNITION_SHARE) },
+    createSubtask(task, 0, RECOGNITION_SHARE),
   ).catch((error: unknown) => {
     throw error instanceof UnreadableFileError ? new ImportError(error.reason) : error;
   });

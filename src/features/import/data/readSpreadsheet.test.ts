@@ -2,9 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { listRows, readDraft, readRows } from '@test/import/readDraft';
 import { MAX_FILE_BYTES } from '@/ledger/records';
 import { addDays } from '@/lib/calendarDate';
+import { listRows, readDraft, readRows } from '@test/import/readDraft';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/imports';
 const fixtureNames = readdirSync(FIXTURE_DIRECTORY).filter((name) => !name.endsWith('.json'));

@@ -9,7 +9,6 @@ import type { ImportDraft, RowAddress, RowEdit } from './draft';
 import type { ImportRow, RowValues } from './rows/importRow';
 
 export interface SavedEntry extends CostFields {
-  id: string;
   fingerprint: string;
   importKey: string | null;
   description: string;

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listEntities } from '@/ledger/readRecords';
+import type { Home } from '@/ledger/records';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { createTestDevice } from '@test/createTestDevice';
 import { addEntry, addHome, ANNA, ERIK } from '@test/factories';
@@ -13,8 +15,6 @@ import {
   renderApp,
   selectOption,
 } from '@test/renderApp';
-import { listEntities } from '@/ledger/readRecords';
-import type { Home } from '@/ledger/records';
 
 const HEADERS = ['Datum', 'Butik', 'Belopp'];
 const JULA = ['2024-03-05', 'Jula', '100'];

@@ -1,7 +1,7 @@
 import type { TextBox } from '@/lib/textBox';
 
-import { isValueCell } from '../tables/headerRow';
 import { getRight } from './pageLines';
+import { isValueCell } from '../tables/headerRow';
 
 export interface ColumnSpan {
   left: number;

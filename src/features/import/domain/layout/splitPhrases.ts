@@ -1,9 +1,9 @@
 import type { TextBox } from '@/lib/textBox';
 import { mergeAdjacentBoxes } from '@/lib/textLines';
 
+import { getRight, joinWords, type PageLine } from './pageLines';
 import { isValueCell } from '../tables/headerRow';
 import { isDateText } from '../values/dateColumn';
-import { getRight, joinWords, type PageLine } from './pageLines';
 
 /** Words that are at most a space apart. */
 type Run = TextBox[];

@@ -1,6 +1,5 @@
-import type { Owner } from '@/ledger/records';
-
 import { createAmountReader, type RowAmounts } from './createAmountReader';
+import { createClassReader, createPayerReader } from './createChoiceReaders';
 import { type ImportRow, joinCells } from './importRow';
 import { markOmissions } from './markOmissions';
 import { type AmbiguousDate, readDates } from './readDates';
@@ -14,11 +13,7 @@ import {
 import type { ImportContext } from '../mapping/suggestMapping';
 import type { SheetRow } from '../tables/sheet';
 import type { Table } from '../tables/table';
-import { parseAmount } from '../values/parseAmount';
 import type { DateOrder } from '../values/parseDate';
-import { parseClassHeader, parseDeductionClass } from '../values/parseDeductionClass';
-import { findOwner, parsePayer, type Payer } from '../values/parsePayer';
-
 /** What the user can change about a table. Null leaves the choice to the values. */
 export interface TableSettings {
   mapping: Mapping;
@@ -34,6 +29,7 @@ export interface TableReading {
   ambiguousDate: AmbiguousDate | undefined;
 }
 
+const TEXT_SEPARATOR = ' – ';
 const DITTO_PATTERN = /^(?:-? ?(?:["”〃]|''|\|\||ii) ?-?|dito|ditto|samma|same)$/i;
 
 /** Replaces a ditto mark by the cell above it. */
@@ -46,33 +42,6 @@ function resolveDittoMarks(rows: readonly SheetRow[]): SheetRow[] {
       : row.cells;
     return { number: row.number, cells: previousCells };
   });
-}
-
-/** Parses each distinct text once. */
-function cacheByText<Value>(parse: (text: string) => Value): (text: string) => Value {
-  const values = new Map<string, Value>();
-  return (text) => {
-    if (!values.has(text)) values.set(text, parse(text));
-    return values.get(text) as Value;
-  };
-}
-
-/** Returns a function that finds who paid from amount columns that are headed by owners' names. */
-function createColumnPayerReader(
-  amountColumns: readonly Column[],
-  owners: readonly Owner[],
-): (row: SheetRow) => Payer | null {
-  const ownerColumns = amountColumns.flatMap(({ index, header }) => {
-    const owner = findOwner(header, owners);
-    return owner ? { index, ownerId: owner.id } : [];
-  });
-  return (row) => {
-    const payments = ownerColumns.flatMap(({ index, ownerId }) => {
-      const amount = parseAmount(row.cells[index] ?? '')?.amount;
-      return amount ? { ownerId, amount } : [];
-    });
-    return payments.length > 0 ? payments : null;
-  };
 }
 
 /** Banks write purchases as negative amounts. Stomme's own export, with its class, never does. */
@@ -100,23 +69,10 @@ export function readTable(
   { today, owners }: ImportContext,
 ): TableReading {
   const listMapped = (field: ImportField): Column[] => filterByField(columns, mapping, field);
-  const createTextReader = (field: ImportField): ((row: SheetRow) => string) => {
-    const fieldColumns = listMapped(field);
-    return (row) => joinCells(row, fieldColumns, ' – ');
-  };
-  const [readCompany, readDescription] = [
-    createTextReader('company'),
-    createTextReader('description'),
-  ];
-  const [readRoom, readProject] = [createTextReader('room'), createTextReader('project')];
-  const [readClassText, readPayerText] = [
-    createTextReader('deductionClass'),
-    createTextReader('payer'),
-  ];
-  const classColumns = listMapped('amount').filter(({ header }) => parseClassHeader(header));
-  const parseClassText = cacheByText(parseDeductionClass);
-  const parsePayerText = cacheByText((text) => parsePayer(text, owners));
-  const readColumnPayer = createColumnPayerReader(listMapped('amount'), owners);
+  const [companyColumns, descriptionColumns] = [listMapped('company'), listMapped('description')];
+  const [roomColumns, projectColumns] = [listMapped('room'), listMapped('project')];
+  const readClass = createClassReader(columns, mapping);
+  const readPayer = createPayerReader(columns, mapping, owners);
 
   const titleCount = table.titleRows.length;
   const sources = [...table.titleRows, ...resolveDittoMarks(table.rows)];
@@ -129,28 +85,24 @@ export function readTable(
   const rows = inputs.map(({ source, amounts }, index): ImportRow => {
     const { reading, doubt } = dates[index] ?? {};
     const doubts = doubt ? [doubt, ...amounts.doubts] : amounts.doubts;
-    const classHeaders = classColumns.filter(({ index }) =>
-      /[1-9]/.test(source.cells[index] ?? ''),
-    );
-    const classText = readClassText(source) || classHeaders.map(({ header }) => header).join(' + ');
-    const deductionClass = classHeaders.length > 1 ? null : parseClassText(classText);
-    if (!deductionClass) {
-      doubts.push({ field: 'deductionClass', reason: 'unreadable', text: classText });
+    const [deductionClass, payer] = [readClass(source), readPayer(source)];
+    if (!deductionClass.value) {
+      doubts.push({ field: 'deductionClass', reason: 'unreadable', text: deductionClass.text });
     }
-    const payerText = owners.length > 1 ? readPayerText(source) : '';
-    const payer = payerText === '' ? readColumnPayer(source) : parsePayerText(payerText);
-    if (payerText && !payer) doubts.push({ field: 'payer', reason: 'unreadable', text: payerText });
+    if (payer.text && !payer.value) {
+      doubts.push({ field: 'payer', reason: 'unreadable', text: payer.text });
+    }
     const values = {
       date: reading?.date ?? null,
       datePrecision: reading?.precision ?? 'day',
       amount: combineAmounts(amounts, isSignFlipped),
       rotAmount: amounts.rotAmount,
-      company: readCompany(source),
-      description: readDescription(source),
-      room: readRoom(source),
-      project: readProject(source),
-      deductionClass: deductionClass ?? 'unset',
-      payer,
+      company: joinCells(source, companyColumns, TEXT_SEPARATOR),
+      description: joinCells(source, descriptionColumns, TEXT_SEPARATOR),
+      room: joinCells(source, roomColumns, TEXT_SEPARATOR),
+      project: joinCells(source, projectColumns, TEXT_SEPARATOR),
+      deductionClass: deductionClass.value ?? 'unset',
+      payer: payer.value,
     };
     return { source, values, doubts, omission: index < titleCount ? 'title' : null };
   });

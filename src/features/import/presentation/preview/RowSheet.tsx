@@ -25,7 +25,7 @@ interface RowSheetProps {
 
 /** Corrects one row before it is saved, with its cells from the file in view. */
 export function RowSheet({ controller, title, row, onSave }: RowSheetProps): ReactElement {
-  const { askConfirmation } = useDialogs();
+  const { confirmDiscard } = useDialogs();
   const { control, setValue, handleSubmit } = useForm({
     resolver: zodResolver(rowFormSchema),
     defaultValues: createRowFormValues(row.values),
@@ -38,15 +38,7 @@ export function RowSheet({ controller, title, row, onSave }: RowSheetProps): Rea
   });
 
   async function closeAfterQuestion(): Promise<void> {
-    const mayClose =
-      !isDirty ||
-      (await askConfirmation({
-        title: t('common.discard.title'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.keepEditing'),
-        isDestructive: true,
-      }));
-    if (mayClose) controller.close();
+    if (!isDirty || (await confirmDiscard())) controller.close();
   }
 
   return (

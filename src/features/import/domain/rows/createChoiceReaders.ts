@@ -1,0 +1,63 @@
+import type { DeductionClass, Owner } from '@/ledger/records';
+
+import { joinCells } from './importRow';
+import { type Column, filterByField, type Mapping } from '../mapping/columns';
+import type { SheetRow } from '../tables/sheet';
+import { parseAmount } from '../values/parseAmount';
+import { parseClassHeader, parseDeductionClass } from '../values/parseDeductionClass';
+import { findOwner, parsePayer, type Payer } from '../values/parsePayer';
+
+/** `value` is null when `text` names no choice. */
+type ChoiceReader<Value> = (row: SheetRow) => { value: Value | null; text: string };
+
+/** Parses each distinct text once. */
+function cacheByText<Value>(parse: (text: string) => Value): (text: string) => Value {
+  const values = new Map<string, Value>();
+  return (text) => {
+    if (!values.has(text)) values.set(text, parse(text));
+    return values.get(text) as Value;
+  };
+}
+
+/** Reads the class from its column, or from the header of the column that holds the amount. */
+export function createClassReader(
+  columns: readonly Column[],
+  mapping: Mapping,
+): ChoiceReader<DeductionClass> {
+  const classColumns = filterByField(columns, mapping, 'deductionClass');
+  const amountColumns = filterByField(columns, mapping, 'amount').filter(({ header }) =>
+    parseClassHeader(header),
+  );
+  const parseText = cacheByText(parseDeductionClass);
+  return (row) => {
+    const headers = amountColumns
+      .filter(({ index }) => /[1-9]/.test(row.cells[index] ?? ''))
+      .map(({ header }) => header);
+    const text = joinCells(row, classColumns, ' ') || headers.join(' + ');
+    return { value: headers.length > 1 ? null : parseText(text), text };
+  };
+}
+
+/** Reads who paid from the payer column, or from amount columns that owners' names head. */
+export function createPayerReader(
+  columns: readonly Column[],
+  mapping: Mapping,
+  owners: readonly Owner[],
+): ChoiceReader<Payer> {
+  // A sole owner paid everything, whatever name the file uses.
+  const payerColumns = owners.length > 1 ? filterByField(columns, mapping, 'payer') : [];
+  const ownerColumns = filterByField(columns, mapping, 'amount').flatMap(({ index, header }) => {
+    const owner = findOwner(header, owners);
+    return owner ? { index, ownerId: owner.id } : [];
+  });
+  const parseText = cacheByText((text) => parsePayer(text, owners));
+  return (row) => {
+    const text = joinCells(row, payerColumns, ' + ');
+    if (text !== '') return { value: parseText(text), text };
+    const payments = ownerColumns.flatMap(({ index, ownerId }) => {
+      const amount = parseAmount(row.cells[index] ?? '')?.amount;
+      return amount ? { ownerId, amount } : [];
+    });
+    return { value: payments.length > 0 ? payments : null, text };
+  };
+}
