@@ -170,6 +170,14 @@ describe('several captured receipts', () => {
     ).toEqual([1_250_000, 43_800]);
   });
 
+  test('are numbered in the title', async () => {
+    await pressButton('Save and go to next');
+    await waitForReading();
+
+    // The native header draws the title, so it is a prop and not a text element.
+    expect(screen.UNSAFE_queryAllByProps({ title: 'Receipt 2 of 2' })).not.toEqual([]);
+  });
+
   test('can all be kept for later at once', async () => {
     await pressButton('Close');
     await pressDialogButton('Keep all 2 for later');
