@@ -25,8 +25,8 @@ export interface AppendixFile {
 /** Why an attachment is not in the PDF. */
 export type FileProblem = 'missing' | 'locked' | 'damaged';
 
-/** Bounds the memory that building a volume takes. Any single attachment fits. */
-export const MAX_VOLUME_BYTES = 25 * 1024 * 1024;
+/** Bounds the memory that building a volume takes, and lets it pass a mail limit of 25 MB. */
+export const MAX_VOLUME_BYTES = 15 * 1024 * 1024;
 
 /** Lists the rows of the form's two tables, oldest year first. */
 export function listDeductedRows(
@@ -60,7 +60,7 @@ export function listAppendices(
     .map((appendix, index) => ({ ...appendix, number: index + 1 }));
 }
 
-/** Returns the files of each volume, in order. There is always at least one volume. */
+/** Returns the files of each volume, in order. A file above the limit gets one to itself. */
 export function planVolumes(
   appendices: readonly Appendix[],
   isAvailable: (attachment: Attachment) => boolean,
@@ -70,7 +70,8 @@ export function planVolumes(
   for (const appendix of appendices) {
     for (const attachment of appendix.attachments) {
       const byteCount = isAvailable(attachment) ? attachment.byteCount : 0;
-      if (volumeByteCount + byteCount > MAX_VOLUME_BYTES) {
+      const isFull = volumeByteCount + byteCount > MAX_VOLUME_BYTES;
+      if (isFull && volumeByteCount > 0 && byteCount > 0) {
         volumes.push([]);
         volumeByteCount = 0;
       }
