@@ -27,7 +27,7 @@ export function AnswerSheet({
   questions,
   onAnswer,
 }: AnswerSheetProps): ReactElement | null {
-  const { askConfirmation } = useDialogs();
+  const { confirmDiscard } = useDialogs();
   const hasTypedInput = useRef(false);
   const [first] = questions;
   if (first === undefined) return null;
@@ -42,12 +42,6 @@ export function AnswerSheet({
     );
   }
 
-  const confirmDiscard = (): Promise<boolean> =>
-    askConfirmation({
-      title: t('common.discard.title'),
-      confirmLabel: t('common.discard.confirm'),
-      isDestructive: true,
-    });
   const guardedController: SheetController = {
     ...controller,
     close: async () => {
