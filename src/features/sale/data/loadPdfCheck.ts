@@ -1,12 +1,13 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import type { Home } from '@/ledger/records';
 import { attachments, entries } from '@/ledger/schema/entryTables';
+import { selectRows } from '@/ledger/selectRows';
 
-import { loadLabelledEstimate } from './loadSaleEstimate';
+import { loadSaleEstimate } from './loadSaleEstimate';
 import { countOpenQuestions } from '../domain/reviewQuestions';
 
 export const ENTRY_CHECKS = ['incomplete', 'duplicate', 'noReceipt', 'noDescription'] as const;
@@ -21,40 +22,34 @@ export interface PdfCheck {
   hasPrices: boolean;
 }
 
-function listIncompleteIds(database: Database, homeId: string): string[] {
-  return database
-    .select({ id: entries.id })
-    .from(entries)
-    .where(and(isLiveIn(entries, homeId), eq(entries.status, 'incomplete')))
-    .all()
-    .map(({ id }) => id);
+function listEntryIds(database: Database, homeId: string, condition: SQL): string[] {
+  const liveCondition = and(isLiveIn(entries, homeId), condition);
+  return selectRows(database, entries, { id: entries.id }, liveCondition).map(({ id }) => id);
 }
 
 function listIdsWithReceipts(database: Database, homeId: string): (string | null)[] {
-  return database
-    .selectDistinct({ entryId: attachments.entryId })
-    .from(attachments)
-    .where(isLiveIn(attachments, homeId))
-    .all()
-    .map(({ entryId }) => entryId);
+  const columns = { entryId: attachments.entryId };
+  const rows = selectRows(database, attachments, columns, isLiveIn(attachments, homeId));
+  return rows.map(({ entryId }) => entryId);
 }
 
 export function loadPdfCheck(database: Database, home: Home, saleYear: number): PdfCheck {
-  const estimate = loadLabelledEstimate(database, home, saleYear);
-  const deductedEntries = estimate.rows
+  const estimate = loadSaleEstimate(database, home, saleYear);
+  const deductedIds = estimate.rows
     .filter((row) => row.exclusion === null)
-    .map((row) => row.cost.entry);
+    .map((row) => row.cost.entry.id);
   const idsWithReceipts = new Set(listIdsWithReceipts(database, home.id));
+  const undescribedIds = new Set(
+    listEntryIds(database, home.id, sql`trim(${entries.description}) = ''`),
+  );
   return {
     entryIds: {
-      incomplete: listIncompleteIds(database, home.id),
+      incomplete: listEntryIds(database, home.id, eq(entries.status, 'incomplete')),
       duplicate: listPossibleDuplicates(database, home.id).map(({ entryId }) => entryId),
-      noReceipt: deductedEntries.map(({ id }) => id).filter((id) => !idsWithReceipts.has(id)),
-      noDescription: deductedEntries
-        .filter(({ description }) => description.trim() === '')
-        .map(({ id }) => id),
+      noReceipt: deductedIds.filter((id) => !idsWithReceipts.has(id)),
+      noDescription: deductedIds.filter((id) => undescribedIds.has(id)),
     },
-    deductedCount: deductedEntries.length,
+    deductedCount: deductedIds.length,
     openQuestionCount: countOpenQuestions(estimate),
     hasPrices: estimate.outcome !== null,
   };
