@@ -2,7 +2,7 @@ import { t } from '@/infrastructure/localization/translate';
 import { ReadOnlyHomeError } from '@/ledger/writeRecords';
 
 /** The messages of SQLite, POSIX and Foundation (in English and Swedish) for a full disk. */
-const STORAGE_FULL_PATTERN = /disk is full|no space left|out of space|enough space|utrymme/i;
+const STORAGE_FULL_PATTERN = /disk is full|no space left|out of space|enough space|\butrymme/i;
 
 function isStorageFullError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

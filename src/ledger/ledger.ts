@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { Database } from './database';
 
 export interface LedgerDependencies {
@@ -19,6 +21,23 @@ export interface Ledger extends LedgerDependencies {
   getCommitCount: () => number;
 }
 
+/** Unlike drizzle's `transaction`, this never hides the cause behind an error of its rollback. */
+function runAtomically<Result>(database: Database, action: () => Result): Result {
+  database.run(sql`begin`);
+  try {
+    const result = action();
+    database.run(sql`commit`);
+    return result;
+  } catch (error) {
+    try {
+      database.run(sql`rollback`);
+    } catch {
+      // On a full disk SQLite has already rolled back by itself.
+    }
+    throw error;
+  }
+}
+
 export function createLedger(dependencies: LedgerDependencies): Ledger {
   const listeners = new Set<() => void>();
   let commitCount = 0;
@@ -27,20 +46,9 @@ export function createLedger(dependencies: LedgerDependencies): Ledger {
   function runTransaction<Result>(action: () => Result): Result {
     if (isInTransaction) return action();
     let result: Result;
-    let actionError: unknown;
     isInTransaction = true;
     try {
-      result = dependencies.database.transaction(() => {
-        try {
-          return action();
-        } catch (error) {
-          actionError = error;
-          throw error;
-        }
-      });
-    } catch (error) {
-      // On a full disk SQLite rolls back by itself, and drizzle's own rollback then hides the cause.
-      throw actionError ?? error;
+      result = runAtomically(dependencies.database, action);
     } finally {
       isInTransaction = false;
     }

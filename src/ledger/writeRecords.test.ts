@@ -116,6 +116,22 @@ describe('writeRecords', () => {
       expect.objectContaining({ cause: new Error('database or disk is full') }),
     );
   });
+
+  test('reports a disk that fills up during the commit as the cause', async () => {
+    const { ledger } = await setUp();
+    const diskFullError = new Error('database or disk is full');
+
+    // SQLite writes the changed pages at the commit, and rolls back when they do not fit.
+    const write = () =>
+      ledger.runTransaction(() => {
+        jest.spyOn(ledger.database, 'run').mockImplementationOnce(() => {
+          ledger.database.run(sql`rollback`);
+          throw diskFullError;
+        });
+      });
+
+    expect(write).toThrow(diskFullError);
+  });
 });
 
 describe('derived columns', () => {

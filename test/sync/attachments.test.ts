@@ -3,7 +3,13 @@ import { deleteRecords } from '@/ledger/editRecords';
 import { startTimer } from '@/lib/startTimer';
 import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
 
-import { findBacklog, readAttachmentFile, type SyncDevice, syncDevices } from '../createSyncDevice';
+import {
+  findBacklog,
+  findJob,
+  readAttachmentFile,
+  type SyncDevice,
+  syncDevices,
+} from '../createSyncDevice';
 import { addAttachment } from '../factories';
 import { createCoOwners, createOwnDevices, PHOTO_BYTES } from './createDevicePairs';
 
@@ -59,6 +65,21 @@ test('does not store a download whose SHA-256 differs', async () => {
 
   expect(await readAttachmentFile(tablet, photo.localPath)).toBeNull();
   expect(findBacklog(tablet, homeId, 'icloud')?.pendingFileCount).toBe(1);
+});
+
+test('fetches a file that a full disk refused once there is space again', async () => {
+  const { phone, tablet, homeId } = await createOwnDevices();
+  const photo = await addPhoto(phone, homeId);
+  const write = jest.spyOn(tablet.services.files, 'writeAttachment');
+  write.mockRejectedValue(new Error('No space left on device'));
+  await syncDevices(phone, tablet);
+  const problem = findJob(tablet, homeId, 'icloud')?.problem;
+
+  write.mockRestore();
+  await syncDevices(tablet, tablet);
+
+  expect(problem).toBe('cloudFailed');
+  expect(await readAttachmentFile(tablet, photo.localPath)).toEqual(PHOTO_BYTES);
 });
 
 test('replaces the partial file that an interrupted upload left', async () => {

@@ -5,7 +5,7 @@ import { getLocales } from 'expo-localization';
 import { Alert } from 'react-native';
 
 import type { CoreServices, Dialog } from '../services/coreServices';
-import { fileStore } from './fileStore';
+import { createFileStore } from './createFileStore';
 import { NativeDatePicker } from './NativeDatePicker';
 import { openDatabase } from './openDatabase';
 
@@ -29,7 +29,7 @@ export function createCoreServices(): CoreServices {
   return {
     language: getLocales()[0].languageCode === 'sv' ? 'sv' : 'en',
     openDatabase,
-    files: fileStore,
+    files: createFileStore(),
     keyValueStorage: AsyncStorage,
     getTime: Date.now,
     createId: () => randomUUID().toLowerCase(),

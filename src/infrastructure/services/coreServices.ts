@@ -12,7 +12,7 @@ export interface FileStore {
   writeAttachment: (localPath: string, bytes: Uint8Array) => Promise<void>;
   /** Does nothing when the file is missing. */
   deleteAttachment: (localPath: string) => void;
-  /** Writes to a new cache directory, which iOS may clear, and returns the file's URI. */
+  /** Returns the URI of a new file, which lasts until the next launch at most. */
   writeTemporaryFile: (fileName: string, bytes: Uint8Array) => Promise<string>;
   /** Does nothing when the file is missing. */
   deleteTemporaryFile: (uri: string) => void;
