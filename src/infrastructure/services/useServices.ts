@@ -1,4 +1,5 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 
 import { type CalendarDate, getLocalDate } from '@/lib/calendarDate';
 
@@ -12,6 +13,13 @@ export function useServices(): Services {
   return services;
 }
 
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** A tab stays mounted for days, and React Compiler would cache a plain read of the clock. */
 export function useToday(): CalendarDate {
-  return getLocalDate(useServices().getTime());
+  const { getTime } = useServices();
+  return useSyncExternalStore(subscribeToAppState, () => getLocalDate(getTime()));
 }
