@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { createThemedStyles } from '@/infrastructure/theme/useTheme';
 
 import type { SheetController } from './hooks/useSheet';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -68,9 +69,7 @@ export function Sheet({
             />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView style={styles.content}>{children}</SheetScrollView>
           ) : (
             <View style={[styles.content, styles.shrinkable]}>{children}</View>
           )}

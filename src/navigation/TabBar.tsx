@@ -37,6 +37,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isActive}
               aria-label={t(`navigation.${name}`)}
+              // iOS has no trait for the tab role, so VoiceOver would read only the name.
+              accessibilityValue={{
+                text: t('navigation.tabPosition', {
+                  number: index + 1,
+                  total: state.routes.length,
+                }),
+              }}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`navigation.${name}`)}
               onPress={() => {

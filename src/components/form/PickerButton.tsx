@@ -30,6 +30,7 @@ export function PickerButton({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${valueText ?? placeholder}`}
+        accessibilityHint={fieldProps.error ?? fieldProps.warning ?? fieldProps.hint}
         onPress={() => onPress()}
         style={[styles.box, hasWarning && styles.warning, !!fieldProps.error && styles.error]}
       >

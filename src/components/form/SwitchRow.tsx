@@ -32,7 +32,8 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
         ) : null}
       </View>
       <Switch
-        aria-label={label}
+        // Unlike View, the native switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ false: colors.border, true: colors.accent }}

@@ -41,6 +41,7 @@ export function TextField<Values extends FieldValues>({
       <Input
         ref={ref}
         aria-label={label}
+        accessibilityHint={error?.message ?? warning ?? hint}
         value={value}
         maxLength={MAX_NAME_LENGTH}
         hasWarning={warning !== undefined}

@@ -4,5 +4,6 @@ export default {
   House: 'House',
   Plans: 'Plans',
   More: 'More',
+  tabPosition: 'Tab %{number} of %{total}',
   capture: 'Photograph a receipt',
 };

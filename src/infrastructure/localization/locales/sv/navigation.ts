@@ -6,5 +6,6 @@ export default {
   House: 'Huset',
   Plans: 'Planer',
   More: 'Mer',
+  tabPosition: 'Flik %{number} av %{total}',
   capture: 'Fota ett kvitto',
 } satisfies typeof en;
