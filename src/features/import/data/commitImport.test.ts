@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { patchRecords } from '@/ledger/editRecords';
 import { listEntities } from '@/ledger/readRecords';
 import type { Entry, Home } from '@/ledger/records';
@@ -70,6 +72,56 @@ describe('commitImport', () => {
     commit({ ...(await read(JULA)), defaultPayer: { ownerId: ERIK.id } });
 
     expect(listEntries()[0]?.payments).toEqual([{ ownerId: ERIK.id, amount: 10_000 }]);
+  });
+
+  test('any table of troublesome cells can be saved, and is skipped the next time', async () => {
+    const cell = fc.constantFrom(
+      '',
+      'Summa',
+      '2024-02-30',
+      '5/3/24',
+      '2014',
+      '-100',
+      '999999999',
+      '1e9',
+      '0',
+      'ca 12 tkr',
+      'Anna 1 + Erik 0',
+      'ja',
+      '😀'.repeat(1_100),
+    );
+    const header = fc.constantFrom(
+      '',
+      'Datum',
+      'Belopp',
+      'ROT',
+      'Efter ROT',
+      'Insättning',
+      'Firma',
+      'Vad',
+      'Betalare',
+      'Anna',
+    );
+    const rows = fc.array(fc.array(cell, { minLength: 5, maxLength: 5 }), { maxLength: 5 });
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(header, { minLength: 3, maxLength: 3 }),
+        rows,
+        async (headers, cells) => {
+          const { commit } = await setUp({ owners: [ANNA, ERIK] });
+          const lines = [['Datum', 'Belopp', ...headers], ['2024-03-05', '1'], ...cells];
+          const draft = await readDraft(lines.map((line) => line.join(';')).join('\n'), [
+            ANNA,
+            ERIK,
+          ]);
+
+          const { addedCount } = commit(draft);
+
+          expect(commit(draft)).toMatchObject({ addedCount: 0, skippedCount: addedCount });
+        },
+      ),
+      { numRuns: 30 },
+    );
   });
 
   test('a failure on the last row saves nothing', async () => {

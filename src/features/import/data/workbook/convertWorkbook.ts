@@ -1,7 +1,8 @@
-import { type CellObject, SSF, type WorkBook, type WorkSheet } from 'xlsx';
+import type { CellObject, WorkBook, WorkSheet } from 'xlsx';
 
 import { ORE_PER_KRONA } from '@/lib/money';
 
+import { cacheByText } from '../../domain/cacheByText';
 import { ImportError, MAX_COLUMN_COUNT } from '../../domain/importError';
 import { cleanCell, isBlankRow, type Sheet, type SheetRow } from '../../domain/tables/sheet';
 import { convertSerialToDate } from '../../domain/values/parseDate';
@@ -16,28 +17,34 @@ function formatNumber(value: number): string {
 }
 
 /** Writes a date as precisely as its format shows it: `mar-24` is a month. */
-function formatSerial(serial: number, format: string, uses1904Dates: boolean): string {
-  const codes = format.replace(/"[^"]*"|\[[^\]]*\]|\\./g, '').toLowerCase();
+function formatSerial(serial: number, hasDay: boolean, uses1904Dates: boolean): string {
   // A year typed into a date column is stored as that many days, and shown as a day in 1905.
   const isTypedYear = Number.isInteger(serial) && serial >= 1950 && serial <= 2100;
   if (isTypedYear || serial < 0 || serial > MAX_DATE_SERIAL) return formatNumber(serial);
-  if (!/[dy]|mmm/.test(codes)) return SSF.format(format, serial);
   const date = convertSerialToDate(serial + HALF_SECOND_IN_DAYS, uses1904Dates);
-  return !codes.includes('d') && date.endsWith('-01') ? date.slice(0, 7) : date;
+  return !hasDay && date.endsWith('-01') ? date.slice(0, 7) : date;
+}
+
+/** Returns a function that writes numbers as what the cell format says that they are. */
+function createNumberWriter(format: string, uses1904Dates: boolean): (value: number) => string {
+  const codes = format.replace(/"[^"]*"|\[[^\]]*\]|\\./g, '').toLowerCase();
+  const isNumeric = /[#0]|general|standard/.test(codes.replace(/ss[.,]0+/, ''));
+  if (!isNumeric && /[dy]|mmm/.test(codes)) {
+    return (value) => formatSerial(value, codes.includes('d'), uses1904Dates);
+  }
+  if (!isNumeric && /[hs]/.test(codes)) return (value) => `${formatNumber(value * 24)} h`;
+  if (codes.includes('%')) return (value) => `${formatNumber(value * 100)} %`;
+  const currency = /[€£]|\b(?:EUR|USD|GBP|NOK|DKK)\b/.exec(format);
+  return currency ? (value) => `${formatNumber(value)} ${currency[0]}` : formatNumber;
 }
 
 function createCellFormatter(uses1904Dates: boolean): (cell: CellObject | undefined) => string {
-  const dateFormats = new Map<string, boolean>();
+  const getNumberWriter = cacheByText((format) => createNumberWriter(format, uses1904Dates));
   return (cell) => {
-    if (cell?.t === 'e') return cell.w ?? '#ERROR!';
-    if (cell?.v === undefined) return cell?.f ? `=${cell.f}` : '';
-    if (typeof cell.v !== 'number') return cleanCell(String(cell.v));
-    const format = String(cell.z ?? '');
-    if (!dateFormats.has(format)) dateFormats.set(format, SSF.is_date(format));
-    if (dateFormats.get(format)) return formatSerial(cell.v, format, uses1904Dates);
-    if (format.endsWith('%')) return `${formatNumber(cell.v * 100)} %`;
-    const currency = /[€£]|\b(?:EUR|USD|GBP|NOK|DKK)\b/.exec(format);
-    return currency ? `${formatNumber(cell.v)} ${currency[0]}` : formatNumber(cell.v);
+    // A formula without a stored result has no value that could be trusted.
+    if (cell?.t === 'e' || (cell?.f && cell.v === undefined)) return cell.w ?? '#ERROR!';
+    if (typeof cell?.v === 'number') return getNumberWriter(String(cell.z ?? ''))(cell.v);
+    return cleanCell(String(cell?.v ?? ''));
   };
 }
 

@@ -50,6 +50,14 @@ test.each([
   ]);
 });
 
+test('an amount formatted in another currency is uncertain', async () => {
+  const amount = { t: 'n', v: 300, z: '#,##0 "DKK"' };
+
+  const rows = await readWorkbookRows({ Blad1: [HEADERS, ['2024-03-05', 'Jula', amount]] });
+
+  expect(rows).toMatchObject([{ amount: 30_000, uncertainFields: ['amount'] }]);
+});
+
 test('a company merged over two rows applies to both', async () => {
   const sheet = utils.aoa_to_sheet([
     HEADERS,

@@ -56,6 +56,30 @@ test.each([
     'date company refund amount -',
   ],
   [
+    'one amount column per class',
+    'År;Åtgärd;Grundförbättring;Reparation och underhåll',
+    '2021;Kök;30000;80000',
+    'date description amount amount',
+  ],
+  [
+    'a ROT header that states the rate',
+    'Datum;ROT 30%;Att betala',
+    '2024-01-02;3000;12000',
+    'date rotAmount amountAfterRot',
+  ],
+  [
+    'ROT as a part of the amount',
+    'Datum;Belopp inkl. ROT;Varav ROT',
+    '2024-01-02;15000;3000',
+    'date amount rotAmount',
+  ],
+  [
+    'no header, with order numbers',
+    '2024-03-05;100234;Bauhaus;1299',
+    '2024-03-09;558812;Jula;100',
+    'date - company amount',
+  ],
+  [
     'headers in another language',
     'Päivä;Kauppa;Hinta',
     '5.3.2024;K-Rauta;120,50',

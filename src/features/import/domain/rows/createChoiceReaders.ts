@@ -1,6 +1,7 @@
 import type { DeductionClass, Owner } from '@/ledger/records';
 
 import { joinCells } from './importRow';
+import { cacheByText } from '../cacheByText';
 import { type Column, filterByField, type Mapping } from '../mapping/columns';
 import type { SheetRow } from '../tables/sheet';
 import { parseAmount } from '../values/parseAmount';
@@ -9,15 +10,6 @@ import { findOwner, parsePayer, type Payer } from '../values/parsePayer';
 
 /** `value` is null when `text` names no choice. */
 type ChoiceReader<Value> = (row: SheetRow) => { value: Value | null; text: string };
-
-/** Parses each distinct text once. */
-function cacheByText<Value>(parse: (text: string) => Value): (text: string) => Value {
-  const values = new Map<string, Value>();
-  return (text) => {
-    if (!values.has(text)) values.set(text, parse(text));
-    return values.get(text) as Value;
-  };
-}
 
 /** Reads the class from its column, or from the header of the column that holds the amount. */
 export function createClassReader(

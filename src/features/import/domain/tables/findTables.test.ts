@@ -24,6 +24,17 @@ test('another header starts another table', () => {
   ]);
 });
 
+test('a row with header-like words does not start a table', () => {
+  const lines = [
+    'Datum;Firma;Vad;Belopp',
+    '2024-01-02;Jula;Gips;1',
+    ';Byggfirman;Extra kostnad',
+    '2024-01-05;Jula;Skruv;2',
+  ];
+
+  expect(listTables(...lines)).toEqual([lines]);
+});
+
 test('tables side by side are separated', () => {
   const tables = listTables('Vad;Pris;;Vad;Pris', 'Gips;100;;Kakel;300', 'Skruv;200');
 
