@@ -31,6 +31,7 @@ export function ActionRow({ action, ...rowProps }: ActionRowProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  main: { flexGrow: 1, flexShrink: 1, flexBasis: '66%' },
+  // With flexShrink too, Yoga would ignore this basis and never wrap the row.
+  main: { flexGrow: 1, flexBasis: '66%' },
   action: { marginLeft: 'auto', paddingRight: spacing.gap },
 });

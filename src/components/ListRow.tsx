@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.small,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  // With flexShrink too, Yoga would ignore this basis and never wrap the row.
+  texts: { flexGrow: 1, flexBasis: '45%' },
   value: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
 });
