@@ -8,9 +8,12 @@ import type { Services } from '@/infrastructure/services/services';
 type TextMatch = string | RegExp;
 type Element = ReturnType<typeof screen.getByText>;
 
+/** React Navigation updates its state this long after a tab change. */
+const TAB_TRANSITION_MS = 50;
+
 /** Lets pending promises, and the state updates that they cause, finish. */
-export async function flushUpdates(): Promise<void> {
-  await act(() => new Promise<void>((resolve) => setTimeout(resolve, 0)));
+export async function flushUpdates(delayMs = 0): Promise<void> {
+  await act(() => new Promise<void>((resolve) => setTimeout(resolve, delayMs)));
 }
 
 /** Starts the real app on `services` and waits for its first screen. */
@@ -40,6 +43,7 @@ export async function pressDialogButton(name: TextMatch): Promise<void> {
 
 export async function openTab(name: string): Promise<void> {
   await pressElement(await screen.findByRole('tab', { name }));
+  await flushUpdates(TAB_TRANSITION_MS);
 }
 
 /** Selects a segment, or a row of an open option sheet. */
