@@ -9,6 +9,8 @@ const SLOPE_COUNT = 2 * ZERO_SLOPE_INDEX + 1;
 const MAX_ANCHOR_COUNT = 32;
 /** In steps. Close neighbors are aligned at almost any slope, and do not vote. */
 const MAX_VOTE_RADIUS = 60;
+/** The vote of a steeper pair cannot reach `MAX_SLOPE`. */
+const MAX_VOTING_SLOPE = MAX_SLOPE + MAX_VOTE_RADIUS * SLOPE_STEP;
 /** Exceeds the rounding error of the sums, so that a page without pairs is taken as straight. */
 const MIN_SCORE = 0.01;
 /** The share by which the margin, and the boxes' heights, each raise a slope's score. */
@@ -25,38 +27,40 @@ interface Segment {
   offset: number;
 }
 
+function addAt(values: Float64Array, index: number, addend: number): void {
+  values[index] = (values[index] ?? 0) + addend;
+}
+
 /**
  * Each pair of disjoint segments votes for the slopes that align it to within `tolerance`. A vote
  * is a triangle around the pair's own slope, recorded as three second differences.
  */
-function countAlignmentVotes(segments: Segment[], tolerance: number): number[] {
+function countAlignmentVotes(segments: Segment[], tolerance: number): Float64Array {
   const padding = 2 * MAX_VOTE_RADIUS;
   const differences = new Float64Array(SLOPE_COUNT + 2 * padding);
-  const addDifference = (index: number, difference: number): void => {
-    differences[padding + index] = (differences[padding + index] ?? 0) + difference;
-  };
   const stride = Math.ceil(segments.length / MAX_ANCHOR_COUNT);
   for (const anchor of segments.filter((_, index) => index % stride === 0)) {
     for (const other of segments) {
       if (other.start < anchor.end && anchor.start < other.end) continue;
       const distance = (other.start + other.end - anchor.start - anchor.end) / 2;
+      const slope = (other.offset - anchor.offset) / distance;
+      if (slope > MAX_VOTING_SLOPE || slope < -MAX_VOTING_SLOPE) continue;
       const radius = Math.ceil(tolerance / Math.abs(distance) / SLOPE_STEP);
-      const step = Math.round((other.offset - anchor.offset) / distance / SLOPE_STEP);
-      if (!(radius > 0 && radius < MAX_VOTE_RADIUS && Math.abs(step) < ZERO_SLOPE_INDEX + radius))
-        continue;
-      addDifference(ZERO_SLOPE_INDEX + step - radius + 1, 1 / radius);
-      addDifference(ZERO_SLOPE_INDEX + step + 1, -2 / radius);
-      addDifference(ZERO_SLOPE_INDEX + step + radius + 1, 1 / radius);
+      if (!(radius > 0 && radius < MAX_VOTE_RADIUS)) continue;
+      const peakIndex = padding + ZERO_SLOPE_INDEX + Math.round(slope / SLOPE_STEP) + 1;
+      addAt(differences, peakIndex - radius, 1 / radius);
+      addAt(differences, peakIndex, -2 / radius);
+      addAt(differences, peakIndex + radius, 1 / radius);
     }
   }
   let gradient = 0;
   let voteCount = 0;
-  const votes = Array.from(differences, (difference) => {
+  const votes = differences.map((difference) => {
     gradient += difference;
     voteCount += gradient;
     return voteCount;
   });
-  return votes.slice(padding, padding + SLOPE_COUNT);
+  return votes.subarray(padding, padding + SLOPE_COUNT);
 }
 
 /** Returns the lower quartile of the heights, since skew inflates the height of wide boxes. */

@@ -1,5 +1,7 @@
 import { combineAmountDigits, MAX_AMOUNT } from '@/lib/money';
 
+import { findMatches } from '../text/patterns';
+
 export interface AmountToken {
   /** Unsigned öre. */
   value: number;
@@ -53,5 +55,7 @@ function createToken(text: string, match: RegExpExecArray): AmountToken | null {
 /** Finds the numbers of a folded line that may be money, in Swedish or English notation. */
 export function findAmountTokens(foldedLine: string): AmountToken[] {
   const text = foldedLine.replace(NON_AMOUNT, (match) => '#'.repeat(match.length));
-  return [...text.matchAll(NUMBER)].flatMap((match) => createToken(text, match) ?? []);
+  return findMatches(text, NUMBER)
+.map((match) => createToken(text, match))
+.filter((token) => token !== null);
 }

@@ -160,12 +160,17 @@ function sumStatementWeights(statements: Statement[]): number {
   );
 }
 
-/** Of totals that differ by öresavrundning, the rounded one is what the buyer paid. */
-function selectExactTotal(statements: Statement[], total: number): number {
-  const stated = statements.filter(({ source }) => source.role !== 'payment' && !source.isBare);
-  const rounded = stated.find(({ source }) => source.value % 100 === 0);
-  const payable = stated.find(({ source }) => source.role === 'payable');
-  return (payable ?? rounded ?? stated[0])?.total ?? total;
+/**
+ * Chooses among totals that are less than a krona apart. A rounded total is what the buyer paid.
+ * Otherwise the öre that most figures agree on win, and the strongest label settles a tie.
+ */
+function selectExactTotal(statements: Statement[], calculatedTotals: number[]): number | undefined {
+  const stated = statements.filter(({ source }) => !source.isBare);
+  const rounded = stated.find(({ source, total }) => source.role !== 'payment' && total % 100 === 0);
+  const totals = [...stated.map(({ total }) => total), ...calculatedTotals];
+  const countVotes = (total: number): number => totals.filter((other) => other === total).length;
+  const [mostAgreed] = [...totals].sort((a, b) => countVotes(b) - countVotes(a));
+  return rounded?.total ?? mostAgreed;
 }
 
 function scoreTotal(
@@ -188,7 +193,10 @@ function scoreTotal(
       ? TENDER_WEIGHT
       : 0,
   ].filter((weight) => weight > 0);
-  const exactTotal = selectExactTotal(statements, total);
+  const calculatedTotals = [figures.vatTotals, figures.itemSums].flatMap(
+    (totals) => totals.find(isTotal) ?? [],
+  );
+  const exactTotal = selectExactTotal(statements, calculatedTotals) ?? total;
   return {
     total: exactTotal,
     hasDisputedOre:

@@ -28,7 +28,8 @@ const VAT = anyOf('moms(?:belopp|summa|en|z)?, mervardesskatt, skatt, vat, tax, 
 const PAYMENT =
   anyOf(raw`(?:bank|konto|betal|kredit|present|tillgodo)?kort(?:kop|betalning|terminal)?,
   card, visa, mastercard, maestro, amex, debit, swish, klarna, paypal, apple pay, betal[td], betalat,
-  betalade, (?:in|forskotts)?betalning(?:ar)?, inbetalt, paid, payment, handpenning, forskott,
+  betalade, (?:in|forskotts)?betalning(?:ar)?, inbetalt, (?:pre)?paid, payment, handpenning,
+  forskott(?:sbetalt|sbelopp)?,
   deposition, bonuscheck, vardecheck, tillgodokvitto, debiterat, aterbetal\w+, refund\w*`);
 const INFORMATION = anyOf(raw`spar(?:ar|at|ade), saved, savings, besparing, poang, saldo,
   bonus(?:grund|saldo)\w*, kreditgrans, kopgrans, kvar att (?:handla|fakturera), kontrakt\w*,
@@ -49,6 +50,8 @@ const RULE_SOURCES: [AmountRole, string][] = [
   ['information', raw`grundande|berattig|(?:rot|rut|reduktions?|avdrags?) ?underlag`],
   // ROT-avdrag upp till
   ['information', raw`^(?=.*${REDUCTION}).*\b(?:max\w*|upp till|hogst|per ar|utrymme|kvar)\b`],
+  // Tidigare nyttjat ROT-avdrag
+  ['information', raw`\b(?:tidigare|redan|hittills|(?:ut)?nyttja[dt])\b.*${REDUCTION}`],
   // Total arbetskostnad inkl. moms, Varav material
   [
     'information',

@@ -1,6 +1,6 @@
-import { isReductionRole } from './amountRoles';
+import { isReductionRole, isTotalRole } from './amountRoles';
 import { classifyLabel, REDUCTION_PATTERN } from './labelRules';
-import type { PrintedAmount } from './printedAmount';
+import { isEqualWhenRounded, type PrintedAmount } from './printedAmount';
 import { findHeaderCell, getCellAt, type ReceiptLine } from '../text/receiptLines';
 import { normalizeLabel } from '../text/spelling';
 
@@ -8,9 +8,9 @@ const MAX_TABLE_ROW_COUNT = 4;
 const MAX_STACK_HEIGHT = 8;
 const ITEM_HEADER =
   /\b(?:antal|ant|pris|apris|benamning|beskrivning|artikel\w*|artnr|produkt|qty|quantity|description|price)\b/;
-/** One column title of a header row whose titles are only a space apart. */
+/** One column title of a header row whose titles are only a space apart. Shorter words are noise. */
 const COLUMN_TITLE =
-  /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp )?att betala|(?:rot|rut) avdrag|\b(?!sek\b|kr\b|i\b)\w+/g;
+  /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp )?att \w+|(?:rot|rut) avdrag|\b(?!sek\b)\w{3,}/g;
 
 const RATE_TITLE = /^(?:moms|vat) ?(?:%|sats)/;
 const MAX_LEAD_IN_LENGTH = 40;
@@ -97,9 +97,24 @@ function applyWrappedSentence(previous: ReceiptLine, [amount]: PrintedAmount[]):
   if (isLeadIn && isReductionRole(classifyLabel(label))) applyLabel(amount, label);
 }
 
+/** Reads `Summa  3 120  -1 560  1 560` at the foot of a table that has a column for the reduction. */
+function applyReductionColumn(header: ReceiptLine, { amounts }: AmountLine): void {
+  const [gross, reduction, payable] = amounts.slice(-3);
+  if (!gross || !reduction || !payable || !isTotalRole(payable.role)) return;
+  const isDifference = isEqualWhenRounded(gross.value - reduction.value, payable.value);
+  const title = REDUCTION_PATTERN.exec(normalizeLabel(header.folded))?.[0];
+  if (!isDifference || !title) return;
+  gross.role = 'gross';
+  applyLabel(reduction, title);
+  payable.role = 'payable';
+}
+
 /** Gives roles to the amounts whose labels stand on an earlier line. Mutates `rows`. */
 export function applyLabelsAbove(rows: AmountLine[]): void {
+  let tableHeader: ReceiptLine | undefined;
   rows.forEach((row, index) => {
+    if (!hasMoney(row)) tableHeader = row.line;
+    else if (tableHeader) applyReductionColumn(tableHeader, row);
     const previous = rows[index - 1];
     if (!previous || row.amounts.length === 0) return;
     applyWrappedSentence(previous.line, row.amounts);

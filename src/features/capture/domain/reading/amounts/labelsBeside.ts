@@ -29,8 +29,13 @@ function isBlankLabel(label: string): boolean {
 /** Returns the nearest cell's words, since cells further left may belong to another column. */
 function readLabel(text: string): string {
   if (!/[a-z]/.test(text)) return '';
-  const labels = text.split(LABEL_BOUNDARY).map(normalizeLabel);
-  const [nearest = '', previous = ''] = labels.filter((label) => !isBlankLabel(label)).reverse();
+  const labels = text
+    .split(LABEL_BOUNDARY)
+    .filter((part) => part !== '')
+    .map(normalizeLabel)
+    .filter((label) => !isBlankLabel(label));
+  const nearest = labels.at(-1) ?? '';
+  const previous = labels.at(-2) ?? '';
   const isContinuation =
     /\b(?:inkl|exkl|att|efter|fore|for)$/.test(previous) ||
     (previous !== '' && REDUCTION_PATTERN.test(previous) && classifyLabel(nearest) === 'item');
@@ -85,14 +90,16 @@ function selectLabelledToken(label: string, tokens: AmountToken[]): AmountToken 
 /** Finds a line's amounts and gives them the roles of the labels on that line. */
 export function readAmountsWithLabels(line: ReceiptLine, lineIndex: number): PrintedAmount[] {
   if (CREDIT_OFFER.test(line.folded)) return [];
-  return groupByLabel(line).flatMap((run) => {
+  const amounts: PrintedAmount[] = [];
+  for (const run of groupByLabel(line)) {
     const labelledToken = selectLabelledToken(run.label, run.tokens);
-    return run.tokens.map((token): PrintedAmount => {
+    for (const token of run.tokens) {
       const { value, isNegative, isBare, start, end } = token;
       const isLabelled = token === labelledToken;
       const label = isLabelled ? addTrailingWords(run.label, line.folded.slice(end)) : run.label;
       const role = isLabelled ? classifyLabel(label) : 'item';
-      return { value, isNegative, isBare, start, end, role, label, lineIndex };
-    });
-  });
+      amounts.push({ value, isNegative, isBare, start, end, role, label, lineIndex });
+    }
+  }
+  return amounts;
 }

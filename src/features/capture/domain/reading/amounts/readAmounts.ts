@@ -5,7 +5,7 @@ import type { ReceiptDocument } from '../firstDocument';
 import type { AmountRole } from './amountRoles';
 import { rankTotals, type TotalCandidate } from './crossCheck';
 import { selectAmountsInKronor } from './currency';
-import { isEqualWhenRounded, listValues, type PrintedAmount } from './printedAmount';
+import { isEqualWhenRounded, listValues, STANDARD_GROSS_PER_VAT, type PrintedAmount } from './printedAmount';
 import { listReductions, type Reduction } from './reductions';
 import { readRefund } from './refund';
 
@@ -38,6 +38,12 @@ function isConfirmed({ sources, checkCount }: TotalCandidate): boolean {
   return sources.length + checkCount > 1;
 }
 
+/** VAT is at most a fifth of a total, so more than that suggests an overlooked reduction. */
+function isBelowVatBase(best: TotalCandidate, amounts: readonly PrintedAmount[]): boolean {
+  if (best.matchesVat || best.sources.some(({ role }) => role === 'payment')) return false;
+  return listValues(amounts, 'vat').some((vat) => vat * STANDARD_GROSS_PER_VAT > best.total);
+}
+
 /** Returns true when `best` rests on weak figures, or leaves a figure that should agree unexplained. */
 function isDoubtful(best: TotalCandidate, amounts: readonly PrintedAmount[]): boolean {
   const firmSources = best.sources.filter(({ role, isBare }) => role !== 'subtotal' && !isBare);
@@ -48,6 +54,7 @@ function isDoubtful(best: TotalCandidate, amounts: readonly PrintedAmount[]): bo
   return (
     best.sources.length === 0 ||
     best.hasDisputedOre ||
+    isBelowVatBase(best, unexplained) ||
     hasUnexplained('payable', 'lateFee') ||
     listValues(unexplained, 'gross', 'total').some((total) => total > best.total) ||
     (hasOneRole && !best.matchesVat && hasUnexplained('vat')) ||

@@ -1,34 +1,39 @@
 import type { KnownCompany } from '../receiptReading';
 
+/** An org.nr overrides the printed name, so add one only from the chain's own receipt or website. */
 const ORG_NUMBER_BY_NAME: Record<string, string> = {
-  Ahlsell: '556012-9206',
   Bauhaus: '969630-6944',
-  Beijer: '556012-5220',
   Biltema: '556297-3320',
-  Byggmax: '556645-6215',
   'Clas Ohlson': '556035-8672',
   Elgiganten: '556471-4474',
-  Hornbach: '556613-4853',
-  IKEA: '556074-7569',
   Jula: '556944-7856',
   Rusta: '556280-2115',
 };
 
-/** Most stores of these chains are companies of their own, so only the name identifies them. */
+/** Only the name identifies these: their stores are companies of their own, or the org.nr is unverified. */
 const NAMES = [
+  'Ahlsell',
   'Ballingslöv',
+  'Beijer',
   'Blomsterlandet',
   'Bolist',
   'Bygghemma',
+  'Byggmax',
   'Bygma',
   'Caparol',
   'Colorama',
+  'Coop',
   'Derome',
   'Elon',
   'Flügger',
   'Golvpoolen',
   'Granngården',
   'Happy Homes',
+  'Hemköp',
+  'Hemtex',
+  'Hornbach',
+  'ICA',
+  'IKEA',
   'Jem & Fix',
   'JYSK',
   'K-Bygg',
@@ -37,16 +42,21 @@ const NAMES = [
   'Kvik',
   'Marbodal',
   'MediaMarkt',
+  'Mio',
   'NetOnNet',
   'Nordsjö',
+  'OKQ8',
   'Optimera',
   'Plantagen',
+  'Preem',
   'Vedum',
+  'Willys',
   'Woody',
   'XL-BYGG',
+  'ÖoB',
 ];
 
-/** Swedish building and home chains. */
+/** Swedish chains that sell building materials and goods for the home. */
 export const CHAINS: readonly KnownCompany[] = [
   ...Object.entries(ORG_NUMBER_BY_NAME).map(([name, orgNumber]) => ({ name, orgNumber })),
   ...NAMES.map((name) => ({ name, orgNumber: null })),

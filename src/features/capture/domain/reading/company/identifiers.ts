@@ -1,4 +1,5 @@
 import { getParty } from './parties';
+import { findMatches } from '../text/patterns';
 import { findHeaderCell, type Cell, type ReceiptLine } from '../text/receiptLines';
 
 /** The height of an address block, in lines. */
@@ -52,7 +53,7 @@ function findIdentifiers(
   lines.forEach((line, lineIndex) => {
     if (line.folded.search(pattern) < 0) return;
     for (const cell of line.cells) {
-      for (const match of cell.folded.matchAll(pattern)) {
+      for (const match of findMatches(cell.folded, pattern)) {
         const label = findLabel(lines[lineIndex - 1], line, cell, match.index);
         const value = getValue(match, label);
         if (value === null || OTHER_NUMBER_LABEL.test(label)) continue;

@@ -18,6 +18,8 @@ export const HAS_LEGAL_FORM = new RegExp(raw`\b${LEGAL_FORMS}(?![a-zA-Z])`);
 const FORM_PREFIX = /^(?:Fastighets|Byggnads|Förvaltnings|)$/;
 const NAME_WORD = /^[\p{Lu}\d(]|^(?:i|och|&|o|af|von|på|of|and)$/u;
 const NON_INITIAL_WORD = /^(?:[^\p{L}]+|\p{Ll}{1,3}|Copyright)$/u;
+/** Tells a name from the scraps that OCR makes of a logo or a bar code, such as `SE fa AS`. */
+const WORD_OR_INITIALS = /\p{L}{3}|^\p{Lu}{2}$/u;
 const PREPOSITION = /^(?:till|av|hos|från|to|by)$/;
 
 const NON_NAME_PARTS = anyOf(`faktur, kvitto, kopia, invoice, receipt, order, bekraftelse,
@@ -60,7 +62,7 @@ export function findLegalName(phrase: string): string | null {
       )
     : [];
   const ownWords = [...before, ...after];
-  if (!/\p{L}{2}/u.test(ownWords.join(' ')) || ownWords.length >= MAX_LEGAL_NAME_WORD_COUNT)
+  if (!WORD_OR_INITIALS.test(ownWords.join(' ')) || ownWords.length >= MAX_LEGAL_NAME_WORD_COUNT)
     return null;
   return [...before, form, ...after].join(' ').replace(/\.$/, '');
 }

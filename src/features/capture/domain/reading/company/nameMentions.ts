@@ -9,8 +9,8 @@ const HEADER_LINE_COUNT = 6;
 const MAX_NAME_OFFSET = 12;
 
 const PHRASE_SEPARATOR = / ?[·•|©,;] ?| - |: |\/(?=\p{Lu}{3})|(?<=\p{Ll}{3})\. /u;
-const INTRODUCTIONS = anyOf(`(?:varmt )?välkom(?:men|na) (?:åter )?till, s[åä]l(?:d|js) av,
-  tack för .{0,30}?(?:hos|på|från), på uppdrag av, sold by, thank you for .{0,20}?(?:at|with|from),
+const INTRODUCTIONS = anyOf(`(?:varmt )?v[äåa]lkom(?:men|na) (?:åter )?till, s[åä]l(?:d|js) av,
+  tack f[öo]r .{0,30}?(?:hos|p[åa]|fr[åa]n), på uppdrag av, sold by, thank you for .{0,20}?(?:at|with|from),
   (?:ditt |din )?(?:kvitto|köp|faktura|order|orderbekräftelse|beställning) (?:hos|från),
   (?:your )?(?:receipt|invoice) from`);
 const SELLER_INTRODUCTION = new RegExp(`^${INTRODUCTIONS} (.+?)[!.]?$`, 'i');
@@ -70,8 +70,6 @@ function findCellMentions(
   cell: Cell,
 ): NameMention[] {
   const lineText = lines[lineIndex]?.folded ?? '';
-  const hasPrice = PRICE.test(lineText);
-  if (hasPrice ? !HAS_LEGAL_FORM.test(cell.text) : !/[a-z]/.test(cell.folded)) return [];
   const above = findCellInColumn(lines[lineIndex - 1], cell)?.text ?? '';
   const cellText = joinSpacedLetters(
     isWrappedName(above, cell.text) ? `${above} ${cell.text}` : cell.text,
@@ -96,14 +94,21 @@ function findCellMentions(
       name,
       party: getPartyUpTo(cell.text.indexOf(name) + name.length),
       hasLegalForm: legalName !== null,
-      isInRunningText: hasPrice || untitledPhrase.indexOf(name) > MAX_NAME_OFFSET,
+      isInRunningText: PRICE.test(lineText) || untitledPhrase.indexOf(name) > MAX_NAME_OFFSET,
     };
   });
+}
+
+/** Beside a price, only a legal form tells a company's name from an item's. */
+function selectNameCells({ cells, folded }: ReceiptLine): Cell[] {
+  return PRICE.test(folded)
+    ? cells.filter((cell) => HAS_LEGAL_FORM.test(cell.text))
+    : cells.filter((cell) => /[a-z]/.test(cell.folded));
 }
 
 /** Finds names with a legal form anywhere, and other names where a seller's name stands. */
 export function findNameMentions(lines: readonly ReceiptLine[]): NameMention[] {
   return lines.flatMap((line, lineIndex) =>
-    line.cells.flatMap((cell) => findCellMentions(lines, lineIndex, cell)),
+    selectNameCells(line).flatMap((cell) => findCellMentions(lines, lineIndex, cell)),
   );
 }

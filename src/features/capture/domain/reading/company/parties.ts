@@ -18,10 +18,13 @@ const INTERMEDIARIES = anyOf(raw`bank(?:en)?, klarna, svea ekonomi, svea$, swish
   i?zettle, sumup, paypal, stripe, postnord, dhl, schenker, fortnox, visma, bokio, spiris,
   skatteverket`);
 const INTERMEDIARY_TERMS = anyOf(`overlat, pantsatt, factoring, (?<!frilans )finans, fakturakop,
-  inkasso, powered by, skapad (?:med|i|av)`);
+  fakturaservice, inkasso, powered by, skapad (?:med|i|av)`);
 const BUYER_LABEL = new RegExp(`^${BUYER_WORDS} ?(?::|$)`);
 const SELLER_LABEL = new RegExp(`^${SELLER_WORDS} ?(?::|$)`);
 const BUYER_FIELD = /^(?:ert?|your|c\/o|att:|kundens|kundnr|kundnummer|personn\w*|pnr)\b/;
+const CARE_OF = /^(?:c\/o|att:)/;
+/** The end of a line that the factoring firm's name continues. */
+const ASSIGNMENT_LEAD_IN = /overlat\w* (?:\w+ ){0,3}till$|overlatits$/;
 const THIRD_PARTY = new RegExp(raw`${INTERMEDIARY_TERMS}|\b${INTERMEDIARIES}\b`);
 
 /**
@@ -38,11 +41,12 @@ export function getParty(
   const cells = lines[lineIndex]?.cells ?? [];
   const leftCell = cells[cells.indexOf(cell) - 1];
   const previousText = lines[lineIndex - 1]?.folded ?? '';
-  if (/overlat\w* (?:\w+ ){0,3}till$|overlatits$/.test(previousText)) return 'thirdParty';
+  if (ASSIGNMENT_LEAD_IN.test(previousText)) return 'thirdParty';
   if (THIRD_PARTY.test(cell.folded.slice(0, valueEnd))) return 'thirdParty';
   if (BUYER_FIELD.test(cell.folded)) return 'buyer';
-  if (/^(?:c\/o|att:)/.test(findCellInColumn(lines[lineIndex + 1], cell)?.folded ?? ''))
-    return 'buyer';
+  const textBelow = findCellInColumn(lines[lineIndex + 1], cell)?.folded ?? '';
+  // A seller that outsources its invoicing has the agency's c/o address.
+  if (CARE_OF.test(textBelow) && !THIRD_PARTY.test(textBelow)) return 'buyer';
   if (leftCell && /^\w{0,2}\d/.test(cell.folded) && BUYER_FIELD.test(leftCell.folded))
     return 'buyer';
   const labels = [cell, leftCell];

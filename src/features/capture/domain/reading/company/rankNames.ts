@@ -1,4 +1,4 @@
-import { normalizeCompanyName } from '@/lib/text';
+import { foldText, normalizeCompanyName } from '@/lib/text';
 
 import type { KnownCompany } from '../receiptReading';
 import { CHAINS } from './chains';
@@ -14,6 +14,9 @@ const MAX_ORG_NUMBER_DISTANCE = 3;
 /** The endings of common Swedish surnames. A person on an invoice is most often the buyer. */
 const PERSONAL_NAME =
   /^\S+ (?:\S+ )?\S+(?:son|berg|str[öo]m|gren|[qk]vist|lund|dahl|holm|man|[eé]n)$/i;
+/** The words that a chain's own company adds to the brand. */
+const CHAIN_COMPANY_WORD =
+  / (?:sverige|sweden|svenska|nordic|forsaljnings|& co|bygg(?:material|marknad|varor))\b/g;
 
 export interface NameCandidate {
   name: string;
@@ -49,22 +52,18 @@ export function findChain(name: string): KnownCompany | undefined {
   return CHAIN_KEYS.find(({ key }) => prefixes.some((prefix) => isSameKey(key, prefix)))?.chain;
 }
 
-/** `Rusta Upp Bygg AB` is not Rusta, and `IKEA-kök` in a sentence does not name the seller. */
-function getCanonicalName(mention: NameMention, { orgNumbers }: NameEvidence): string {
-  const chain = findChain(mention.name);
-  if (!chain) return mention.name;
-  const hasOtherOrgNumber =
-    chain.orgNumber !== null &&
-    orgNumbers.length > 0 &&
-    orgNumbers.every(({ value }) => value !== chain.orgNumber);
-  return mention.hasLegalForm && hasOtherOrgNumber ? mention.name : chain.name;
+/** Returns the chain's name for `Beijer Byggmaterial AB`, but not for `Beijer Måleri AB`. */
+function getCanonicalName({ name, hasLegalForm }: NameMention): string {
+  if (!hasLegalForm) return findChain(name)?.name ?? name;
+  const key = getNameKey(foldText(name).replace(CHAIN_COMPANY_WORD, ''));
+  return CHAIN_KEYS.find((chain) => isSameKey(chain.key, key))?.chain.name ?? name;
 }
 
-function groupMentions(mentions: readonly NameMention[], evidence: NameEvidence): NameCandidate[] {
+function groupMentions(mentions: readonly NameMention[]): NameCandidate[] {
   const groups: (NameCandidate & { key: string })[] = [];
   const ordered = [...mentions].sort((a, b) => Number(b.hasLegalForm) - Number(a.hasLegalForm));
   for (const mention of ordered) {
-    const name = getCanonicalName(mention, evidence);
+    const name = getCanonicalName(mention);
     const key = getNameKey(name);
     const group = groups.find(
       (other) =>
@@ -132,7 +131,7 @@ export function rankNames(
   // The logo is the first name, unless a later one is set much larger.
   const logo =
     header.find(({ height }) => height > (header[0]?.height ?? 0) * MIN_LOGO_SCALE) ?? header[0];
-  return groupMentions(mentions, evidence)
+  return groupMentions(mentions)
     .map((group) => ({ ...group, score: scoreName(group, evidence, logo) }))
     .sort((a, b) => b.score - a.score);
 }

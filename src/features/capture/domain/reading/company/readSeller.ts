@@ -18,7 +18,8 @@ import { countSubstitutions } from '../text/spelling';
 
 const MIN_SCORE = 1;
 const MIN_CERTAIN_SCORE = 5;
-const MIN_CERTAIN_MARGIN = 2;
+/** More than a legal name's lead over a different name in the logo, since either may be the seller's. */
+const MIN_CERTAIN_MARGIN = 2.5;
 const MAX_MISREAD_DIGIT_COUNT = 2;
 const MAX_NAME_COUNT = 5;
 const MAX_IDENTIFIER_COUNT = 20;

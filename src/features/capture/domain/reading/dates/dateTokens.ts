@@ -1,5 +1,7 @@
 import { createCalendarDate, type CalendarDate } from '@/lib/calendarDate';
 
+import { findMatches } from '../text/patterns';
+
 export interface DateToken {
   /** The existing days that the text can mean, the conventional reading first. */
   readings: CalendarDate[];
@@ -42,7 +44,7 @@ const START = '(?<!\\d|\\d[-./,])';
 /** A time may follow with no space. */
 const END = `(?=\\d\\d:\\d\\d|(?![-.,/]?\\d))`;
 const TIME_AFTER = new RegExp(
-  `^(?:[ ,t/-]{0,4}|\\s{1,2}(?:kl|tid|at)[.: ]{0,3})${TIME}(?!\\d| ?kr)`,
+  `^(?:[ .,t/-]{0,4}|\\s{1,2}(?:kl|tid|at)[.: ]{0,3})${TIME}(?!\\d| ?kr)`,
 );
 const TIME_BEFORE = /\d:\d\d[ ,]{1,3}$/;
 
@@ -93,8 +95,7 @@ export function findDateTokens(foldedLine: string): DateToken[] {
   if (!DATE_HINT.test(foldedLine)) return [];
   const tokens: DateToken[] = [];
   for (const { pattern, orders, needsContext = false } of FORMATS) {
-    if (foldedLine.search(pattern) < 0) continue;
-    for (const match of foldedLine.matchAll(pattern)) {
+    for (const match of findMatches(foldedLine, pattern)) {
       const start = match.index;
       const end = start + match[0].length;
       if (tokens.some((token) => token.start < end && start < token.end)) continue;

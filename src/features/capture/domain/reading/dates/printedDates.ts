@@ -12,6 +12,8 @@ export interface PrintedDate extends DateToken {
 const MAX_HEADING_WORD_COUNT = 4;
 /** One title of a header row whose titles are only a space apart. */
 const DATE_TITLE = /\w*datum|forfallodag|forfaller|\w+ date/g;
+/** A date label with its own value, which may be too damaged to read as a date. */
+const LABELLED_NUMBER = /(?:datum|date):? {1,2}\d/;
 /** The end of a phrase that continues with a date on the next line. */
 const LEAD_IN = /(?:\bt\.?o\.?m|till och med|senast|till|den|datum|date|tid|:)\.?$/;
 /** "Datum" over a table of work days is not the invoice's date. */
@@ -37,10 +39,8 @@ function getRoleFromAbove(
   token: DateToken,
   tokens: DateToken[],
 ): DateRole {
-  const titles =
-    findDateTokens(header.folded).length > 0
-      ? []
-      : (normalizeLabel(header.folded).match(DATE_TITLE) ?? []);
+  const hasOwnDate = LABELLED_NUMBER.test(header.folded) || findDateTokens(header.folded).length > 0;
+  const titles = hasOwnDate ? [] : (normalizeLabel(header.folded).match(DATE_TITLE) ?? []);
   const dates = tokens.filter(({ needsContext }) => !needsContext);
   const roleByOrder = classifyDateLabel(titles[dates.indexOf(token)] ?? '');
   const isSingleSpaced = header.cells.length === 1 || (line.cells.length === 1 && dates.length > 1);

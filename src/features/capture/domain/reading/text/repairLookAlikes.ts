@@ -20,6 +20,7 @@ function isNumber(word: string, textBefore: string, textAfter: string): boolean 
 }
 
 function repairNumbers(text: string): string {
+  if (!/[OoIlSB]/.test(text)) return text;
   return text.replace(NUMBER_LIKE_WORD, (word: string, start: number) => {
     if (!/[OoIlSB]/.test(word)) return word;
     const textBefore = text.slice(Math.max(0, start - 2), start);

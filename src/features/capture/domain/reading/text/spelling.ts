@@ -1,3 +1,5 @@
+import { groupBy } from '@/lib/groupBy';
+
 const LETTER_BY_LOOK_ALIKE: Record<string, string> = {
   '0': 'o',
   '1': 'l',
@@ -29,7 +31,10 @@ export function getLookAlikeKey(foldedText: string): string {
 }
 
 const WORD_BY_KEY = new Map(LABEL_WORDS.map((word) => [getLookAlikeKey(word), word]));
-const LONG_KEYS = [...WORD_BY_KEY.keys()].filter((key) => key.length >= MIN_INEXACT_WORD_LENGTH);
+const LONG_KEYS_BY_LENGTH = groupBy(
+  [...WORD_BY_KEY.keys()].filter((key) => key.length >= MIN_INEXACT_WORD_LENGTH),
+  (key) => key.length,
+);
 
 /** Returns true when at most one substitution, insertion or deletion turns `a` into `b`. */
 export function isWithinOneEdit(a: string, b: string): boolean {
@@ -46,9 +51,13 @@ export function countSubstitutions(a: string, b: string): number {
   return [...a].filter((character, index) => character !== b[index]).length;
 }
 
-function hasTwoSubstitutions(key: string, labelKey: string): boolean {
-  if (key.length !== labelKey.length || key.length < MIN_TWO_ERROR_WORD_LENGTH) return false;
-  return countSubstitutions(key, labelKey) === 2;
+function findNearKey(key: string): string | undefined {
+  for (const length of [key.length, key.length + 1, key.length - 1]) {
+    const nearKey = LONG_KEYS_BY_LENGTH.get(length)?.find((other) => isWithinOneEdit(key, other));
+    if (nearKey) return nearKey;
+  }
+  if (key.length < MIN_TWO_ERROR_WORD_LENGTH) return undefined;
+  return LONG_KEYS_BY_LENGTH.get(key.length)?.find((other) => countSubstitutions(key, other) === 2);
 }
 
 function correctWord(word: string): string {
@@ -56,10 +65,7 @@ function correctWord(word: string): string {
   const key = getLookAlikeKey(word);
   const exactWord = WORD_BY_KEY.get(key);
   if (exactWord || key.length < MIN_INEXACT_WORD_LENGTH) return exactWord ?? word;
-  const nearKey = LONG_KEYS.find(
-    (labelKey) => isWithinOneEdit(key, labelKey) || hasTwoSubstitutions(key, labelKey),
-  );
-  return WORD_BY_KEY.get(nearKey ?? key) ?? word;
+  return WORD_BY_KEY.get(findNearKey(key) ?? key) ?? word;
 }
 
 /** Turns `T O T A L T` into `TOTALT`. */
