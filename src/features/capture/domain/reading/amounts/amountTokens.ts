@@ -56,6 +56,6 @@ function createToken(text: string, match: RegExpExecArray): AmountToken | null {
 export function findAmountTokens(foldedLine: string): AmountToken[] {
   const text = foldedLine.replace(NON_AMOUNT, (match) => '#'.repeat(match.length));
   return findMatches(text, NUMBER)
-.map((match) => createToken(text, match))
-.filter((token) => token !== null);
+    .map((match) => createToken(text, match))
+    .filter((token) => token !== null);
 }

@@ -18,8 +18,8 @@ const LEADING_DIGITS = /(?<![\d.,:-])[1-9][\d ]{0,8} $/;
 function findAlternativeValue(amount: PrintedAmount, { folded }: ReceiptLine): number | null {
   if (amount.role === 'item') return null;
   const printed = folded.slice(amount.start, amount.end);
-  const [, kronor, ore] = (amount.role === 'vat' && VAT_RATE_PREFIX.exec(printed)) || [];
-  if (kronor) return combineAmountDigits(kronor, ore);
+  const [, kronor, ore] = VAT_RATE_PREFIX.exec(printed) ?? [];
+  if (amount.role === 'vat' && kronor) return combineAmountDigits(kronor, ore);
   const leadingDigits = LEADING_DIGITS.exec(folded.slice(0, amount.start))?.[0];
   const isGrouped = /\d[ .]\d{3}/.test(printed);
   if (!leadingDigits || (isGrouped && leadingDigits.length > 2) || !/[.,] ?\d\d$/.test(printed))

@@ -3,19 +3,21 @@ import { anyOf } from '../text/patterns';
 
 const { raw } = String;
 
-const ROT = raw`rot(?:avdrag\w*|reduktion\w*)?`;
+const ROT = raw`(?:rot|r o t)(?:avdr\w*|reduktion\w*)?`;
 const OTHER_REDUCTION = anyOf(raw`rut(?:avdrag\w*|reduktion\w*)?, gron ?teknik\w*, gront avdrag,
   skattereduktion gron`);
 const MISREAD_ROT = raw`(?:r\wt|\wot|ro\w) ?avdrag`;
-const UNNAMED_REDUCTION = anyOf(raw`skattered\w*, skatteavdrag\w*, skatteverket\w*, husavdrag\w*,
-  avdrag (?:for )?husarbete, tax reduction, tax deduction, ${MISREAD_ROT}`);
+const UNNAMED_REDUCTION = anyOf(raw`sk(?:atte)? ?red\w*, skatteavdr\w*, skatteverket\w*,
+  hus ?avdr\w*, (?:avdrag|avgar) (?:for )?husarbete, statens (?:an)?del,
+  tax reduction, tax deduction, ${MISREAD_ROT}`);
 const REDUCTION = raw`\b(?:${ROT}|${OTHER_REDUCTION}|${UNNAMED_REDUCTION})\b`;
 
 const TOTAL = anyOf(raw`totalt?, totala, tot, summa, s a, sum,
   (?:total|slut|order|kop|faktura|kvitto)(?:summa|belopp|pris|kostnad|total|varde)(?:et|n)?`);
 /** Words that leave a total a total, unlike `arbete` in `Summa arbete`. */
 const FILLER = anyOf(raw`sek, kr, kronor, eur, usd, nok, dkk, gbp, in, din, er, grand, ordern?, kop,
-  belopp, pris, kostnad, amount, price, faktura, invoice, denna, st, artiklar, artikel, varor, vara,
+  belopp, pris, kostnad, amount, price, faktura, invoice, fakturans, denna, ar, st,
+  artiklar, artikel, varor, vara,
   items?, [a-z]`);
 const INCLUDING = anyOf('inkl, inklusive, incl, including, ink, med, with');
 const EXCLUDING = anyOf('exkl, exklusive, excl, excluding, ex, utan, fore, before, without');
@@ -74,7 +76,7 @@ const RULE_SOURCES: [AmountRole, string][] = [
   ['subtotal', raw`\b(?:fore|innan|before) (?:rabatt|discount|frakt)`],
   [
     'discount',
-    raw`^(?!.*\b(?:efter|after|inkl|exkl)\b).*(?:rabatt|discount|prisned|kupong|kampanj)`,
+    raw`^(?!.*\b(?:efter|after|inkl|exkl)\b).*(?:rabatt|rab\b|discount|prisned|kupong|kampanj)`,
   ],
   [
     'rounding',

@@ -10,7 +10,7 @@ const ITEM_HEADER =
   /\b(?:antal|ant|pris|apris|benamning|beskrivning|artikel\w*|artnr|produkt|qty|quantity|description|price)\b/;
 /** One column title of a header row whose titles are only a space apart. Shorter words are noise. */
 const COLUMN_TITLE =
-  /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp )?att \w+|(?:rot|rut) avdrag|\b(?!sek\b)\w{3,}/g;
+  /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp )?att \w+|(?:rot|rut|hus) avdr\w*|\b(?!sek\b)\w{3,}/g;
 
 const RATE_TITLE = /^(?:moms|vat) ?(?:%|sats)/;
 const MAX_LEAD_IN_LENGTH = 40;

@@ -14,6 +14,8 @@ const CREDIT_OFFER = /effektiv ranta|delbetal|kr ?\/ ?man\b/;
 /** Words between two amounts that leave the first one's label in force. */
 const CONNECTOR =
   /^(?:(?:kr|sek|eur|usd|st|av|pa|x|a|of|on|ger|tim|arbetskostnad\w*|inkl moms|[a-z])(?: |$))*$/;
+/** Labels that consist of connectors alone: `Inkl. moms`, `S:a` and `R.O.T.` */
+const SHORT_LABEL = /^(?:inkl moms|s a|r o t)$/;
 const VAT_QUALIFIER =
   /^ ?(?:kr|sek|:-)?\.? {0,2}\(?((?:in|ex)[kc]?l?[a-z]*\.? (?:moms|vat))\)?(?:[.,]|$)/;
 /** As in `Totalt (inkl. 399 kr moms) 1 995 kr`, where it separates a label from its amount. */
@@ -22,8 +24,14 @@ const VAT_LEAD_IN = /^(?:inkluderar|inklusive|varav|includes)$/;
 const MIN_TRAILING_LENGTH = ' moms'.length;
 const TRAILING_LABEL = /^ ?(?:kr|sek|:-)?\.? (?:i|in|som|avser) ([a-z -]{3,30})/;
 
+/** Consecutive tokens that share the label in front of the first. */
+interface TokenRun {
+  label: string;
+  tokens: AmountToken[];
+}
+
 function isBlankLabel(label: string): boolean {
-  return CONNECTOR.test(label) && label !== 'inkl moms';
+  return CONNECTOR.test(label) && !SHORT_LABEL.test(label);
 }
 
 /** Returns the nearest cell's words, since cells further left may belong to another column. */
@@ -55,9 +63,8 @@ function addTrailingWords(label: string, textAfter: string): string {
   return isReductionRole(trailingRole) || trailingRole === 'vat' ? trailingLabel : label;
 }
 
-/** Splits the line's tokens into runs that share the label in front of the first. */
-function groupByLabel(line: ReceiptLine): { label: string; tokens: AmountToken[] }[] {
-  const runs: { label: string; tokens: AmountToken[] }[] = [];
+function groupByLabel(line: ReceiptLine): TokenRun[] {
+  const runs: TokenRun[] = [];
   let labelStart = 0;
   const text = line.folded.replace(VAT_ASIDE, (aside) => ' inkl moms'.padEnd(aside.length, '#'));
   for (const token of findAmountTokens(text)) {
@@ -74,7 +81,7 @@ function groupByLabel(line: ReceiptLine): { label: string; tokens: AmountToken[]
 }
 
 /** Picks the amount that a label means in a row such as `ROT 30 % av 10 000,00  -3 000,00`. */
-function selectLabelledToken(label: string, tokens: AmountToken[]): AmountToken | undefined {
+function selectLabelledToken({ label, tokens }: TokenRun, text: string): AmountToken | undefined {
   const moneyTokens = tokens.filter((token) => !token.isBare);
   const role = moneyTokens.length > 1 ? classifyLabel(label) : 'item';
   if (role === 'vat' || isReductionRole(role)) {
@@ -84,7 +91,9 @@ function selectLabelledToken(label: string, tokens: AmountToken[]): AmountToken 
     );
     return share ?? tokens.at(-1);
   }
-  return moneyTokens.at(-1) ?? tokens.at(-1);
+  // In "Att betala 5 000 kr (4 000 kr + moms)" the last amount is an aside.
+  const mainTokens = moneyTokens.filter(({ start }) => text[start - 1] !== '(');
+  return mainTokens.at(-1) ?? moneyTokens.at(-1) ?? tokens.at(-1);
 }
 
 /** Finds a line's amounts and gives them the roles of the labels on that line. */
@@ -92,7 +101,7 @@ export function readAmountsWithLabels(line: ReceiptLine, lineIndex: number): Pri
   if (CREDIT_OFFER.test(line.folded)) return [];
   const amounts: PrintedAmount[] = [];
   for (const run of groupByLabel(line)) {
-    const labelledToken = selectLabelledToken(run.label, run.tokens);
+    const labelledToken = selectLabelledToken(run, line.folded);
     for (const token of run.tokens) {
       const { value, isNegative, isBare, start, end } = token;
       const isLabelled = token === labelledToken;

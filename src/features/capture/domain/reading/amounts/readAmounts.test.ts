@@ -50,6 +50,23 @@ describe('the total', () => {
     expect(reading.uncertainFields).toEqual(['amount']);
   });
 
+  it('has the öre that most figures agree on', () => {
+    const reading = readPrintedText([
+      'Spik 300,00',
+      'Skruv 47,50',
+      'Att betala 347,60',
+      'Kort 347,50',
+    ]);
+
+    expect(reading).toMatchObject({ amount: 34_750, uncertainFields: ['amount'] });
+  });
+
+  it('is marked when the VAT is more than a fifth of it', () => {
+    const reading = readPrintedText(['Summa 1 560,00', 'Varav moms 624,00', 'Att betala 1 560,00']);
+
+    expect(reading.uncertainFields).toContain('amount');
+  });
+
   it('is marked when it is not the sum of the items and nothing else confirms it', () => {
     const reading = readPrintedText(['Spik 100,00', 'Skruv 50,00', 'Totalt 750,00']);
 
@@ -143,6 +160,33 @@ describe('the ROT amount', () => {
       amount: 1_250_000,
       rotAmount: 300_000,
       uncertainFields: ['rotAmount'],
+    });
+  });
+
+  it('is offered, marked, when an invoice for labour has an unnamed deduction', () => {
+    const reading = readPrintedText([
+      'Arbete 20 000,00',
+      'Avdrag 30% -6 000,00',
+      'Att betala 14 000,00',
+    ]);
+
+    expect(reading).toMatchObject({
+      uncertainFields: ['amount', 'rotAmount'],
+      candidates: { amount: [2_000_000], rotAmount: [600_000] },
+    });
+  });
+
+  it('is marked when the VAT implies a reduction that no label names', () => {
+    const reading = readPrintedText([
+      'Tak 37 500,00',
+      'Xqzv -6 000,00',
+      'Att betala 31 500,00',
+      'Varav moms 7 500,00',
+    ]);
+
+    expect(reading).toMatchObject({
+      uncertainFields: ['amount', 'rotAmount'],
+      candidates: { rotAmount: [600_000] },
     });
   });
 

@@ -5,7 +5,12 @@ import type { ReceiptDocument } from '../firstDocument';
 import type { AmountRole } from './amountRoles';
 import { rankTotals, type TotalCandidate } from './crossCheck';
 import { selectAmountsInKronor } from './currency';
-import { isEqualWhenRounded, listValues, STANDARD_GROSS_PER_VAT, type PrintedAmount } from './printedAmount';
+import {
+  isEqualWhenRounded,
+  listValues,
+  STANDARD_GROSS_PER_VAT,
+  type PrintedAmount,
+} from './printedAmount';
 import { listReductions, type Reduction } from './reductions';
 import { readRefund } from './refund';
 
@@ -71,12 +76,20 @@ function readReduction(
   const [best] = ranking;
   const byWeight = [...reductions].sort((a, b) => b.weight - a.weight);
   const chosen = best?.reduction ?? byWeight[0] ?? NO_REDUCTION;
-  const isClearlyPrinted = byWeight.some((other) => other[kind] > 0 && other.weight > 0);
+  const isClearlyPrinted = byWeight.some(
+    (other) => other[kind] > 0 && other.weight > 0 && other.isPrinted,
+  );
   const isUnsupported =
     chosen[kind] > 0
       ? !(best && chosen.isPrinted && isConfirmed(best))
       : isClearlyPrinted && chosen.weight <= 0;
-  const isUncertain = isUnsupported || hasCloseRival(ranking, ({ reduction }) => reduction[kind]);
+  const isContradictedByVat =
+    !best?.matchesVat &&
+    ranking.some(({ matchesVat, reduction }) => matchesVat && reduction[kind] !== chosen[kind]);
+  const isUncertain =
+    isUnsupported ||
+    isContradictedByVat ||
+    hasCloseRival(ranking, ({ reduction }) => reduction[kind]);
   const plausibleValues = [...ranking.map(({ reduction }) => reduction), ...byWeight]
     .filter((reduction) => isUncertain || reduction.weight > 0)
     .map((reduction) => reduction[kind]);

@@ -14,12 +14,17 @@ const MAX_PRINTED_COUNT = 6;
 const MAX_PLAIN_LABEL_WORD_COUNT = 7;
 /** RUT and grön teknik are at most half of the cost, and so was ROT at its highest. */
 const MAX_REDUCTION_SHARE = 0.5;
+/** Nearly offsets the sum of the items, which agrees with a discount, so that the VAT decides. */
+const DEDUCTION_WEIGHT = 1;
+const MENTIONED_GAP_WEIGHT = -1;
 /** Just outweighs the payable amount that the gap explains, which offers the gap as a candidate. */
 const UNMENTIONED_GAP_WEIGHT = -4.5;
 /** A smaller gap is rounding. */
 const MIN_GAP = 1_000;
 const OTHER_WORK = /stadning|flyttstad|fonsterputs|snoskottning|solcell|laddbox|batterilag/;
 const CONDITIONAL = /\b(?:mojlig\w*|kan|om du|eventuell\w*|ev|vid|ej|inte|sjalv)\b/;
+const LABOUR = /arbet|mont(?:age|ering|or)|installation/;
+const DEDUCTION = /^(?:avdrag|avgar)\b/;
 const PER_BUYER = /kopare|sokande|pers|agare/;
 
 /** One way to read the document's reductions. */
@@ -28,7 +33,7 @@ export interface Reduction {
   other: number;
   /** How clearly the reduction is printed. Added to the score of the cross-check. */
   weight: number;
-  /** False for a difference between two totals that no label explains. */
+  /** False when no label names the figure as a reduction. */
   isPrinted: boolean;
 }
 
@@ -63,15 +68,14 @@ function listOptions(printedAmounts: PrintedAmount[]): Option[] {
 
 /** Differences between a total and a smaller payable amount, for when the label was not read. */
 function listUnexplainedGaps(amounts: readonly PrintedAmount[]): number[] {
-  const explained = listValues(
-    amounts,
-    'payment',
-    'discount',
-    'vat',
-    'rot',
-    'otherReduction',
-    'reduction',
-  );
+  const deductions = listValues(amounts, 'payment', 'discount');
+  const reductions = listValues(amounts, 'rot', 'otherReduction', 'reduction');
+  const explained = [
+    ...deductions,
+    ...reductions,
+    ...reductions.map((reduction) => reduction + sumAmounts(deductions)),
+    ...listValues(amounts, 'vat'),
+  ];
   const printedTotals = listValues(amounts, 'gross', 'total');
   const totalsFromVat = listValues(amounts, 'vat').map((vat) => vat * STANDARD_GROSS_PER_VAT);
   return (printedTotals.length > 0 ? printedTotals : totalsFromVat)
@@ -84,11 +88,20 @@ function listUnexplainedGaps(amounts: readonly PrintedAmount[]): number[] {
     .slice(0, MAX_PRINTED_COUNT);
 }
 
+/** On an invoice for labour, `Avgår 30 %` may be a reduction as well as a discount. */
+function listUnnamedDeductions(amounts: readonly PrintedAmount[], foldedText: string): Option[] {
+  if (!LABOUR.test(foldedText)) return [];
+  const deductions = amounts.filter(({ label }) => DEDUCTION.test(label));
+  return listValues(deductions, 'item').map((value) => ({ value, weight: DEDUCTION_WEIGHT }));
+}
+
 /** Tells the kind of a plain "Skattereduktion" from the rest of the document. */
-function isOtherReductionDocument(words: string): boolean {
-  const isRot = ROT_PATTERN.test(words);
-  const isOther = /\brut(?:avdrag|arbete|\b)|gron ?teknik|gront avdrag|hushallsarbete/.test(words);
-  return isRot === isOther ? OTHER_WORK.test(words) : isOther;
+function isOtherReductionDocument(foldedText: string): boolean {
+  const isRot = ROT_PATTERN.test(foldedText);
+  const isOther = /\brut(?:avdrag|arbete|\b)|gron ?teknik|gront avdrag|hushallsarbete/.test(
+    foldedText,
+  );
+  return isRot === isOther ? OTHER_WORK.test(foldedText) : isOther;
 }
 
 /** Lists every reading of the reductions, including that there is none. */
@@ -107,11 +120,14 @@ export function listReductions(amounts: readonly PrintedAmount[], foldedText: st
     })),
   );
   const isMentioned = printed.length > 0 || REDUCTION_PATTERN.test(foldedText);
-  const gaps = listUnexplainedGaps(amounts).map((gap) => ({
-    rot: isOtherByDefault ? 0 : gap,
-    other: isOtherByDefault ? gap : 0,
-    weight: isMentioned ? -1 : UNMENTIONED_GAP_WEIGHT,
+  const gapWeight = isMentioned ? MENTIONED_GAP_WEIGHT : UNMENTIONED_GAP_WEIGHT;
+  const gaps = listUnexplainedGaps(amounts).map((value) => ({ value, weight: gapWeight }));
+  const deductions = isMentioned ? [] : listUnnamedDeductions(amounts, foldedText);
+  const suspected = [...deductions, ...gaps].map(({ value, weight }) => ({
+    rot: isOtherByDefault ? 0 : value,
+    other: isOtherByDefault ? value : 0,
+    weight,
     isPrinted: false,
   }));
-  return [...readings, ...gaps];
+  return [...readings, ...suspected];
 }

@@ -32,6 +32,23 @@ describe('the company', () => {
     expect(reading.company).toBe('Rusta Upp Bygg AB');
   });
 
+  it("is not a chain without a known org.nr whose name begins the seller's", () => {
+    expect(readPrintedText(['Beijer Måleri AB']).company).toBe('Beijer Måleri AB');
+  });
+
+  it('is marked, and offers the logo, when the legal name below it differs', () => {
+    const reading = readPrintedText(['Provkiosken', 'Provhandel Syd AB', 'Org.nr 559900-0014']);
+
+    expect(reading).toMatchObject({
+      uncertainFields: ['company'],
+      candidates: { company: ['Provkiosken'] },
+    });
+  });
+
+  it('is not a run of OCR noise that ends in a legal form', () => {
+    expect(readPrintedText(['Provbutiken', 'SE fa AS']).company).toBe('Provbutiken');
+  });
+
   it('is the known company with the same org.nr', () => {
     const knownCompanies = [{ name: 'Takfirman', orgNumber: '5599000014' }];
 

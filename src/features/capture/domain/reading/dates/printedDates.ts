@@ -39,7 +39,8 @@ function getRoleFromAbove(
   token: DateToken,
   tokens: DateToken[],
 ): DateRole {
-  const hasOwnDate = LABELLED_NUMBER.test(header.folded) || findDateTokens(header.folded).length > 0;
+  const hasOwnDate =
+    LABELLED_NUMBER.test(header.folded) || findDateTokens(header.folded).length > 0;
   const titles = hasOwnDate ? [] : (normalizeLabel(header.folded).match(DATE_TITLE) ?? []);
   const dates = tokens.filter(({ needsContext }) => !needsContext);
   const roleByOrder = classifyDateLabel(titles[dates.indexOf(token)] ?? '');

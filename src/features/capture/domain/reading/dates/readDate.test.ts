@@ -77,4 +77,10 @@ describe('a two-digit year', () => {
 
     expect(reading).toMatchObject({ date: '2020-04-26', uncertainFields: [] });
   });
+
+  it('is marked when it comes from an item row below an unreadable invoice date', () => {
+    const reading = readPrintedText(['Fakturadatum 2025-88-31', '2025-08-04 Container 1 200,00']);
+
+    expect(reading.uncertainFields).toEqual(['date']);
+  });
 });
