@@ -191,6 +191,19 @@ describe('the review', () => {
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
+  it('asks before one answer replaces several earlier ones', async () => {
+    await openSale(
+      await createSaleDevice({ entries: [{ replacementCost: 0 }, { replacementCost: 0 }] }),
+    );
+    await pressButton(/^Review/);
+    await selectOption(/^Answered/);
+
+    await pressButton(/^Apply to all/);
+    await pressButton(/same standard/);
+
+    expect(screen.getByText('Replace 2 earlier answers?')).toBeVisible();
+  });
+
   it('links a refund to its purchase', async () => {
     const device = await createSaleDevice({
       entries: [

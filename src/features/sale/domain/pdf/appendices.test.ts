@@ -51,7 +51,9 @@ describe('the volumes', () => {
   it('start with no empty one when the first file exceeds the limit', () => {
     const largeFile = buildAttachment('large', { byteCount: MAX_VOLUME_BYTES + 1 });
 
-    expect(planVolumes([{ ...appendices[0]!, attachments: [largeFile] }], () => true)).toHaveLength(1);
+    expect(planVolumes([{ ...appendices[0]!, attachments: [largeFile] }], () => true)).toHaveLength(
+      1,
+    );
   });
 
   it('reserve no space for missing files', () => {

@@ -7,6 +7,7 @@ import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { Footer, FooterCaption } from '@/components/Footer';
 import { useAction } from '@/components/hooks/useAction';
+import { useDialogs } from '@/components/hooks/useDialogs';
 import { useSheet } from '@/components/hooks/useSheet';
 import { Note } from '@/components/Note';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -28,10 +29,17 @@ export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number
   const ledger = useLedger();
   const home = useCurrentHome();
   const sheet = useSheet();
+  const { askConfirmation } = useDialogs();
   const questions = useLedgerQuery(loadReviewQuestions, home, saleYear);
   const [showsAnswered, setShowsAnswered] = useState(false);
   const [askedQuestions, setAskedQuestions] = useState<readonly ReviewQuestion[]>([]);
-  const save = useAction((targets: readonly ReviewQuestion[], answer: ReviewAnswer) => {
+  const save = useAction(async (targets: readonly ReviewQuestion[], answer: ReviewAnswer) => {
+    const confirmation = {
+      title: t('sale.review.replaceTitle', { number: targets.length }),
+      confirmLabel: t('sale.review.replace'),
+      isDestructive: true,
+    };
+    if (showsAnswered && targets.length > 1 && !(await askConfirmation(confirmation))) return;
     const entryIds = targets.map(({ entry }) => entry.id);
     saveReviewAnswer(ledger, home.id, entryIds, answer);
     sheet.close();

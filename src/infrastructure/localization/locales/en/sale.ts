@@ -179,6 +179,8 @@ export default {
     doneMessage: 'The estimate rests on your answers, and you can change them at any time.',
     noAnswers: 'Your answers appear here.',
     noProject: 'No project',
+    replaceTitle: 'Replace %{number} earlier answers?',
+    replace: 'Replace',
     applyToAll: 'Apply to all',
     applyToKind: 'One answer for all %{number}',
     condition: {

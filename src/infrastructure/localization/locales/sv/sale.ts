@@ -181,6 +181,8 @@ export default {
     doneMessage: 'Uppskattningen bygger på dina svar, och du kan ändra dem när du vill.',
     noAnswers: 'Dina svar visas här.',
     noProject: 'Utan projekt',
+    replaceTitle: 'Vill du ersätta %{number} tidigare svar?',
+    replace: 'Ersätt',
     applyToAll: 'Svara för alla',
     applyToKind: 'Samma svar för alla %{number}',
     condition: {
