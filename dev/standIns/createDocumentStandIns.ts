@@ -1,7 +1,7 @@
 import type { DocumentServices } from '@/infrastructure/services/documentServices';
 
 import { FramePdfViewer } from './FramePdfViewer';
-import { printPlainPdf } from './printPlainPdf';
+import { printRasterPdf } from './printRasterPdf';
 
 /** Stands in for the share sheet with a download. */
 async function downloadFile(uri: string): Promise<void> {
@@ -9,5 +9,5 @@ async function downloadFile(uri: string): Promise<void> {
 }
 
 export function createDocumentStandIns(): DocumentServices {
-  return { printPdf: printPlainPdf, PdfViewer: FramePdfViewer, shareFile: downloadFile };
+  return { printPdf: printRasterPdf, PdfViewer: FramePdfViewer, shareFile: downloadFile };
 }

@@ -1,8 +1,8 @@
 import type { CoreServices } from '@/infrastructure/services/coreServices';
 import type { DocumentServices } from '@/infrastructure/services/documentServices';
-import { printPlainPdf } from '@dev/standIns/printPlainPdf';
 
 import { FakePdfViewer } from './FakePdfViewer';
+import { printPlainPdf } from './printPlainPdf';
 
 interface DocumentFakes extends DocumentServices {
   /** What the share sheet was given, in order. */

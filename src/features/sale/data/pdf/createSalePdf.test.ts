@@ -1,6 +1,6 @@
 import type { Attachment, Entry, Home } from '@/ledger/records';
 import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
-import { printPlainPdf } from '@dev/standIns/printPlainPdf';
+import { printPlainPdf } from '@test/fakes/printPlainPdf';
 import { createStorageServices, createTestLedger } from '@test/createTestLedger';
 import { addAttachment, addEntry, addHome, ANNA, buildHome, ERIK } from '@test/factories';
 import { extractPageTexts, printWithChromium } from '@test/sale/pdfTools';

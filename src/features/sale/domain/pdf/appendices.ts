@@ -1,6 +1,7 @@
 import type { Attachment } from '@/ledger/records';
 import { groupBy } from '@/lib/groupBy';
 import { formatMoney } from '@/lib/money';
+import { splitBySize } from '@/lib/splitBySize';
 
 import type { SaleEstimate } from '../calculateSaleEstimate';
 import type { CostDeduction } from '../costDeduction';
@@ -65,19 +66,10 @@ export function planVolumes(
   appendices: readonly Appendix[],
   isAvailable: (attachment: Attachment) => boolean,
 ): AppendixFile[][] {
-  const volumes: AppendixFile[][] = [[]];
-  let volumeByteCount = 0;
-  for (const appendix of appendices) {
-    for (const attachment of appendix.attachments) {
-      const byteCount = isAvailable(attachment) ? attachment.byteCount : 0;
-      const isFull = volumeByteCount + byteCount > MAX_VOLUME_BYTES;
-      if (isFull && volumeByteCount > 0 && byteCount > 0) {
-        volumes.push([]);
-        volumeByteCount = 0;
-      }
-      volumes.at(-1)?.push({ appendix, attachment });
-      volumeByteCount += byteCount;
-    }
-  }
-  return volumes;
+  const files = appendices.flatMap((appendix) =>
+    appendix.attachments.map((attachment) => ({ appendix, attachment })),
+  );
+  const getByteCount = ({ attachment }: AppendixFile): number =>
+    isAvailable(attachment) ? attachment.byteCount : 0;
+  return splitBySize(files, getByteCount, MAX_VOLUME_BYTES);
 }
