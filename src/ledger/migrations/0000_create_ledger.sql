@@ -18,7 +18,7 @@ CREATE TABLE `attachments` (
 	PRIMARY KEY(`homeId`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `attachmentsByChangeSequence` ON `attachments` (`homeId`,`changeSequence`);--> statement-breakpoint
+CREATE INDEX `attachmentsByChangeSequence` ON `attachments` (`homeId`,`changeSequence`,`changeSource`);--> statement-breakpoint
 CREATE INDEX `attachmentsByEntry` ON `attachments` (`homeId`,`entryId`,`deletedAt`);--> statement-breakpoint
 CREATE INDEX `attachmentsByLocalPath` ON `attachments` (`localPath`);--> statement-breakpoint
 CREATE TABLE `entries` (
@@ -61,8 +61,8 @@ CREATE TABLE `entries` (
 	PRIMARY KEY(`homeId`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `entriesByChangeSequence` ON `entries` (`homeId`,`changeSequence`);--> statement-breakpoint
-CREATE INDEX `entriesByDate` ON `entries` (`homeId`,`deletedAt`,`date`,"datePrecision" desc,`createdAt`,`id`,`amount`,`rotAmount`,`otherReductionAmount`,`roomId`,`projectId`,`companyId`,`partId`,`status`,`importBatchId`,`distinctEntryIds`);--> statement-breakpoint
+CREATE INDEX `entriesByChangeSequence` ON `entries` (`homeId`,`changeSequence`,`changeSource`);--> statement-breakpoint
+CREATE INDEX `entriesByDate` ON `entries` (`homeId`,`deletedAt`,`date`,"datePrecision" desc,`createdAt`,`id`,`amount`,`rotAmount`,`otherReductionAmount`,`roomId`,`projectId`,`companyId`,`partId`,`status`,`importBatchId`,`distinctEntryIds`,`excludedAmount`,`deductionClass`,`replacementCost`,`conditionAtPurchase`,`conditionAtSale`,`isSuperseded`,`refundOfEntryId`,`isMaintenanceOnly`,`payments`,`importKey`,`fingerprint`,`description`);--> statement-breakpoint
 CREATE TABLE `entryVersions` (
 	`homeId` text NOT NULL,
 	`entryId` text NOT NULL,

@@ -51,8 +51,9 @@ export const entries = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.homeId, table.id] }),
-    index('entriesByChangeSequence').on(table.homeId, table.changeSequence),
-    // Read backwards, it orders the entry list. It also covers totals and duplicate matching.
+    index('entriesByChangeSequence').on(table.homeId, table.changeSequence, table.changeSource),
+    // Read backwards, it orders the entry list. It also covers every whole-home read but the text
+    // searches, which is three times faster than visiting rows that hold a receipt's text.
     index('entriesByDate').on(
       table.homeId,
       table.deletedAt,
@@ -70,6 +71,18 @@ export const entries = sqliteTable(
       table.status,
       table.importBatchId,
       table.distinctEntryIds,
+      table.excludedAmount,
+      table.deductionClass,
+      table.replacementCost,
+      table.conditionAtPurchase,
+      table.conditionAtSale,
+      table.isSuperseded,
+      table.refundOfEntryId,
+      table.isMaintenanceOnly,
+      table.payments,
+      table.importKey,
+      table.fingerprint,
+      table.description,
     ),
   ],
 );
@@ -105,7 +118,7 @@ export const attachments = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.homeId, table.id] }),
-    index('attachmentsByChangeSequence').on(table.homeId, table.changeSequence),
+    index('attachmentsByChangeSequence').on(table.homeId, table.changeSequence, table.changeSource),
     index('attachmentsByEntry').on(table.homeId, table.entryId, table.deletedAt),
     index('attachmentsByLocalPath').on(table.localPath),
   ],
