@@ -3,16 +3,16 @@ import type en from '../en/attachments';
 export default {
   add: 'Lägg till bilaga',
   addFirst: 'Lägg till kvitto',
-  addFirstHint: 'Ett foto eller en pdf',
+  addFirstHint: 'Ett foto eller en PDF',
   none: 'Ingen bilaga',
   position: 'Bilaga %{number} av %{total}',
   source: {
     camera: 'Ta ett foto',
     cameraHint: 'Kvitto eller faktura på papper',
     library: 'Välj från Bilder',
-    libraryHint: 'Ett foto eller en skärmbild',
+    libraryHint: 'Ett foto eller en skärmavbild',
     files: 'Välj en fil',
-    filesHint: 'En pdf eller bild i Filer',
+    filesHint: 'En PDF eller bild i Filer',
   },
   viewer: {
     photo: 'Foto',
@@ -45,10 +45,10 @@ export default {
       other: 'De andra %{count} filerna sparades.',
     },
     locked:
-      'Pdf-filen är låst med lösenord. Öppna den i Filer, spara en olåst kopia eller ta en skärmbild och lägg till den.',
+      'PDF-filen är låst med lösenord. Öppna den i Filer, spara en olåst kopia eller ta en skärmavbild och lägg till den.',
     damaged: 'Filen är skadad och går inte att öppna. Hämta den igen eller be om en ny kopia.',
     tooLarge: 'Filen är större än 25 MB. Spara en mindre kopia eller fotografera sidorna.',
-    tooManyPages: 'Pdf-filen har fler än 100 sidor. Spara en kopia med bara de sidor du behöver.',
-    unsupported: 'Den här filtypen stöds inte. Använd en pdf eller en bild.',
+    tooManyPages: 'PDF-filen har fler än 100 sidor. Spara en kopia med bara de sidor du behöver.',
+    unsupported: 'Den här filtypen stöds inte. Använd en PDF eller en bild.',
   },
 } satisfies typeof en;

@@ -47,7 +47,7 @@ export default {
     title: 'Lägg till i Stomme',
     fileCount: { one: '1 fil mottagen', other: '%{count} filer mottagna' },
     unnamedFile: 'Delad fil',
-    type: { pdf: 'Pdf-dokument', image: 'Bild', spreadsheet: 'Kalkylblad', unknown: 'Fil' },
+    type: { pdf: 'PDF-dokument', image: 'Bild', spreadsheet: 'Kalkylblad', unknown: 'Fil' },
     home: 'Sparas i',
     changeHome: 'Byt',
     chooseHome: 'Välj bostad',

@@ -11,7 +11,7 @@ export default {
   empty: {
     title: 'Inga utgifter än',
     message: 'Här samlas alla kvitton som du sparar, månad för månad.',
-    capture: 'Fotografera ett kvitto',
+    capture: 'Fota ett kvitto',
   },
   emptyList: {
     title: 'Inga utgifter här',

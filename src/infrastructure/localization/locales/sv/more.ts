@@ -16,7 +16,7 @@ export default {
   importHistory: 'Tidigare importer',
   export: 'Exportera',
   restore: 'Återställ från export',
-  sync: 'Synkronisering',
+  sync: 'Synkning',
   recentlyDeleted: 'Senast raderade',
   app: 'Stomme',
   help: 'Vad får jag dra av?',
