@@ -17,4 +17,3 @@ export function useLinkingOptions(): Omit<LinkingOptions<ParamListBase>, 'config
     getActionFromState: (state) => CommonActions.reset(state),
   };
 }
-
