@@ -1,9 +1,9 @@
 import { type CSSProperties, type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { createSwitchGroups } from './createSwitchGroups';
 import type { SharingStandIns } from '../standIns/createSharingStandIns';
 import type { SyncStandIns } from '../standIns/createSyncStandIns';
-import { createSwitchGroups } from './createSwitchGroups';
 
 const MIN_WINDOW_WIDTH = 700;
 

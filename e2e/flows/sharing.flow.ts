@@ -1,8 +1,8 @@
 /** Two apps and the real server. Run it through scripts/withServer.ts. */
 import { type Browser, expect, type Page, test } from '@playwright/test';
 
-import type { SyncStandIns } from '@dev/standIns/createSyncStandIns';
 import { setLanguage } from '@/infrastructure/localization/translate';
+import type { SyncStandIns } from '@dev/standIns/createSyncStandIns';
 
 import { goBack, openPreview, openTab, pressButton } from '../preview';
 import { openSharing, pasteInvitation, pressDialogButton, readSharedMessage } from '../sharing';

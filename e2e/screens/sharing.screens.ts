@@ -1,14 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import type { PurchaseSwitches } from '@dev/standIns/createMemoryPurchase';
-import type { SharingStandIns } from '@dev/standIns/createSharingStandIns';
-import type { SyncStandIns } from '@dev/standIns/createSyncStandIns';
-import type { ServerSwitches } from '@dev/standIns/server/createMemoryServer';
 import { formatInvitationLink } from '@/features/sharing/domain/invitation';
 import type { IssuedToken } from '@/infrastructure/api/createApiClient';
 import { t } from '@/infrastructure/localization/translate';
 import { HOME_DEFAULTS } from '@/ledger/recordDefaults';
 import { SCHEMA_VERSION } from '@/ledger/records';
+import type { PurchaseSwitches } from '@dev/standIns/createMemoryPurchase';
+import type { SharingStandIns } from '@dev/standIns/createSharingStandIns';
+import type { SyncStandIns } from '@dev/standIns/createSyncStandIns';
+import type { ServerSwitches } from '@dev/standIns/server/createMemoryServer';
 
 import { goBack, openPreview, pressButton, test } from '../preview';
 import { openSharing, pasteInvitation, pressDialogButton, readSharedMessage } from '../sharing';

@@ -1,5 +1,5 @@
-import { createMemoryPurchase, type MemoryPurchase } from '@dev/standIns/createMemoryPurchase';
 import type { SharingServices } from '@/infrastructure/services/sharingServices';
+import { createMemoryPurchase, type MemoryPurchase } from '@dev/standIns/createMemoryPurchase';
 
 export interface SharingFakes extends SharingServices {
   purchase: MemoryPurchase;

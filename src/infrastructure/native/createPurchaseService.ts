@@ -1,6 +1,6 @@
-import type { StorePurchaseModule } from '../../../modules/store-purchase';
 import { TaskCancelledError } from '@/lib/task';
 
+import type { StorePurchaseModule } from '../../../modules/store-purchase';
 import type { PurchaseService, PurchaseState } from '../services/sharingServices';
 
 const PRODUCT_ID = 'se.stomme.app.household';

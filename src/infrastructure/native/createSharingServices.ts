@@ -1,10 +1,9 @@
 import { addEventListener as addLinkListener, getLinkingURL } from 'expo-linking';
 import { Share } from 'react-native';
 
-import { StorePurchase } from '../../../modules/store-purchase';
-
-import type { SharingServices } from '../services/sharingServices';
 import { createPurchaseService } from './createPurchaseService';
+import { StorePurchase } from '../../../modules/store-purchase';
+import type { SharingServices } from '../services/sharingServices';
 
 export function createSharingServices(): SharingServices {
   return {

@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 
-import { createSyncDevice, listDescriptions, syncDevices } from '@test/createSyncDevice';
-import { addEntry } from '@test/factories';
-import { createInvitedHome, inviteErik, revokeMembers } from '@test/sharing/createInvitedHome';
 import { listHomes } from '@/features/homes/data/listHomes';
 import { findSharedHomeId } from '@/features/sync/data/shareState';
 import { ServerUnreachableError } from '@/infrastructure/api/apiErrors';
 import type { Database } from '@/ledger/database';
 import { BACKGROUND_TASK } from '@/lib/task';
+import { createSyncDevice, listDescriptions, syncDevices } from '@test/createSyncDevice';
+import { addEntry } from '@test/factories';
+import { createInvitedHome, inviteErik, revokeMembers } from '@test/sharing/createInvitedHome';
 
 import { InvitationMismatchError, joinHome } from './joinHome';
 

@@ -1,3 +1,4 @@
+import { BACKGROUND_TASK } from '@/lib/task';
 import {
   createSyncDevice,
   listDescriptions,
@@ -6,7 +7,6 @@ import {
 } from '@test/createSyncDevice';
 import { addAttachment, addEntry } from '@test/factories';
 import { createInvitedHome } from '@test/sharing/createInvitedHome';
-import { BACKGROUND_TASK } from '@/lib/task';
 
 import { joinHome } from './joinHome';
 import { prepareDisconnect } from './prepareDisconnect';

@@ -1,5 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { listHomes } from '@/features/homes/data/listHomes';
+import { connectShare } from '@/features/sync/data/shareState';
+import { BACKGROUND_TASK } from '@/lib/task';
 import { advanceSync } from '@test/advanceSync';
 import { addMember, createSyncDevice, listDescriptions, shareHome } from '@test/createSyncDevice';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
@@ -14,9 +17,6 @@ import {
 } from '@test/renderApp';
 import { createInvitedHome } from '@test/sharing/createInvitedHome';
 import { openSharing } from '@test/sharing/openSharing';
-import { listHomes } from '@/features/homes/data/listHomes';
-import { connectShare } from '@/features/sync/data/shareState';
-import { BACKGROUND_TASK } from '@/lib/task';
 
 import { joinHome } from '../data/joinHome';
 import { formatInvitationLink } from '../domain/invitation';

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { listHomes } from '@/features/homes/data/listHomes';
+import { findShare } from '@/features/sync/data/shareState';
 import { advanceSync } from '@test/advanceSync';
 import {
   addMember,
@@ -12,8 +14,6 @@ import { createTestDevice } from '@test/createTestDevice';
 import { addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { enterText, pressButton, pressDialogButton } from '@test/renderApp';
 import { openSharing } from '@test/sharing/openSharing';
-import { listHomes } from '@/features/homes/data/listHomes';
-import { findShare } from '@/features/sync/data/shareState';
 
 import { parseInvitation } from '../domain/invitation';
 

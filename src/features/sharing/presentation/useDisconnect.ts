@@ -1,12 +1,12 @@
+import { useAction } from '@/components/hooks/useAction';
 import { useDialogs } from '@/components/hooks/useDialogs';
 import type { Task } from '@/components/hooks/useTask';
-import { useAction } from '@/components/hooks/useAction';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { useSyncEngine } from '@/features/sync/presentation/SyncProvider';
 import { t } from '@/infrastructure/localization/translate';
 
-import { prepareDisconnect } from '../data/prepareDisconnect';
 import { useServerTask } from './useServerTask';
+import { prepareDisconnect } from '../data/prepareDisconnect';
 
 /** Confirms, fetches what only the server has, warns if that fails, and then calls `disconnect`. */
 export function useDisconnect(

@@ -10,8 +10,8 @@ import { formatTimestamp } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 
-import type { IssuedInvitation } from '../../data/createInvitation';
 import { InviteForm } from './InviteForm';
+import type { IssuedInvitation } from '../../data/createInvitation';
 
 export function InviteScreen(): ReactElement {
   const navigation = useNavigation();

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { useHomeSelection } from '@/features/homes/presentation/CurrentHomeProvider';
 
-import { formatInvitationLink, type Invitation, parseInvitation } from '../../domain/invitation';
 import { JoinConfirmation } from './JoinConfirmation';
 import { OwnerChoice } from './OwnerChoice';
 import { PasteForm } from './PasteForm';
+import { formatInvitationLink, type Invitation, parseInvitation } from '../../domain/invitation';
 
 /** The params are the unchecked segments of a link. Without them, the user pastes one. */
 type JoinScreenProps = StaticScreenProps<Partial<Invitation> | undefined>;
