@@ -37,7 +37,8 @@ export const RootStack = createNativeStackNavigator({
     },
   }),
   screens: {
-    Tabs: { screen: Tabs, options: { headerShown: false } },
+    // iOS shows the title in the back button's menu, and VoiceOver reads it.
+    Tabs: { screen: Tabs, options: { headerShown: false, title: 'Stomme' } },
     ...homeScreens,
     ...entryListScreens,
     ...entryFormScreens,

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card, RowGroup } from '@/components/Card';
@@ -29,6 +29,11 @@ const PREVIOUS_STEPS = {
 export function DeductionHelper({ onDone }: { onDone: () => void }): ReactElement {
   const { form } = useEntryForm();
   const [step, setStep] = useState<Step>('improvement');
+  const question = t(`entryForm.deduction.${step}Question`);
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(question);
+  }, [question]);
 
   function finish(deductionClass: ChosenClass, replacementCost?: string): void {
     const keptCost = deductionClass === 'improvement' ? form.getValues('replacementCost') : '';
@@ -71,8 +76,8 @@ export function DeductionHelper({ onDone }: { onDone: () => void }): ReactElemen
   return (
     <>
       <Card>
-        <View accessible aria-live="polite" style={styles.question}>
-          <Text variant="strong">{t(`entryForm.deduction.${step}Question`)}</Text>
+        <View accessible style={styles.question}>
+          <Text variant="strong">{question}</Text>
           <Text variant="small" color="secondaryText">
             {t(`entryForm.deduction.${step}Examples`)}
           </Text>
