@@ -4,10 +4,10 @@ import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Alert } from 'react-native';
 
-import type { CoreServices, Dialog } from '../services/coreServices';
 import { createFileStore } from './createFileStore';
 import { NativeDatePicker } from './NativeDatePicker';
 import { openDatabase } from './openDatabase';
+import type { CoreServices, Dialog } from '../services/coreServices';
 
 function showDialog<Value>({ title, message, buttons }: Dialog<Value>): Promise<Value> {
   return new Promise((resolve) => {

@@ -2,8 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { describeError } from '@/components/describeError';
 
-import { t } from '../localization/translate';
 import { createFileStore } from './createFileStore';
+import { t } from '../localization/translate';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 

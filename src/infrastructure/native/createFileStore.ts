@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStore } from '../services/coreServices';
 import { classifyWriteError } from './classifyWriteError';
+import type { FileStore } from '../services/coreServices';
 
 /** In `Documents`, which iOS backs up and never clears. */
 const attachmentDirectory = new Directory(Paths.document, 'attachments');
