@@ -6,7 +6,11 @@ import { getHomeState } from '@/ledger/homeState';
 import { deletedHomes } from '@/ledger/schema/homeTables';
 
 function isRestorable(database: Database, homeId: string): boolean {
-  const deletion = database.select().from(deletedHomes).where(eq(deletedHomes.homeId, homeId)).get();
+  const deletion = database
+    .select()
+    .from(deletedHomes)
+    .where(eq(deletedHomes.homeId, homeId))
+    .get();
   return deletion === undefined && !getHomeState(database, homeId).isReadOnly;
 }
 

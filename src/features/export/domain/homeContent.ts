@@ -1,4 +1,4 @@
-import type { Entity, Entry, Home, LedgerRecord, RecordType } from '@/ledger/records';
+import type { Entity, Entry, Home, LedgerRecord, RecordData, RecordType } from '@/ledger/records';
 
 /** One home at one moment. */
 export interface HomeContent {
@@ -13,7 +13,7 @@ export function listLiveEntities<Type extends RecordType>(
 ): Entity<Type>[] {
   return records
     .filter((record) => record.type === type && record.deletedAt === null)
-    .map((record) => ({ ...record.data, id: record.id }) as Entity<Type>);
+    .map((record) => ({ ...(record.data as RecordData<Type>), id: record.id }));
 }
 
 /** Orders entries by date, with the undated ones last. */

@@ -34,8 +34,11 @@ export function formatEntriesCsv(rows: readonly EntryRow[]): string {
     ['Avdragstyp', (row) => CLASS_NAMES[row.entry.deductionClass]],
     ['Betalare', describePayers],
     ['Byggdel', ({ entry }) => entry.partId && PART_NAMES[entry.partId]],
-    ['Annat stöd', ({ entry }) => createReductionCell(entry, entry.otherReductionAmount)],
-    ['Undantagen del', ({ entry }) => createReductionCell(entry, entry.excludedAmount)],
+    [
+      'Andra avdrag och bidrag',
+      ({ entry }) => createReductionCell(entry, entry.otherReductionAmount),
+    ],
+    ['Hör inte till bostaden', ({ entry }) => createReductionCell(entry, entry.excludedAmount)],
     ['Utgift nr', (row) => row.number],
     ['Återbetalning av nr', (row) => row.purchaseNumber],
     ['Kvitto', (row) => row.attachmentPaths.join(' | ')],
