@@ -1,16 +1,41 @@
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 
+import { formatLedgerFile } from '@/features/export/domain/ledgerFile';
 import { t } from '@/infrastructure/localization/translate';
+import type { LedgerRecord } from '@/ledger/records';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
-import {
-  addHomeWithReceipts,
-  createExportDevice,
-  exportZips,
-  RECEIPT_BYTE_COUNT,
-} from '@test/export/exportDevice';
+import { createStorageServices } from '@test/createTestLedger';
+import { createZip, unzip } from '@test/export/zipFiles';
 
 import { openPreview, openTab, pressButton, test } from '../preview';
 import { captureScreen } from './captureScreen';
+
+const SAMPLE_ZIP = { name: 'Stomme.zip', bytes: readFileSync('test/fixtures/formats/export-v1.zip') };
+
+/** The sample export without its attachments, except for two that need a volume each. */
+async function createLargeIncompleteZip(): Promise<FileContent> {
+  const { computeSha256 } = createStorageServices();
+  const sampleFiles = await unzip(SAMPLE_ZIP);
+  const { content } = JSON.parse(new TextDecoder().decode(sampleFiles['ledger.json']));
+  const records: LedgerRecord[] = content.records;
+  const attachments = records.filter((record) => record.type === 'attachment');
+  const bytes = new Uint8Array(13_000_000);
+  const largeFile = { sha256: await computeSha256(bytes), byteCount: bytes.length };
+  for (const { data } of attachments.slice(0, 2)) Object.assign(data, largeFile);
+  return createZip({ 'ledger.json': await formatLedgerFile(content, computeSha256), large: bytes });
+}
+
+/** Keeps a task in progress by holding back its digests. Returns a function that releases them. */
+async function holdDigests(page: Page): Promise<() => Promise<void>> {
+  await page.evaluate(() => {
+    const digest = crypto.subtle.digest.bind(crypto.subtle);
+    const release = new Promise((resolve) => window.addEventListener('releaseDigest', resolve));
+    crypto.subtle.digest = (...args) => release.then(() => digest(...args));
+  });
+  return () => page.evaluate(() => void window.dispatchEvent(new Event('releaseDigest')));
+}
 
 async function openFromMore(page: Page, scenario: string, label: string): Promise<void> {
   await openPreview(page, `scenario=${scenario}`);
@@ -32,7 +57,10 @@ async function pickZips(page: Page, label: string, zips: FileContent[]): Promise
 test('export', async ({ page }) => {
   await openFromMore(page, 'readOnly', t('more.export'));
   await captureScreen(page, 'export');
+  const releaseDigests = await holdDigests(page);
   await pressButton(page, t('export.zip.title'));
+  await captureScreen(page, 'export-progress');
+  await releaseDigests();
   await page.getByText(t('export.result.title')).waitFor({ timeout: 60_000 });
   await captureScreen(page, 'export-ready');
   await pressButton(page, t('export.result.save', { count: 1 }));
@@ -50,12 +78,6 @@ test('export with long content', async ({ page }) => {
 });
 
 test('restore', async ({ page }) => {
-  const oldPhone = await createExportDevice();
-  const zips = await exportZips(
-    oldPhone,
-    await addHomeWithReceipts(oldPhone, 3),
-    RECEIPT_BYTE_COUNT,
-  );
   await openFromMore(page, 'empty', t('more.restore'));
   await captureScreen(page, 'restore');
 
@@ -63,11 +85,15 @@ test('restore', async ({ page }) => {
   await page.getByText(t('export.restore.refused')).waitFor();
   await captureScreen(page, 'restore-refused');
 
-  await pickZips(page, t('export.restore.pick'), zips);
+  const releaseDigests = await holdDigests(page);
+  await pickZips(page, t('export.restore.pick'), [SAMPLE_ZIP]);
+  await page.getByRole('progressbar', { name: t('export.restore.inspecting') }).waitFor();
+  await captureScreen(page, 'restore-inspecting');
+  await releaseDigests();
   await page.getByText(t('export.restore.exportedAt')).waitFor();
   await captureScreen(page, 'restore-preview');
 
-  await pickZips(page, t('export.restore.pickAgain'), zips.slice(0, 1));
+  await pickZips(page, t('export.restore.pickAgain'), [await createLargeIncompleteZip()]);
   await page.getByText(t('export.missingCount', { count: 2 })).waitFor();
   await captureScreen(page, 'restore-missing');
 
@@ -80,5 +106,5 @@ test('restore', async ({ page }) => {
   await pressButton(page, new RegExp(`^${t('more.export')}$`));
   await pressButton(page, t('export.zip.title'));
   await page.getByText(t('export.result.title')).waitFor({ timeout: 60_000 });
-  await captureScreen(page, 'export-missing');
+  await captureScreen(page, 'export-volumes-and-missing');
 });

@@ -8,8 +8,8 @@ import {
   type ExportDevice,
   exportZips,
   RECEIPT_BYTE_COUNT,
-  unzip,
 } from '@test/export/exportDevice';
+import { unzip } from '@test/export/zipFiles';
 import { addAttachment, addEntry, addHome } from '@test/factories';
 
 import { createZipExport, type ExportServices } from './createZipExport';

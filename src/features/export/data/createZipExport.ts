@@ -8,6 +8,7 @@ import { splitBySize } from '@/lib/splitBySize';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
 import { loadHomeContent } from './loadHomeContent';
+import type { ZipSource } from './writeZip';
 import { nameAttachments, type NamedAttachment } from '../domain/attachmentNames';
 import { formatCsvFiles } from '../domain/csv/formatCsvFiles';
 import { createExportStem, createVolumeName, LEDGER_FILE_NAME } from '../domain/fileNames';
@@ -32,13 +33,13 @@ export interface ZipExport {
   missingPaths: string[];
 }
 
-interface SourceFile extends NamedAttachment {
-  uri: string;
+interface SourceFile extends ZipSource {
+  attachmentId: string;
 }
 
 /** Bounds the memory that building a volume takes, which is about twice its size. */
-const MAX_VOLUME_BYTES = 40 * BYTES_PER_MEGABYTE;
-const PROGRESS = { downloaded: 0.2, verified: 0.3, ledgerZipped: 0.35 };
+const MAX_VOLUME_BYTES = 25 * BYTES_PER_MEGABYTE;
+const PROGRESS = { downloaded: 0.2, verified: 0.3, textsZipped: 0.35 };
 
 /** Leaves out a file that no longer matches its digest, since restore would refuse its volume. */
 async function listIntactFiles(
@@ -51,8 +52,10 @@ async function listIntactFiles(
     await advanceTask(task, index / attachments.length);
     const uri = files.findAttachmentUri(getLocalPath(attachment));
     if (uri === null) continue;
-    const sha256 = await computeSha256(await files.readBytes(uri));
-    if (sha256 === attachment.sha256) sourceFiles.push({ ...attachment, uri });
+    const readBytes = (): Promise<Uint8Array> => files.readBytes(uri);
+    if ((await computeSha256(await readBytes())) !== attachment.sha256) continue;
+    const { id: attachmentId, path } = attachment;
+    sourceFiles.push({ attachmentId, path, byteCount: files.getByteCount(uri), readBytes });
   }
   return sourceFiles;
 }
@@ -62,7 +65,7 @@ function listExportedFiles(
   volumes: readonly SourceFile[][],
 ): ExportedFile[] {
   const volumeNumberById = new Map(
-    volumes.flatMap((volume, index) => volume.map(({ id }) => [id, index + 1] as const)),
+    volumes.flatMap((volume, index) => volume.map((file) => [file.attachmentId, index + 1] as const)),
   );
   return attachments.map(({ id, path }) => ({
     attachmentId: id,
@@ -79,25 +82,18 @@ async function writeVolumes(
   plannedVolumes: readonly SourceFile[][],
   task: TaskControl,
 ): Promise<ExportVolume[]> {
-  const { extendZip, zipTexts } = await import('./writeZip');
-  const { verified, ledgerZipped } = PROGRESS;
-  const baseZip = await zipTexts(textByPath, createSubtask(task, verified, ledgerZipped));
-  const volumeFraction = (1 - ledgerZipped) / plannedVolumes.length;
-
-  async function writeVolume(sourceFiles: SourceFile[], index: number): Promise<ExportVolume> {
-    const bytesByPath = new Map<string, Uint8Array>();
-    for (const { path, uri } of sourceFiles) bytesByPath.set(path, await files.readBytes(uri));
-    const start = ledgerZipped + index * volumeFraction;
-    const subtask = createSubtask(task, start, start + volumeFraction);
-    const bytes = await extendZip(baseZip, bytesByPath, subtask);
-    const name = createVolumeName(stem, index + 1, plannedVolumes.length);
-    return { uri: await files.writeTemporaryFile(name, bytes), name, byteCount: bytes.length };
-  }
-
+  const { createVolumeBuilder } = await import('./writeZip');
+  const { verified, textsZipped } = PROGRESS;
+  const buildVolume = await createVolumeBuilder(textByPath, createSubtask(task, verified, textsZipped));
+  const volumeFraction = (1 - textsZipped) / plannedVolumes.length;
   const volumes: ExportVolume[] = [];
   try {
     for (const [index, sourceFiles] of plannedVolumes.entries()) {
-      volumes.push(await writeVolume(sourceFiles, index));
+      const start = textsZipped + index * volumeFraction;
+      const bytes = await buildVolume(sourceFiles, createSubtask(task, start, start + volumeFraction));
+      const name = createVolumeName(stem, index + 1, plannedVolumes.length);
+      const uri = await files.writeTemporaryFile(name, bytes);
+      volumes.push({ uri, name, byteCount: bytes.length });
     }
     await advanceTask(task, 1);
   } catch (error) {

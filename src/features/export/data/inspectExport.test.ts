@@ -8,15 +8,14 @@ import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import {
   addHomeWithReceipts,
   createExportDevice,
-  createZip,
   type ExportDevice,
   exportZips,
   inspectZips,
   readHomes,
   RECEIPT_BYTE_COUNT,
   restoreZips,
-  unzip,
 } from '@test/export/exportDevice';
+import { createZip, unzip } from '@test/export/zipFiles';
 import { addEntry } from '@test/factories';
 
 import { inspectExport } from './inspectExport';

@@ -17,14 +17,13 @@ import { addFullHome } from '@test/export/addFullHome';
 import {
   addHomeWithReceipts,
   createExportDevice,
-  createZip,
   type ExportDevice,
   exportZips,
   readHomes,
   RECEIPT_BYTE_COUNT,
   restoreZips,
-  unzip,
 } from '@test/export/exportDevice';
+import { createZip, unzip } from '@test/export/zipFiles';
 import { addAttachment, addCompany, addEntry } from '@test/factories';
 
 let source: ExportDevice;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -15,8 +15,14 @@ import { formatByteCount } from './formatByteCount';
 import { MissingFileList } from './MissingFileList';
 import type { ExportVolume, ZipExport } from '../data/createZipExport';
 
+interface ExportResultProps {
+  zipExport: ZipExport;
+  /** Stands at the top. */
+  children: ReactNode;
+}
+
 /** Leads through the share sheet once per volume. iOS does not tell whether a file was saved. */
-export function ExportResult({ zipExport }: { zipExport: ZipExport }): ReactElement {
+export function ExportResult({ zipExport, children }: ExportResultProps): ReactElement {
   const { volumes, missingPaths } = zipExport;
   const navigation = useNavigation();
   const { shareFile } = useServices();
@@ -41,6 +47,7 @@ export function ExportResult({ zipExport }: { zipExport: ZipExport }): ReactElem
   );
   return (
     <MissingFileList files={missingPaths.map((path) => ({ path }))} footer={footer}>
+      {children}
       <Banner
         tone="success"
         title={t('export.result.title')}
@@ -59,7 +66,7 @@ export function ExportResult({ zipExport }: { zipExport: ZipExport }): ReactElem
             <ListRow
               key={volume.uri}
               icon="folder-zip-outline"
-              title={total > 1 ? t('export.volume', { number: index + 1, total }) : volume.name}
+              title={total > 1 ? t('export.volume', { number: index + 1, total }) : t('export.zip.title')}
               subtitle={joinDetails([
                 formatByteCount(volume.byteCount),
                 isOffered && t('export.result.saveAgain'),

@@ -41,10 +41,11 @@ export function ExportScreen(): ReactElement {
     setZipExport(result);
   });
 
-  if (zipExport) return <ExportResult zipExport={zipExport} />;
+  const contentCard = <ContentCard homeName={home.name} summary={summary} />;
+  if (zipExport) return <ExportResult zipExport={zipExport}>{contentCard}</ExportResult>;
   return (
     <Screen>
-      <ContentCard homeName={home.name} summary={summary} />
+      {contentCard}
       {zipCreation.isBusy ? (
         <TaskProgress
           title={t('export.zip.creating')}

@@ -11,8 +11,8 @@ import {
   createExportDevice,
   exportZips,
   RECEIPT_BYTE_COUNT,
-  unzip,
 } from '@test/export/exportDevice';
+import { unzip } from '@test/export/zipFiles';
 import { addHome } from '@test/factories';
 import { openTab, pressButton, renderApp } from '@test/renderApp';
 
