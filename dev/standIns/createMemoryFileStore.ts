@@ -16,7 +16,8 @@ export function createMemoryFileStore(createUri: CreateUri = createMemoryUri): F
 
   function addFile(fileName: string, bytes: Uint8Array): string {
     const uri = createUri(fileName, bytes);
-    bytesByUri.set(uri, bytes);
+    // A copy, as on a disk, so that the caller can reuse its array.
+    bytesByUri.set(uri, new Uint8Array(bytes));
     return uri;
   }
 

@@ -12,7 +12,10 @@ import { createZip, unzip } from '@test/export/zipFiles';
 import { openPreview, openTab, pressButton, test } from '../preview';
 import { captureScreen } from './captureScreen';
 
-const SAMPLE_ZIP = { name: 'Stomme.zip', bytes: readFileSync('test/fixtures/formats/export-v1.zip') };
+const SAMPLE_ZIP = {
+  name: 'Stomme.zip',
+  bytes: readFileSync('test/fixtures/formats/export-v1.zip'),
+};
 
 /** The sample export without its attachments, except for two that need a volume each. */
 async function createLargeIncompleteZip(): Promise<FileContent> {

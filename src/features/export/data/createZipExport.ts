@@ -65,7 +65,9 @@ function listExportedFiles(
   volumes: readonly SourceFile[][],
 ): ExportedFile[] {
   const volumeNumberById = new Map(
-    volumes.flatMap((volume, index) => volume.map((file) => [file.attachmentId, index + 1] as const)),
+    volumes.flatMap((volume, index) =>
+      volume.map((file) => [file.attachmentId, index + 1] as const),
+    ),
   );
   return attachments.map(({ id, path }) => ({
     attachmentId: id,
@@ -84,13 +86,19 @@ async function writeVolumes(
 ): Promise<ExportVolume[]> {
   const { createVolumeBuilder } = await import('./writeZip');
   const { verified, textsZipped } = PROGRESS;
-  const buildVolume = await createVolumeBuilder(textByPath, createSubtask(task, verified, textsZipped));
+  const buildVolume = await createVolumeBuilder(
+    textByPath,
+    createSubtask(task, verified, textsZipped),
+  );
   const volumeFraction = (1 - textsZipped) / plannedVolumes.length;
   const volumes: ExportVolume[] = [];
   try {
     for (const [index, sourceFiles] of plannedVolumes.entries()) {
       const start = textsZipped + index * volumeFraction;
-      const bytes = await buildVolume(sourceFiles, createSubtask(task, start, start + volumeFraction));
+      const bytes = await buildVolume(
+        sourceFiles,
+        createSubtask(task, start, start + volumeFraction),
+      );
       const name = createVolumeName(stem, index + 1, plannedVolumes.length);
       const uri = await files.writeTemporaryFile(name, bytes);
       volumes.push({ uri, name, byteCount: bytes.length });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
 import { deleteEntries, purgeEntries, restoreEntries } from '@/features/entries/data/deleteEntries';
@@ -216,6 +217,16 @@ describe('an interrupted restore', () => {
     replaceSecondWrite(() => Promise.reject(new Error('No space left on device')));
 
     await expect(restoreZips(target, zips)).rejects.toThrow('No space left');
+
+    expect(await readHomes(target)).toEqual([]);
+    expect(countFilesOn(target)).toBe(0);
+  });
+
+  test('leaves nothing behind when the database cannot grow', async () => {
+    addEntry(source.ledger, homeId, { recognizedText: 'a'.repeat(20_000) });
+    target.ledger.database.run(sql`pragma max_page_count = 1`);
+
+    await expect(restoreZips(target, await exportZips(source, homeId))).rejects.toThrow();
 
     expect(await readHomes(target)).toEqual([]);
     expect(countFilesOn(target)).toBe(0);

@@ -66,7 +66,9 @@ export function ExportResult({ zipExport, children }: ExportResultProps): ReactE
             <ListRow
               key={volume.uri}
               icon="folder-zip-outline"
-              title={total > 1 ? t('export.volume', { number: index + 1, total }) : t('export.zip.title')}
+              title={
+                total > 1 ? t('export.volume', { number: index + 1, total }) : t('export.zip.title')
+              }
               subtitle={joinDetails([
                 formatByteCount(volume.byteCount),
                 isOffered && t('export.result.saveAgain'),

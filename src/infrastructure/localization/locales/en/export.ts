@@ -22,7 +22,7 @@ export default {
       other: 'It comes in %{count} parts. Save all of them in one folder, away from this phone.',
     },
     missingMessage:
-      'They are named below and could not be fetched to this phone. Export again when it has synced, or from the device that has them.',
+      'The files at the bottom could not be fetched to this phone. Export again when it has synced, or from the device that has them.',
     save: { one: 'Save or share', other: 'Save part %{number} of %{count}' },
     saveAgain: 'Tap to save again',
     note: 'The export has no password. Anyone who gets it can read your receipts.',
@@ -38,8 +38,8 @@ export default {
     exportedAt: 'Exported',
     note: 'Nothing is overwritten with older data. If the home is already on this phone, whatever you have added, changed or deleted since the export stays that way.',
     missingVolumes:
-      'They belong to part %{numbers} of %{total}. The entries come back without them, and you can restore the rest later.',
-    missingMessage: 'The entries come back without them.',
+      'What is missing belongs to part %{numbers} of %{total}, which you can restore later. The entries are not affected.',
+    missingMessage: 'The entries are not affected.',
     neverExported: 'Was already missing when the export was made',
     confirm: 'Restore',
     restoring: 'Restoring the home',
@@ -47,7 +47,7 @@ export default {
     unchanged: {
       title: 'Everything was already here',
       message:
-        '%{name} has nothing to gain from this export. Entries that you have deleted since are under More, Recently deleted.',
+        'The export holds nothing new for %{name}. Entries that you have deleted since are under More, Recently deleted.',
     },
     showHome: 'Show the home',
     refused: 'Nothing was restored or changed',

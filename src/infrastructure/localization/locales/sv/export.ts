@@ -24,10 +24,10 @@ export default {
       other: 'Den består av %{count} delar. Spara alla i samma mapp, utanför telefonen.',
     },
     missingMessage:
-      'Det som står nedan gick inte att hämta till telefonen. Exportera igen när den har synkroniserats, eller från enheten där bilagorna finns.',
+      'Filerna längst ned gick inte att hämta till telefonen. Exportera igen när den har synkroniserats, eller från enheten där bilagorna finns.',
     save: { one: 'Spara eller dela', other: 'Spara del %{number} av %{count}' },
     saveAgain: 'Tryck för att spara igen',
-    note: 'Exporten har inget lösenord. Den som får den kan läsa dina kvitton.',
+    note: 'Exporten har inget lösenord. Alla som får den kan läsa dina kvitton.',
   },
   restore: {
     title: 'Återställ',
@@ -40,8 +40,8 @@ export default {
     exportedAt: 'Exporterad',
     note: 'Inget skrivs över med äldre uppgifter. Finns bostaden redan i telefonen gäller fortfarande det du har lagt till, ändrat eller raderat efter exporten.',
     missingVolumes:
-      'Det som saknas hör till del %{numbers} av %{total}. Utgifterna kommer tillbaka ändå, och du kan återställa resten senare.',
-    missingMessage: 'Utgifterna kommer tillbaka ändå.',
+      'Det som saknas hör till del %{numbers} av %{total}, som du kan återställa senare. Utgifterna påverkas inte.',
+    missingMessage: 'Utgifterna påverkas inte.',
     neverExported: 'Saknades redan när exporten gjordes',
     confirm: 'Återställ',
     restoring: 'Återställer bostaden',
