@@ -3,8 +3,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { updateHomeState } from '@/ledger/homeState';
 import { findEntity } from '@/ledger/readRecords';
 import { NO_TAX_OVERRIDES } from '@/ledger/recordDefaults';
-import { printPlainPdf } from '@test/fakes/printPlainPdf';
 import { addEntry, addProject, addRoom, ANNA, ERIK } from '@test/factories';
+import { printPlainPdf } from '@test/fakes/printPlainPdf';
 import {
   enterText,
   flushUpdates,

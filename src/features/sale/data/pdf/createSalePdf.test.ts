@@ -1,8 +1,8 @@
 import type { Attachment, Entry, Home } from '@/ledger/records';
 import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
-import { printPlainPdf } from '@test/fakes/printPlainPdf';
 import { createStorageServices, createTestLedger } from '@test/createTestLedger';
 import { addAttachment, addEntry, addHome, ANNA, buildHome, ERIK } from '@test/factories';
+import { printPlainPdf } from '@test/fakes/printPlainPdf';
 import { extractPageTexts, printWithChromium } from '@test/sale/pdfTools';
 import { SALE_SCENARIO } from '@test/sale/saleFactories';
 import { createInvoicePdf, createJpegBytes } from '@test/sale/sampleFiles';
