@@ -16,7 +16,8 @@ export function isAnyOf(column: SQLiteColumn | SQL, values: readonly (string | n
 
 /**
  * Inserts or replaces whole rows. A batch crosses into SQLite as one JSON parameter, and is
- * materialized as JSONB so that each row is parsed once rather than once per column.
+ * materialized as JSONB so that each row is parsed once rather than once per column. Extracting
+ * values is still most of the cost, so a value that the whole batch shares is bound once instead.
  */
 export function upsertRows<Table extends SQLiteTable>(
   database: Database,
@@ -25,15 +26,21 @@ export function upsertRows<Table extends SQLiteTable>(
 ): void {
   const columnNames = Object.keys(getTableColumns(table));
   const columnList = sql.raw(columnNames.map((name) => `"${name}"`).join(', '));
-  const valueList = sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join(', '));
   for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
-    const batch = rows
-      .slice(start, start + UPSERT_BATCH_SIZE)
-      .map((row) => columnNames.map((name) => row[name]));
+    const batch = rows.slice(start, start + UPSERT_BATCH_SIZE);
+    const varyingNames: string[] = [];
+    const values = columnNames.map((name) => {
+      const firstValue: unknown = batch[0]?.[name];
+      const isShared = batch.every((row) => row[name] === firstValue);
+      const index = isShared ? -1 : varyingNames.push(name) - 1;
+      const sharedJson = JSON.stringify(isShared ? (firstValue ?? null) : null);
+      return sql`iif(${index} < 0, ${sharedJson} ->> '$', value ->> ${`$[${index}]`})`;
+    });
+    const batchJson = JSON.stringify(batch.map((row) => varyingNames.map((name) => row[name])));
     database.run(
-      sql`with batch as materialized
-            (select jsonb(value) as value from json_each(${JSON.stringify(batch)}))
-          insert or replace into ${table} (${columnList}) select ${valueList} from batch`,
+      sql`with batch as materialized (select jsonb(value) as value from json_each(${batchJson}))
+          insert or replace into ${table} (${columnList})
+          select ${sql.join(values, sql`, `)} from batch`,
     );
   }
 }

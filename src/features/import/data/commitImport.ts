@@ -7,6 +7,7 @@ import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 import { truncateText } from '@/lib/text';
 
 import { listSavedEntries } from './listSavedEntries';
+import { cacheByText } from '../domain/cacheByText';
 import type { ImportDraft } from '../domain/draft';
 import { lacksPayer, planImport, type PlannedRow } from '../domain/planImport';
 
@@ -39,6 +40,9 @@ export function commitImport(ledger: Ledger, homeId: string, draft: ImportDraft)
   const batchId = ledger.createId();
   const createdAt = ledger.getTime();
   const resolver = createReferenceResolver(ledger, homeId, batchId);
+  const resolveCompany = cacheByText((name) => resolver.resolveName('company', name));
+  const resolveRoom = cacheByText((name) => resolver.resolveName('room', name));
+  const resolveProject = cacheByText((name) => resolver.resolveName('project', name));
   const entryChanges = addedRows.map((row): RecordChange => {
     const { values } = row;
     const importedText = row.doubts.map((doubt) => doubt.text).join(' · ');
@@ -50,9 +54,9 @@ export function commitImport(ledger: Ledger, homeId: string, draft: ImportDraft)
       rotAmount: values.rotAmount,
       deductionClass: values.deductionClass,
       description: truncateText(values.description, MAX_DESCRIPTION_LENGTH),
-      companyId: resolver.resolveName('company', values.company),
-      roomId: resolver.resolveName('room', values.room),
-      projectId: resolver.resolveName('project', values.project),
+      companyId: resolveCompany(values.company),
+      roomId: resolveRoom(values.room),
+      projectId: resolveProject(values.project),
       payments: createRowPayments(row, draft),
       importBatchId: batchId,
       importKey: row.importKey,
