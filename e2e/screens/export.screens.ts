@@ -7,7 +7,7 @@ import { t } from '@/infrastructure/localization/translate';
 import type { LedgerRecord } from '@/ledger/records';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { createStorageServices } from '@test/createTestLedger';
-import { createZip, unzip } from '@test/export/zipFiles';
+import { createZip, unzip } from '@test/restore/zipFiles';
 
 import { openPreview, openTab, pressButton, test } from '../preview';
 import { captureScreen } from './captureScreen';

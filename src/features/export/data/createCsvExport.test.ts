@@ -1,9 +1,9 @@
 import { commitImport } from '@/features/import/data/commitImport';
 import type { Entry } from '@/ledger/records';
-import { addFullHome } from '@test/export/addFullHome';
-import { createExportDevice, type ExportDevice } from '@test/export/exportDevice';
 import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { listRows, readDraft } from '@test/import/readDraft';
+import { addFullHome } from '@test/restore/addFullHome';
+import { createExportDevice, type ExportDevice } from '@test/restore/roundTrip';
 
 import { createCsvExport } from './createCsvExport';
 

@@ -1,16 +1,16 @@
 import { updateHomeState } from '@/ledger/homeState';
 import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
 import { createSyncDevice, shareHome } from '@test/createSyncDevice';
-import { addFullHome } from '@test/export/addFullHome';
+import { addAttachment, addEntry, addHome } from '@test/factories';
+import { addFullHome } from '@test/restore/addFullHome';
 import {
   addHomeWithReceipts,
   createExportDevice,
   type ExportDevice,
   exportZips,
   RECEIPT_BYTE_COUNT,
-} from '@test/export/exportDevice';
-import { unzip } from '@test/export/zipFiles';
-import { addAttachment, addEntry, addHome } from '@test/factories';
+} from '@test/restore/roundTrip';
+import { unzip } from '@test/restore/zipFiles';
 
 import { createZipExport, type ExportServices } from './createZipExport';
 

@@ -5,6 +5,7 @@ import JSZip from 'jszip';
 
 import { BACKGROUND_TASK } from '@/lib/task';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
+import { addEntry } from '@test/factories';
 import {
   addHomeWithReceipts,
   createExportDevice,
@@ -14,9 +15,8 @@ import {
   readHomes,
   RECEIPT_BYTE_COUNT,
   restoreZips,
-} from '@test/export/exportDevice';
-import { createZip, unzip } from '@test/export/zipFiles';
-import { addEntry } from '@test/factories';
+} from '@test/restore/roundTrip';
+import { createZip, unzip } from '@test/restore/zipFiles';
 
 import { inspectExport } from './inspectExport';
 import { MAX_ZIP_BYTES, MAX_ZIP_ENTRY_BYTES, RestoreError } from '../domain/restoreError';

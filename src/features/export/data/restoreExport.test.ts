@@ -14,7 +14,8 @@ import { DATE_PRECISIONS } from '@/lib/calendarDate';
 import { MAX_AMOUNT } from '@/lib/money';
 import { TaskCancelledError } from '@/lib/task';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
-import { addFullHome } from '@test/export/addFullHome';
+import { addAttachment, addCompany, addEntry } from '@test/factories';
+import { addFullHome } from '@test/restore/addFullHome';
 import {
   addHomeWithReceipts,
   createExportDevice,
@@ -23,9 +24,8 @@ import {
   readHomes,
   RECEIPT_BYTE_COUNT,
   restoreZips,
-} from '@test/export/exportDevice';
-import { createZip, unzip } from '@test/export/zipFiles';
-import { addAttachment, addCompany, addEntry } from '@test/factories';
+} from '@test/restore/roundTrip';
+import { createZip, unzip } from '@test/restore/zipFiles';
 
 let source: ExportDevice;
 let target: ExportDevice;

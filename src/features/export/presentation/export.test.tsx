@@ -6,15 +6,15 @@ import { updateHomeState } from '@/ledger/homeState';
 import { listEntities } from '@/ledger/readRecords';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
+import { addHome } from '@test/factories';
+import { openTab, pressButton, renderApp } from '@test/renderApp';
 import {
   addHomeWithReceipts,
   createExportDevice,
   exportZips,
   RECEIPT_BYTE_COUNT,
-} from '@test/export/exportDevice';
-import { unzip } from '@test/export/zipFiles';
-import { addHome } from '@test/factories';
-import { openTab, pressButton, renderApp } from '@test/renderApp';
+} from '@test/restore/roundTrip';
+import { unzip } from '@test/restore/zipFiles';
 
 const WAIT_OPTIONS = { timeout: 10_000 };
 

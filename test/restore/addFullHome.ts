@@ -13,7 +13,7 @@ import {
   ANNA,
   ERIK,
 } from '../factories';
-import type { ExportDevice } from './exportDevice';
+import type { ExportDevice } from './roundTrip';
 
 /** Adds a home with a record of every type, a refund, a blank entry and a deleted entry. */
 export async function addFullHome({ ledger, services }: ExportDevice): Promise<string> {
