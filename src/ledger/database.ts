@@ -1,7 +1,10 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { BaseSQLiteDatabase, SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
+
+/** Stands for the `homeId` that a prepared query is run with. */
+export const HOME_ID = sql.placeholder('homeId');
 
 const UPSERT_BATCH_SIZE = 500;
 
@@ -10,8 +13,12 @@ const UPSERT_BATCH_SIZE = 500;
  * the number of values. Use it instead of drizzle's `inArray`: the iOS adapter keeps one prepared
  * statement per distinct text.
  */
-export function isAnyOf(column: SQLiteColumn | SQL, values: readonly (string | number)[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function isAnyOf(
+  column: SQLiteColumn | SQL,
+  values: readonly (string | number)[] | Placeholder,
+): SQL {
+  const json = sql.param(values, { mapToDriverValue: JSON.stringify });
+  return sql`${column} in (select value from json_each(${json}))`;
 }
 
 /**
@@ -24,6 +31,7 @@ export function upsertRows<Table extends SQLiteTable>(
   table: Table,
   rows: readonly Table['$inferSelect'][],
 ): void {
+  if (rows.length === 0) return;
   const columnNames = Object.keys(getTableColumns(table));
   const columnList = sql.raw(columnNames.map((name) => `"${name}"`).join(', '));
   for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {

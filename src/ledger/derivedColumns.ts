@@ -1,8 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { getLocalPath } from './attachmentFiles';
-import { type Database, isAnyOf, upsertRows } from './database';
+import { type Database, HOME_ID, isAnyOf, upsertRows } from './database';
 import { createFingerprint, listMissingFields } from './entryStatus';
+import { prepareOnce } from './prepareOnce';
 import { isLiveIn } from './readRecords';
 import type { LedgerRecord, RecordData } from './records';
 import { entries } from './schema/entryTables';
@@ -11,17 +12,21 @@ import { createSearchText } from './searchText';
 
 type EntryColumns = Pick<typeof entries.$inferSelect, 'status' | 'fingerprint' | 'searchText'>;
 
+const getCompanyNamesQuery = prepareOnce((database) =>
+  database
+    .select({ id: companies.id, name: companies.name })
+    .from(companies)
+    .where(and(isLiveIn(companies, HOME_ID), isAnyOf(companies.id, sql.placeholder('ids'))))
+    .prepare(),
+);
+
 function loadCompanyNames(
   database: Database,
   homeId: string,
   companyIds: readonly string[],
 ): Map<string | null, string> {
   if (companyIds.length === 0) return new Map();
-  const rows = database
-    .select({ id: companies.id, name: companies.name })
-    .from(companies)
-    .where(and(isLiveIn(companies, homeId), isAnyOf(companies.id, [...new Set(companyIds)])))
-    .all();
+  const rows = getCompanyNamesQuery(database).all({ homeId, ids: [...new Set(companyIds)] });
   return new Map(rows.map((row) => [row.id, row.name]));
 }
 

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import type { Database } from './database';
+import { type Database, HOME_ID } from './database';
 import type { Ledger } from './ledger';
+import { prepareOnce } from './prepareOnce';
 import { recordTables } from './recordTables';
 import { entryVersions } from './schema/entryTables';
 import { homeStates } from './schema/homeTables';
@@ -15,9 +16,31 @@ const INITIAL_HOME_STATE: HomeState = {
   isReadOnly: false,
 };
 
+const getStateQuery = prepareOnce((database) =>
+  database.select().from(homeStates).where(eq(homeStates.homeId, HOME_ID)).prepare(),
+);
+
 export function getHomeState(database: Database, homeId: string): HomeState {
-  const state = database.select().from(homeStates).where(eq(homeStates.homeId, homeId)).get();
-  return state ?? INITIAL_HOME_STATE;
+  return getStateQuery(database).get({ homeId }) ?? INITIAL_HOME_STATE;
+}
+
+const getSequenceUpsert = prepareOnce((database) => {
+  const lastChangeSequence = sql`${sql.placeholder('lastChangeSequence')}`;
+  const patch = { lastChangeSequence, isPlaceholder: false };
+  return database
+    .insert(homeStates)
+    .values({ homeId: HOME_ID, ...patch })
+    .onConflictDoUpdate({ target: homeStates.homeId, set: patch })
+    .prepare();
+});
+
+/** Records a write, after which the home is no longer a placeholder. Call it in a transaction. */
+export function setLastChangeSequence(
+  database: Database,
+  homeId: string,
+  lastChangeSequence: number,
+): void {
+  getSequenceUpsert(database).run({ homeId, lastChangeSequence });
 }
 
 export function updateHomeState(ledger: Ledger, homeId: string, patch: Partial<HomeState>): void {

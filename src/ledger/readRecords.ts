@@ -1,6 +1,7 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
-import { type Database, isAnyOf } from './database';
+import { type Database, HOME_ID, isAnyOf } from './database';
+import { prepareOnce } from './prepareOnce';
 import {
   type Entity,
   type LedgerRecord,
@@ -13,7 +14,7 @@ import { type RecordTable, recordTables } from './recordTables';
 type Row = RecordTable['$inferSelect'];
 
 /** Matches the rows of one home that are not deleted. */
-export function isLiveIn(table: RecordTable, homeId: string): SQL | undefined {
+export function isLiveIn(table: RecordTable, homeId: string | Placeholder): SQL | undefined {
   return and(eq(table.homeId, homeId), isNull(table.deletedAt));
 }
 
@@ -47,6 +48,14 @@ export function listRecords<Type extends RecordType>(
   return rows.map((row) => convertRowToRecord(type, row));
 }
 
+const getRowsByIdsQuery = prepareOnce((database, table: RecordTable) =>
+  database
+    .select()
+    .from(table)
+    .where(and(eq(table.homeId, HOME_ID), isAnyOf(table.id, sql.placeholder('ids'))))
+    .prepare(),
+);
+
 /** Lists the records that exist among `ids`, tombstones included. */
 export function listRecordsByIds<Type extends RecordType>(
   database: Database,
@@ -54,7 +63,12 @@ export function listRecordsByIds<Type extends RecordType>(
   type: Type,
   ids: readonly string[],
 ): LedgerRecord<Type>[] {
-  return listRecords(database, homeId, type, isAnyOf(recordTables[type].id, ids));
+  const rows = getRowsByIdsQuery(database, recordTables[type]).all({ homeId, ids });
+  return rows.map((row) => convertRowToRecord(type, row));
+}
+
+function convertRecordToEntity<Type extends RecordType>(record: LedgerRecord<Type>): Entity<Type> {
+  return { ...record.data, id: record.id } as Entity<Type>;
 }
 
 /** Lists live entities with all their fields. Screens select fewer columns from `entries`. */
@@ -65,9 +79,7 @@ export function listEntities<Type extends RecordType>(
   condition?: SQL,
 ): Entity<Type>[] {
   const liveCondition = and(isNull(recordTables[type].deletedAt), condition);
-  return listRecords(database, homeId, type, liveCondition).map(
-    (record) => ({ ...record.data, id: record.id }) as Entity<Type>,
-  );
+  return listRecords(database, homeId, type, liveCondition).map(convertRecordToEntity);
 }
 
 /** Returns null for a null, missing or deleted reference. */
@@ -78,5 +90,6 @@ export function findEntity<Type extends RecordType>(
   id: string | null,
 ): Entity<Type> | null {
   if (id === null) return null;
-  return listEntities(database, homeId, type, eq(recordTables[type].id, id))[0] ?? null;
+  const [record] = listRecordsByIds(database, homeId, type, [id]);
+  return record?.deletedAt === null ? convertRecordToEntity<Type>(record) : null;
 }

@@ -2,8 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { type Database, isAnyOf, upsertRows } from './database';
 import { deriveColumns, refreshCompanyEntries } from './derivedColumns';
-import { getHomeState, updateHomeState } from './homeState';
-import type { Ledger } from './ledger';
+import { getHomeState, setLastChangeSequence } from './homeState';
 import type { LedgerRecord, RecordType } from './records';
 import { type RecordTable, recordTables } from './recordTables';
 import { entryVersions } from './schema/entryTables';
@@ -41,13 +40,12 @@ function updateEntryHistory(
 
 /** Stores new versions of one record type. Only `writeRecords.ts` calls it, in a transaction. */
 export function storeVersions(
-  ledger: Ledger,
+  database: Database,
   homeId: string,
   type: RecordType,
   versions: readonly RecordVersion[],
   changeSource: RecordSource,
 ): void {
-  const { database } = ledger;
   const { lastChangeSequence } = getHomeState(database, homeId);
   const records = versions.map((version) => version.record);
   const derivedColumns = deriveColumns(database, homeId, records);
@@ -57,10 +55,7 @@ export function storeVersions(
     return Object.assign(keyColumns, data, derivedColumns[index]) as RecordTable['$inferSelect'];
   });
   upsertRows<RecordTable>(database, recordTables[type], rows);
-  updateHomeState(ledger, homeId, {
-    lastChangeSequence: lastChangeSequence + rows.length,
-    isPlaceholder: false,
-  });
+  setLastChangeSequence(database, homeId, lastChangeSequence + rows.length);
 
   if (type === 'entry') updateEntryHistory(database, homeId, versions);
 

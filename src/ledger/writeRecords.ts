@@ -1,7 +1,8 @@
 import { getHomeState } from './homeState';
 import type { Ledger } from './ledger';
-import { listRecords, listRecordsByIds } from './readRecords';
+import { findEntity, listRecordsByIds } from './readRecords';
 import {
+  HOME_RECORD_ID,
   type LedgerRecord,
   RECORD_TYPES,
   type RecordData,
@@ -58,7 +59,7 @@ function commitVersions<Input extends { type: RecordType; id: string }>(
         currentById.set(record.id, record);
         versions.push({ record, previous });
       }
-      if (versions.length > 0) storeVersions(ledger, homeId, type, versions, source);
+      if (versions.length > 0) storeVersions(ledger.database, homeId, type, versions, source);
       return versions.map((version) => version.record);
     });
   });
@@ -75,7 +76,7 @@ export function writeRecords(
 ): void {
   const hasHome =
     changes.some((change) => change.type === 'home') ||
-    listRecords(ledger.database, homeId, 'home').length > 0;
+    findEntity(ledger.database, homeId, 'home', HOME_RECORD_ID) !== null;
   // Sync can erase a home while a screen awaits something; its write must not vanish with it.
   if (!hasHome) throw new Error(`Home ${homeId} does not exist`);
   const now = ledger.getTime();

@@ -30,6 +30,7 @@ interface KeywordMatch {
 }
 
 const CONTEXT_LENGTH = 24;
+const KEYWORDS = [...PART_PATTERNS, ...SHORT_KEYWORDS];
 
 /** Returns null when the keyword from `start` to `end` is part of an unrelated compound. */
 function classifyKeyword(text: string, start: number, end: number): KeywordMatch | null {
@@ -73,6 +74,11 @@ function describesMaintenance(text: string): boolean {
     return !(RENEWAL_PATTERN.test(opening) && findKindInPhrase(opening) !== undefined);
   }
   return MAINTENANCE_PATTERN.test(text) && !RENEWAL_PATTERN.test(text);
+}
+
+/** A quick test of an entry's folded texts. When it is false, `suggestPart` does not give `kind`. */
+export function hasPartKeyword(foldedText: string, kind: PartKind): boolean {
+  return KEYWORDS.some((keyword) => keyword.kind === kind && keyword.pattern.test(foldedText));
 }
 
 /** Suggests a building part from the description, else the company, else the recognized text. */

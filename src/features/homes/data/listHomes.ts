@@ -1,6 +1,7 @@
 import { asc, eq } from 'drizzle-orm';
 
 import type { Database } from '@/ledger/database';
+import { prepareOnce } from '@/ledger/prepareOnce';
 import { convertRowToRecord } from '@/ledger/readRecords';
 import type { Home } from '@/ledger/records';
 import { homes, homeStates } from '@/ledger/schema/homeTables';
@@ -18,13 +19,18 @@ function resolveDeviceOwnerId(home: Pick<Home, 'owners'>, chosenId: string | nul
   return home.owners.find((owner) => owner.id === chosenId)?.id ?? null;
 }
 
-/** Lists the homes on this device, oldest first. */
-export function listHomes(database: Database): DeviceHome[] {
-  return database
+const getHomesQuery = prepareOnce((database) =>
+  database
     .select({ home: homes, state: homeStates })
     .from(homes)
     .innerJoin(homeStates, eq(homeStates.homeId, homes.homeId))
     .orderBy(asc(homes.createdAt), asc(homes.homeId))
+    .prepare(),
+);
+
+/** Lists the homes on this device, oldest first. */
+export function listHomes(database: Database): DeviceHome[] {
+  return getHomesQuery(database)
     .all()
     .map(({ home, state }) => ({
       ...convertRowToRecord('home', home).data,

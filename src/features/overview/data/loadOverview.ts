@@ -1,5 +1,6 @@
+import { listReferences } from '@/features/entries/data/listReferenceOptions';
 import type { Database } from '@/ledger/database';
-import { isLiveIn, listEntities } from '@/ledger/readRecords';
+import { isLiveIn } from '@/ledger/readRecords';
 import { entries } from '@/ledger/schema/entryTables';
 import { selectRows } from '@/ledger/selectRows';
 
@@ -10,7 +11,7 @@ export function loadOverview(database: Database, homeId: string): SpendingSummar
   const columns = { amount, rotAmount, date, roomId, projectId, status };
   return summarizeSpending(
     selectRows(database, entries, columns, isLiveIn(entries, homeId)),
-    listEntities(database, homeId, 'room'),
-    listEntities(database, homeId, 'project'),
+    listReferences(database, homeId, 'room'),
+    listReferences(database, homeId, 'project'),
   );
 }

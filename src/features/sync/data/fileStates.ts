@@ -1,34 +1,56 @@
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, count, eq, notExists } from 'drizzle-orm';
 
-import { type Database, isAnyOf } from '@/ledger/database';
+import { type Database, HOME_ID, isAnyOf } from '@/ledger/database';
 import type { Ledger } from '@/ledger/ledger';
+import { prepareOnce } from '@/ledger/prepareOnce';
 import { isLiveIn } from '@/ledger/readRecords';
 import type { LedgerRecord } from '@/ledger/records';
 import { attachments } from '@/ledger/schema/entryTables';
 import { uploadedFiles } from '@/ledger/schema/syncTables';
 
 import type { Link } from './transport';
-import { matchTransport, requireTransportState, type TransportKey } from './transportState';
+import {
+  matchTransport,
+  requireTransportState,
+  TRANSPORT_KEY,
+  type TransportKey,
+} from './transportState';
 
 export interface AttachmentFile {
   sha256: string;
   localPath: string;
 }
 
+const getPendingFilesQueries = prepareOnce((database) => {
+  const upload = database
+    .select({ sha256: uploadedFiles.sha256 })
+    .from(uploadedFiles)
+    .where(
+      and(
+        matchTransport(uploadedFiles, TRANSPORT_KEY),
+        eq(uploadedFiles.sha256, attachments.sha256),
+      ),
+    );
+  const files = database
+    .selectDistinct({ sha256: attachments.sha256, localPath: attachments.localPath })
+    .from(attachments)
+    .where(and(isLiveIn(attachments, HOME_ID), notExists(upload)));
+  return {
+    list: files.prepare(),
+    count: database.select({ fileCount: count() }).from(files.as('files')).prepare(),
+  };
+});
+
 /**
  * Lists the files whose sync state is `local` for this transport: those that this device has yet to
  * upload, or to download. A file with a row in `uploadedFiles` has the state `uploaded`.
  */
 export function listPendingFiles(database: Database, key: TransportKey): AttachmentFile[] {
-  const upload = database
-    .select({ sha256: uploadedFiles.sha256 })
-    .from(uploadedFiles)
-    .where(and(matchTransport(uploadedFiles, key), eq(uploadedFiles.sha256, attachments.sha256)));
-  return database
-    .selectDistinct({ sha256: attachments.sha256, localPath: attachments.localPath })
-    .from(attachments)
-    .where(and(isLiveIn(attachments, key.homeId), notExists(upload)))
-    .all();
+  return getPendingFilesQueries(database).list.all(key);
+}
+
+export function countPendingFiles(database: Database, key: TransportKey): number {
+  return getPendingFilesQueries(database).count.get(key)?.fileCount ?? 0;
 }
 
 export function markFileUploaded(ledger: Ledger, link: Link, sha256: string): void {

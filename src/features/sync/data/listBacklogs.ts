@@ -1,7 +1,7 @@
 import type { Database } from '@/ledger/database';
 import { getHomeState } from '@/ledger/homeState';
 
-import { listPendingFiles } from './fileStates';
+import { countPendingFiles } from './fileStates';
 import { listQuarantinedRecords } from './quarantine';
 import { findShare } from './shareState';
 import { findTransportState, isPausedForUpdate } from './transportState';
@@ -29,7 +29,7 @@ export function listBacklogs(database: Database, homeId: string): TransportBackl
     return {
       transport,
       unsentCount: isUpToDate ? 0 : countUnsentRecords(database, progress),
-      pendingFileCount: listPendingFiles(database, key).length,
+      pendingFileCount: countPendingFiles(database, key),
       skippedCount: listQuarantinedRecords(database, key, 'incoming').length,
       rejectedCount: listQuarantinedRecords(database, key, 'outgoing').length,
       problem,

@@ -1,4 +1,5 @@
 import type { Database } from '@/ledger/database';
+import { prepareOnce } from '@/ledger/prepareOnce';
 import { deletedHomes, homeStates } from '@/ledger/schema/homeTables';
 import { serverDeletions, shareStates, transportStates } from '@/ledger/schema/syncTables';
 
@@ -9,13 +10,22 @@ export interface SyncTarget extends JobTarget {
   hasWork: boolean;
 }
 
+const getQueries = prepareOnce((database) => ({
+  homes: database.select().from(homeStates).prepare(),
+  states: database.select().from(transportStates).prepare(),
+  shares: database.select().from(shareStates).prepare(),
+  deletions: database.select().from(serverDeletions).prepare(),
+  deleted: database.select().from(deletedHomes).prepare(),
+}));
+
 /** Lists the jobs that the database calls for. A home that is not shared has no server job. */
 export function listSyncTargets(database: Database): SyncTarget[] {
-  const homes = database.select().from(homeStates).all();
-  const states = database.select().from(transportStates).all();
-  const shares = database.select().from(shareStates).all();
-  const deletions = database.select().from(serverDeletions).all();
-  const deleted = database.select().from(deletedHomes).all();
+  const queries = getQueries(database);
+  const homes = queries.homes.all();
+  const states = queries.states.all();
+  const shares = queries.shares.all();
+  const deletions = queries.deletions.all();
+  const deleted = queries.deleted.all();
 
   function listHomeTargets(homeId: string): SyncTarget[] {
     const isInHome = (row: { homeId: string }): boolean => row.homeId === homeId;

@@ -1,10 +1,11 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { type Database, isAnyOf, upsertRows } from '@/ledger/database';
+import { prepareOnce } from '@/ledger/prepareOnce';
 import type { LedgerRecord } from '@/ledger/records';
 import { quarantinedRecords } from '@/ledger/schema/syncTables';
 
-import { matchTransport, type TransportKey } from './transportState';
+import { matchTransport, TRANSPORT_KEY, type TransportKey } from './transportState';
 
 type QuarantinedRecord = typeof quarantinedRecords.$inferSelect;
 type Direction = QuarantinedRecord['direction'];
@@ -19,7 +20,10 @@ function getRecordKey(record: unknown): string {
   return JSON.stringify([type, id]);
 }
 
-function matchDirection(key: TransportKey, direction: Direction): SQL | undefined {
+function matchDirection(
+  key: TransportKey | typeof TRANSPORT_KEY,
+  direction: Direction,
+): SQL | undefined {
   return and(matchTransport(quarantinedRecords, key), eq(quarantinedRecords.direction, direction));
 }
 
@@ -43,16 +47,21 @@ export function updateQuarantine(
   upsertRows(database, quarantinedRecords, rows);
 }
 
+const getContentsQuery = prepareOnce((database, direction: Direction) =>
+  database
+    .select({ content: quarantinedRecords.content })
+    .from(quarantinedRecords)
+    .where(matchDirection(TRANSPORT_KEY, direction))
+    .prepare(),
+);
+
 /** Returns the quarantined records as JSON. */
 export function listQuarantinedRecords(
   database: Database,
   key: TransportKey,
   direction: Direction,
 ): string[] {
-  return database
-    .select({ content: quarantinedRecords.content })
-    .from(quarantinedRecords)
-    .where(matchDirection(key, direction))
-    .all()
+  return getContentsQuery(database, direction)
+    .all(key)
     .map((row) => row.content);
 }

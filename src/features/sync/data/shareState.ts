@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 
-import type { Database } from '@/ledger/database';
+import { type Database, HOME_ID } from '@/ledger/database';
 import { updateHomeState } from '@/ledger/homeState';
 import type { Ledger } from '@/ledger/ledger';
+import { prepareOnce } from '@/ledger/prepareOnce';
 import { serverDeletions, shareStates } from '@/ledger/schema/syncTables';
 
 import type { SyncContext } from './syncContext';
@@ -15,8 +16,12 @@ export function getTokenKey(share: Pick<Share, 'shareId'>): string {
   return `shareToken.${share.shareId}`;
 }
 
+const getStateQuery = prepareOnce((database) =>
+  database.select().from(shareStates).where(eq(shareStates.homeId, HOME_ID)).prepare(),
+);
+
 export function findShareState(database: Database, homeId: string): ShareState | null {
-  return database.select().from(shareStates).where(eq(shareStates.homeId, homeId)).get() ?? null;
+  return getStateQuery(database).get({ homeId }) ?? null;
 }
 
 /** Returns null for a home that is not shared. A revoked home keeps its share and is read-only. */

@@ -1,8 +1,9 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
-import type { Database } from '@/ledger/database';
+import { type Database, HOME_ID } from '@/ledger/database';
 import { getHomeState } from '@/ledger/homeState';
 import type { Ledger } from '@/ledger/ledger';
+import { prepareOnce } from '@/ledger/prepareOnce';
 import { SCHEMA_VERSION } from '@/ledger/records';
 import { deletedHomes } from '@/ledger/schema/homeTables';
 import {
@@ -27,7 +28,13 @@ export class StaleLinkError extends Error {
   }
 }
 
-export function matchTransport(table: TransportTable, key: TransportKey): SQL | undefined {
+/** Stands for the `TransportKey` that a prepared query is run with. */
+export const TRANSPORT_KEY = { homeId: HOME_ID, transport: sql.placeholder('transport') };
+
+export function matchTransport(
+  table: TransportTable,
+  key: TransportKey | typeof TRANSPORT_KEY,
+): SQL | undefined {
   return and(eq(table.homeId, key.homeId), eq(table.transport, key.transport));
 }
 
@@ -36,9 +43,16 @@ export function isHomeDeleted(database: Database, homeId: string): boolean {
   return row !== undefined;
 }
 
+const getStateQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(transportStates)
+    .where(matchTransport(transportStates, TRANSPORT_KEY))
+    .prepare(),
+);
+
 export function findTransportState(database: Database, key: TransportKey): TransportState | null {
-  const condition = matchTransport(transportStates, key);
-  return database.select().from(transportStates).where(condition).get() ?? null;
+  return getStateQuery(database).get(key) ?? null;
 }
 
 /** Call it after each `await` and before a write, so that a late answer changes nothing. */

@@ -1,12 +1,13 @@
-import { and, asc, count, eq, gt, lte, ne, or, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/ledger/database';
+import { prepareOnce } from '@/ledger/prepareOnce';
 import { convertRowToRecord } from '@/ledger/readRecords';
 import { type LedgerRecord, RECORD_TYPES } from '@/ledger/records';
 import { type RecordTable, recordTables } from '@/ledger/recordTables';
 import type { RecordSource } from '@/ledger/schema/recordColumns';
 
-import type { TransportState } from './transportState';
+import { TRANSPORT_KEY, type TransportState } from './transportState';
 
 export type SendProgress = Pick<
   TransportState,
@@ -23,16 +24,27 @@ const MAX_BATCH_RECORD_COUNT = 500;
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a batch stays under the server's 5 MiB. */
 const MAX_BATCH_JSON_LENGTH = 1_500_000;
 
-function matchUnsent(table: RecordTable, progress: SendProgress): SQL | undefined {
+/** Its placeholders are the fields of `SendProgress`. */
+function matchUnsent(table: RecordTable): SQL | undefined {
   return and(
-    eq(table.homeId, progress.homeId),
-    gt(table.changeSequence, progress.acknowledgedSequence),
+    eq(table.homeId, TRANSPORT_KEY.homeId),
+    gt(table.changeSequence, sql.placeholder('acknowledgedSequence')),
     or(
-      ne(table.changeSource, progress.transport),
-      lte(table.changeSequence, progress.resendThroughSequence),
+      ne(table.changeSource, TRANSPORT_KEY.transport),
+      lte(table.changeSequence, sql.placeholder('resendThroughSequence')),
     ),
   );
 }
+
+const getCountQueries = prepareOnce((database, source: RecordSource | undefined) =>
+  Object.values<RecordTable>(recordTables).map((table) =>
+    database
+      .select({ rowCount: count() })
+      .from(table)
+      .where(and(matchUnsent(table), source && eq(table.changeSource, source)))
+      .prepare(),
+  ),
+);
 
 /** Counts the records that the transport lacks, or only those among them from `source`. */
 export function countUnsentRecords(
@@ -40,11 +52,10 @@ export function countUnsentRecords(
   progress: SendProgress,
   source?: RecordSource,
 ): number {
-  return Object.values<RecordTable>(recordTables).reduce((total, table) => {
-    const condition = and(matchUnsent(table, progress), source && eq(table.changeSource, source));
-    const row = database.select({ rowCount: count() }).from(table).where(condition).get();
-    return total + (row?.rowCount ?? 0);
-  }, 0);
+  return getCountQueries(database, source).reduce(
+    (total, query) => total + (query.get(progress)?.rowCount ?? 0),
+    0,
+  );
 }
 
 /** Returns the oldest unsent records that fit in one request, or null when none is left. */
@@ -54,10 +65,10 @@ export function findUnsentBatch(database: Database, progress: SendProgress): Uns
     return database
       .select()
       .from(table)
-      .where(matchUnsent(table, progress))
+      .where(matchUnsent(table))
       .orderBy(asc(table.changeSequence))
       .limit(MAX_BATCH_RECORD_COUNT)
-      .all()
+      .all(progress)
       .map((row) => ({ sequence: row.changeSequence, record: convertRowToRecord(type, row) }));
   });
   if (rows.length === 0) return null;
