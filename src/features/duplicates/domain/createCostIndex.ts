@@ -1,21 +1,30 @@
 import { groupBy } from '@/lib/groupBy';
 
-import { type CostFields, getToleranceDays, isComparable, type Period } from './costFields';
+import {
+  type CostFields,
+  getPeriod,
+  getToleranceDays,
+  isComparable,
+  type Period,
+} from './costFields';
 
-export interface DatedCost<Cost = CostFields> {
+interface DatedCost<Cost = CostFields> {
   cost: Cost;
-  amount: number;
   period: Period;
 }
 
 export interface CostIndex<Cost> {
   /** Returns a comparable cost under `key` within `windowDays` of `candidate`, from another import. */
-  find: (key: number, windowDays: number, candidate: DatedCost) => Cost | null;
+  find: (key: number, windowDays: number, candidate: CostFields) => Cost | null;
 }
 
 /** Each partition has one import batch and precision, so its first and last days ascend together. */
-function createPartitions<Item extends DatedCost>(items: Item[]): Item[][] {
-  if (items.length === 1) return [items];
+function createPartitions<Cost extends CostFields>(costs: readonly Cost[]): DatedCost<Cost>[][] {
+  const items: DatedCost<Cost>[] = [];
+  for (const cost of costs) {
+    const period = getPeriod(cost);
+    if (period !== null) items.push({ cost, period });
+  }
   items.sort((a, b) => a.period.firstDay - b.period.firstDay);
   return [
     ...groupBy(items, ({ cost }) => cost.datePrecision + (cost.importBatchId ?? '')).values(),
@@ -51,27 +60,29 @@ function findInPartition<Cost extends CostFields>(
 
 /** Indexes costs by an amount and by date. A lookup stays fast when thousands share an amount. */
 export function createCostIndex<Cost extends CostFields>(
-  items: readonly DatedCost<Cost>[],
-  listKeys: (item: DatedCost<Cost>) => number[],
+  costs: readonly Cost[],
+  listKeys: (cost: Cost) => number[],
 ): CostIndex<Cost> {
-  const itemsByKey = new Map<number, DatedCost<Cost>[]>();
-  for (const item of items) {
-    for (const key of listKeys(item)) {
-      const keyItems = itemsByKey.get(key);
-      if (keyItems) keyItems.push(item);
-      else itemsByKey.set(key, [item]);
+  const costsByKey = new Map<number, Cost[]>();
+  for (const cost of costs) {
+    for (const key of listKeys(cost)) {
+      const keyCosts = costsByKey.get(key);
+      if (keyCosts) keyCosts.push(cost);
+      else costsByKey.set(key, [cost]);
     }
   }
-  // Built on first use, since most keys are never looked up.
+  // Dates are parsed on first use, since most lookups find no cost other than the candidate.
   const partitionsByKey = new Map<number, DatedCost<Cost>[][]>();
 
-  function find(key: number, windowDays: number, candidate: DatedCost): Cost | null {
-    const keyItems = itemsByKey.get(key);
-    if (keyItems === undefined) return null;
-    const partitions = partitionsByKey.get(key) ?? createPartitions(keyItems);
+  function find(key: number, windowDays: number, candidate: CostFields): Cost | null {
+    const keyCosts = costsByKey.get(key);
+    if (!keyCosts?.some((cost) => isComparable(candidate, cost))) return null;
+    const period = getPeriod(candidate);
+    if (period === null) return null;
+    const partitions = partitionsByKey.get(key) ?? createPartitions(keyCosts);
     partitionsByKey.set(key, partitions);
     for (const partition of partitions) {
-      const match = findInPartition(partition, windowDays, candidate);
+      const match = findInPartition(partition, windowDays, { cost: candidate, period });
       if (match !== null) return match;
     }
     return null;

@@ -1,7 +1,7 @@
 import { roundToKronor } from '@/lib/money';
 
-import { type CostFields, getPeriod, listReducedAmounts, PAYMENT_WINDOW_DAYS } from './costFields';
-import { createCostIndex, type DatedCost } from './createCostIndex';
+import { type CostFields, listReducedAmounts, PAYMENT_WINDOW_DAYS } from './costFields';
+import { createCostIndex } from './createCostIndex';
 
 const SAME_AMOUNT_WINDOW_DAYS = 3;
 
@@ -10,10 +10,8 @@ export interface DuplicateMatcher<Cost> {
   findMatch: (candidate: CostFields) => Cost | null;
 }
 
-/** Returns null for a cost that can match nothing, since it lacks an amount or a date. */
-function createDatedCost<Cost extends CostFields>(cost: Cost): DatedCost<Cost> | null {
-  const period = getPeriod(cost);
-  return cost.amount && period ? { cost, amount: cost.amount, period } : null;
+function hasAmount<Cost extends CostFields>(cost: Cost): cost is Cost & { amount: number } {
+  return Boolean(cost.amount);
 }
 
 /**
@@ -24,18 +22,17 @@ function createDatedCost<Cost extends CostFields>(cost: Cost): DatedCost<Cost> |
 export function createDuplicateMatcher<Cost extends CostFields>(
   costs: readonly Cost[],
 ): DuplicateMatcher<Cost> {
-  const items = costs.map(createDatedCost).filter((item) => item !== null);
-  const byAmount = createCostIndex(items, ({ amount }) => [amount]);
-  const byKronor = createCostIndex(items, ({ amount }) => [roundToKronor(amount)]);
-  const byReducedAmount = createCostIndex(items, ({ cost }) => listReducedAmounts(cost));
+  const costsWithAmount = costs.filter(hasAmount);
+  const byAmount = createCostIndex(costsWithAmount, ({ amount }) => [amount]);
+  const byKronor = createCostIndex(costsWithAmount, ({ amount }) => [roundToKronor(amount)]);
+  const byReducedAmount = createCostIndex(costsWithAmount, listReducedAmounts);
 
-  function findMatch(cost: CostFields): Cost | null {
-    const candidate = createDatedCost(cost);
-    if (candidate === null) return null;
+  function findMatch(candidate: CostFields): Cost | null {
+    if (!hasAmount(candidate)) return null;
     let match =
       byAmount.find(candidate.amount, SAME_AMOUNT_WINDOW_DAYS, candidate) ??
       byReducedAmount.find(roundToKronor(candidate.amount), PAYMENT_WINDOW_DAYS, candidate);
-    for (const reducedAmount of listReducedAmounts(cost)) {
+    for (const reducedAmount of listReducedAmounts(candidate)) {
       match ??= byKronor.find(reducedAmount, PAYMENT_WINDOW_DAYS, candidate);
     }
     return match;

@@ -1,8 +1,9 @@
 import type { Ledger } from '@/ledger/ledger';
-import { listEntities } from '@/ledger/readRecords';
 import { MAX_NAME_LENGTH } from '@/ledger/records';
 import type { RecordChange } from '@/ledger/writeRecords';
 import { normalizeCompanyName, truncateText } from '@/lib/text';
+
+import { listReferences } from './listReferenceOptions';
 
 export type ReferenceType = 'company' | 'room' | 'project';
 
@@ -42,8 +43,8 @@ export function createReferenceResolver(
   const idsByType = new Map<ReferenceType, Map<string, string>>();
 
   function loadIdsByKey(type: ReferenceType): Map<string, string> {
-    const entities = listEntities(ledger.database, homeId, type);
-    const idsByKey = new Map(entities.map(({ id, name }) => [createNameKey(type, name), id]));
+    const references = listReferences(ledger.database, homeId, type);
+    const idsByKey = new Map(references.map(({ id, name }) => [createNameKey(type, name), id]));
     idsByType.set(type, idsByKey);
     return idsByKey;
   }
