@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 
 import { listEntities } from '@/ledger/readRecords';
 import type { Home } from '@/ledger/records';
@@ -146,6 +147,21 @@ test('a locked file gets a message with the way out', async () => {
   await pickFile(createFakePdf([], { isLocked: true }));
 
   expect(await screen.findByText(/Remove the password, or export it as CSV/)).toBeOnTheScreen();
+});
+
+test('a full disk is reported, and the import can be repeated from the preview', async () => {
+  const { device, pickFile, waitForEntries } = await setUp();
+  const rows = Array.from({ length: 100 }, (_, index) => ['2024-03-05', 'Jula', `${100 + index}`]);
+  await pickFile(createCsv(HEADERS, ...rows));
+  device.ledger.database.run(sql`pragma max_page_count = 1`);
+
+  await pressButton('Import 100 entries');
+  await screen.findByText(/Nothing was imported.*out of storage/);
+  await pressDialogButton('OK');
+  device.ledger.database.run(sql`pragma max_page_count = 100000`);
+  await pressButton('Import 100 entries');
+
+  expect(await waitForEntries()).toHaveLength(100);
 });
 
 test('closing the preview after a change asks first', async () => {

@@ -118,6 +118,12 @@ test('a running total is not taken for the amount', async () => {
   expect(fields).toBe('description amount -');
 });
 
+test('an empty column with the field’s header wins over an unknown column', async () => {
+  const fields = await suggestFields('Belopp;Beskrivning;Byggdel', '100;;Tak', '200;;Fasad');
+
+  expect(fields).toBe('amount description -');
+});
+
 test('a summary beside the table is left unmapped', async () => {
   const fields = await suggestFields(
     'Datum;Butik;Belopp;;;',

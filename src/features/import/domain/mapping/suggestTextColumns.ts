@@ -110,6 +110,12 @@ export function suggestTextColumns(
   }
   assignFirst('description', listText('description', 'part'));
 
+  // An empty column with the field's own header wins over a guess from another column's values.
+  for (const field of ['company', 'description', 'deductionClass', 'payer'] as const) {
+    const emptyColumns = filterByRole(remaining, [field]).filter(({ samples }) => !samples.length);
+    assignFirst(field, emptyColumns);
+  }
+
   const unnamed = sortDescending(listText('text', null), scoreCompanyColumn);
   const isOneOfSeveral = unnamed.length > 1 || chosen.description !== undefined;
   assignFirst(
@@ -125,9 +131,5 @@ export function suggestTextColumns(
   );
   assignFirst('description', leftovers);
   assignFirst('description', listText('category'));
-  for (const field of ['company', 'description', 'deductionClass', 'payer'] as const) {
-    const emptyColumns = filterByRole(remaining, [field]).filter(({ samples }) => !samples.length);
-    assignFirst(field, emptyColumns);
-  }
   return chosen;
 }
