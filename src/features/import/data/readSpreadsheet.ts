@@ -55,7 +55,7 @@ async function readSheets(bytes: Uint8Array, task: TaskControl): Promise<SourceS
   const text = decodeText(bytes);
   const start = text.slice(0, SNIFF_LENGTH).trimStart();
   if (/^\{.*"doc_id"|^https?:\/\/docs\.google\S+\s*$/s.test(start)) throw new ImportError('link');
-  const controlCount = start.match(/[^\P{Cc}\s]|\ufffd/gu)?.length ?? 0;
+  const controlCount = start.match(/[^\P{Cc}\s]/gu)?.length ?? 0;
   if (controlCount * 20 > start.length || /^(?:%PDF-|\{\s*["\\]|\[\s*\{)/.test(start)) {
     throw new ImportError('unsupported');
   }

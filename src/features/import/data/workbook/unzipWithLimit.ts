@@ -1,27 +1,13 @@
 import JSZip from 'jszip';
 
+import { inflateZipFile } from '@/lib/inflateZipFile';
+
 import { ImportError, MAX_UNZIPPED_BYTES } from '../../domain/importError';
 
-declare module 'jszip' {
-  // Documented in JSZip's ZipObject API, but missing from its type declarations.
-  interface JSZipObject {
-    internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
-  }
-}
-
-/** Inflates in chunks and stops at `maxByteCount`, since the sizes in a zip's headers can lie. */
-function inflateFile(file: JSZip.JSZipObject, maxByteCount: number): Promise<Uint8Array> {
-  return new Promise((resolve, reject) => {
-    const stream = file.internalStream('uint8array');
-    let byteCount = 0;
-    stream.on('data', (chunk) => {
-      byteCount += chunk.length;
-      if (byteCount <= maxByteCount) return;
-      stream.pause();
-      reject(new ImportError('tooLargeUnzipped'));
-    });
-    stream.accumulate().then(resolve, reject);
-  });
+async function inflateFile(file: JSZip.JSZipObject, maxByteCount: number): Promise<Uint8Array> {
+  const content = await inflateZipFile(file, maxByteCount);
+  if (content === null) throw new ImportError('tooLargeUnzipped');
+  return content;
 }
 
 /** Returns the files of a zip by path. A Numbers package keeps them in an inner `Index.zip`. */

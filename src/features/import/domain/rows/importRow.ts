@@ -15,7 +15,7 @@ export interface RowValues extends Pick<
   payer: Payer | null;
 }
 
-export type CheckedField = 'date' | 'amount' | 'rotAmount' | 'deductionClass' | 'payer';
+export type CheckedField = Exclude<keyof RowValues, 'datePrecision'>;
 
 export type DoubtReason =
   | 'unreadable'
@@ -26,7 +26,8 @@ export type DoubtReason =
   | 'excludesVat'
   | 'unitPrice'
   | 'extraCells'
-  | 'inconsistentRot';
+  | 'inconsistentRot'
+  | 'garbledText';
 
 /** A cell that the user should check. */
 export interface Doubt {

@@ -136,6 +136,19 @@ describe('dates', () => {
   });
 });
 
+test.each(['FÃ¤rg', 'Mĺleri', 'FŠrg', 'R\ufffdr', 'F酺g'])(
+  'the garbled text %s is uncertain',
+  async (text) => {
+    expect(await readRows('Vad;Pris', `${text};100`)).toMatchObject([
+      { uncertainFields: ['description'] },
+    ]);
+  },
+);
+
+test.each(['Färg à 300', 'Łukasz Bygg', 'Низу 油漆'])('the text %s is certain', async (text) => {
+  expect(await readRows('Vad;Pris', `${text};100`)).toMatchObject([{ uncertainFields: [] }]);
+});
+
 test('a ditto mark repeats the cell above it', async () => {
   const rows = await readRows('Datum;Butik;Pris', '2024-01-02;Jula;100', '-"-;-"-;200');
 

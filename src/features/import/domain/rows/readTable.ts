@@ -1,6 +1,7 @@
 import { createAmountReader, type RowAmounts } from './createAmountReader';
 import { createClassReader, createPayerReader } from './createChoiceReaders';
 import { type ImportRow, joinCells } from './importRow';
+import { listGarbledTexts } from './listGarbledTexts';
 import { markOmissions } from './markOmissions';
 import { type AmbiguousDate, readDates } from './readDates';
 import {
@@ -104,6 +105,7 @@ export function readTable(
       deductionClass: deductionClass.value ?? 'unset',
       payer: payer.value,
     };
+    doubts.push(...listGarbledTexts(values));
     return { source, values, doubts, omission: index < titleCount ? 'title' : null };
   });
   markOmissions(table, rows.slice(titleCount), mapping);

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.margin,
     paddingVertical: spacing.small,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  texts: { flexGrow: 1, flexBasis: '40%' },
   choice: {
     flexDirection: 'row',
     alignItems: 'center',

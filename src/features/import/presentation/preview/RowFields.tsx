@@ -120,11 +120,17 @@ export function RowFields({ row, control, setValue }: RowFieldsProps): ReactElem
           </ChipGroup>
         </Field>
       )}
-      <TextField control={control} name="company" label={t('import.field.company')} />
+      <TextField
+        control={control}
+        name="company"
+        label={t('import.field.company')}
+        warning={getWarning('company')}
+      />
       <TextField
         control={control}
         name="description"
         label={t('import.field.description')}
+        warning={getWarning('description')}
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
     </>

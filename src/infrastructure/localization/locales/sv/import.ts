@@ -123,6 +123,8 @@ export default {
     excludesVat: 'Moms ingår inte i %{value}',
     unitPrice: 'Är %{value} priset per styck eller totalt?',
     extraCells: 'Ett kommatecken kan ha delat raden. Tolkat som %{value}',
+    garbledText:
+      'Filens teckenkodning har förvanskat bokstäver. Spara den som CSV UTF-8 eller Excel.',
     inconsistentRot: 'ROT-avdraget %{value} stämmer inte med beloppen',
   },
   edit: {
