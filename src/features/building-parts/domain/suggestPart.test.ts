@@ -1,6 +1,7 @@
+import { PART_KINDS } from '@/ledger/records';
 import { foldText } from '@/lib/text';
 
-import { suggestPart } from './suggestPart';
+import { hasPartKeyword, suggestPart } from './suggestPart';
 
 const NO_TEXTS = { description: '', companyName: null, recognizedText: '' };
 
@@ -38,6 +39,14 @@ describe.each(Object.entries(DESCRIPTIONS_BY_KIND))('%s', (kind, descriptions) =
     expect(suggestFromDescription(text)?.kind).toBe(kind);
     expect(suggestFromDescription(foldText(text).toUpperCase())?.kind).toBe(kind);
   });
+});
+
+test.each(PART_KINDS)('every description that suggests %s has one of its keywords', (kind) => {
+  const descriptions = splitList(DESCRIPTIONS_BY_KIND[kind]);
+
+  const missedDescriptions = descriptions.filter((text) => !hasPartKeyword(foldText(text), kind));
+
+  expect(missedDescriptions).toEqual([]);
 });
 
 test.each(splitList(UNRELATED_DESCRIPTIONS))('"%s" suggests no part', (text) => {

@@ -1,7 +1,7 @@
+import { loadNamesById } from '@/features/entries/data/listReferenceOptions';
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import { entries } from '@/ledger/schema/entryTables';
-import { companies, projects, rooms } from '@/ledger/schema/referenceTables';
 import { selectRows } from '@/ledger/selectRows';
 
 import type { TaxEntry } from '../domain/costs';
@@ -43,18 +43,16 @@ function compareDates({ date: first }: TaxEntry, { date: second }: TaxEntry): nu
 
 /** Lists the live entries, oldest first. */
 export function listLabelledEntries(database: Database, homeId: string): LabelledEntry[] {
-  const [companyNames, roomNames, projectNames] = [companies, rooms, projects].map((table) => {
-    const columns = { id: table.id, name: table.name };
-    const rows = selectRows(database, table, columns, isLiveIn(table, homeId));
-    return new Map<string | null, string>(rows.map(({ id, name }) => [id, name]));
-  });
+  const companyNames = loadNamesById(database, homeId, 'company');
+  const roomNames = loadNamesById(database, homeId, 'room');
+  const projectNames = loadNamesById(database, homeId, 'project');
   return selectRows(database, entries, LABELLED_COLUMNS, isLiveIn(entries, homeId))
     .sort(compareDates)
     .map((entry) =>
       Object.assign(entry, {
-        companyName: companyNames?.get(entry.companyId) ?? null,
-        roomName: roomNames?.get(entry.roomId) ?? null,
-        projectName: projectNames?.get(entry.projectId) ?? null,
+        companyName: companyNames.get(entry.companyId) ?? null,
+        roomName: roomNames.get(entry.roomId) ?? null,
+        projectName: projectNames.get(entry.projectId) ?? null,
       }),
     );
 }

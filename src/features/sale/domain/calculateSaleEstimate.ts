@@ -2,12 +2,18 @@ import type { RecordData, SaleScenario } from '@/ledger/records';
 import { sumAmounts } from '@/lib/money';
 
 import { type CostDeduction, type Deductions, isUnassessed, sumDeductions } from './costDeduction';
-import { listCosts, type TaxEntry } from './costs';
+import type { TaxEntry } from './costs';
 import type { DeductionRules } from './exclusions';
 import { type GainLine, listGainLines, sumGainLines } from './gainLines';
 import { calculateOwnerTaxes, type OwnerTax } from './ownerTaxes';
 import { resolveTaxConstants, type TaxConstants } from './taxConstants';
-import { addUpDeductions, calculateYearDeductions, type YearDeduction } from './yearDeductions';
+import {
+  addUpDeductions,
+  calculateYearDeduction,
+  listYearCosts,
+  type YearCosts,
+  type YearDeduction,
+} from './yearDeductions';
 
 export interface SaleInput<Source extends TaxEntry = TaxEntry> {
   home: RecordData<'home'>;
@@ -61,15 +67,23 @@ function calculateOutcome(
 }
 
 /** Calculates deductions, gain and tax by the steps in docs/tax-rules.md. */
-export function calculateSaleEstimate<Source extends TaxEntry>({
-  home,
-  saleScenario,
-  entries,
-}: SaleInput<Source>): SaleEstimate<Source> {
+export function calculateSaleEstimate<Source extends TaxEntry>(
+  input: SaleInput<Source>,
+): SaleEstimate<Source> {
+  return calculateEstimateFromCosts(input.home, input.saleScenario, listYearCosts(input.entries));
+}
+
+/** `yearCosts` do not depend on the scenario, so estimates for several sale years can share them. */
+export function calculateEstimateFromCosts<Source extends TaxEntry>(
+  home: SaleInput['home'],
+  saleScenario: SaleInput['saleScenario'],
+  yearCosts: readonly YearCosts<Source>[],
+): SaleEstimate<Source> {
   const constants = resolveTaxConstants(home, saleScenario.taxOverrides);
   const rules = { home, constants, saleYear: saleScenario.year, countsUnassessedRepairs: true };
-  const years = calculateYearDeductions(listCosts(entries), rules);
-  const rows = years.flatMap((year) => year.rows);
+  const years = yearCosts.map((costs) => calculateYearDeduction(costs, rules));
+  // `concat` copies whole arrays, and `flatMap` one element at a time.
+  const rows = ([] as CostDeduction<Source>[]).concat(...years.map((year) => year.rows));
   const deductions = addUpDeductions(years);
   const deduction = sumDeductions(deductions);
   const minDeduction = sumAmounts(years.map((year) => calculateMinDeduction(year, rules)));
@@ -91,10 +105,13 @@ export function calculateSaleEstimate<Source extends TaxEntry>({
 function calculateMinDeduction(year: YearDeduction, rules: DeductionRules): number {
   if (!year.rows.some(isUnassessed)) return sumDeductions(year);
   const costs = year.rows.map((row) => row.cost);
-  const assessedYears = calculateYearDeductions(costs, {
-    ...rules,
-    countsUnassessedRepairs: false,
-  });
+  const assessedYear = calculateYearDeduction(
+    { year: year.year, costs },
+    {
+      ...rules,
+      countsUnassessedRepairs: false,
+    },
+  );
   // Leaving out an unassessed refund would raise the deduction instead.
-  return Math.min(sumDeductions(year), sumDeductions(addUpDeductions(assessedYears)));
+  return Math.min(sumDeductions(year), sumDeductions(assessedYear));
 }

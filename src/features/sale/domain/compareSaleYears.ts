@@ -1,5 +1,10 @@
-import { calculateSaleEstimate, type SaleEstimate, type SaleInput } from './calculateSaleEstimate';
+import {
+  calculateEstimateFromCosts,
+  type SaleEstimate,
+  type SaleInput,
+} from './calculateSaleEstimate';
 import { sumDeductions } from './costDeduction';
+import { listYearCosts } from './yearDeductions';
 
 /** What changes from one sale year to the next. */
 export interface SaleYearChange {
@@ -42,11 +47,13 @@ function describeChange(previous: SaleEstimate, current: SaleEstimate): SaleYear
 export function compareSaleYears(input: SaleInput, currentYear: number): SaleYearComparison[] {
   const chosenYear = input.saleScenario.year;
   const firstYear = chosenYear > currentYear ? chosenYear - 1 : chosenYear;
+  const yearCosts = listYearCosts(input.entries);
   const estimates = Array.from({ length: COMPARED_YEAR_COUNT }, (_, offset) =>
-    calculateSaleEstimate({
-      ...input,
-      saleScenario: { ...input.saleScenario, year: firstYear + offset },
-    }),
+    calculateEstimateFromCosts(
+      input.home,
+      { ...input.saleScenario, year: firstYear + offset },
+      yearCosts,
+    ),
   );
   return estimates.map((estimate, index) => {
     const previous = estimates[index - 1];

@@ -9,8 +9,14 @@ import {
   excludeCost,
   sumDeductions,
 } from './costDeduction';
-import type { Cost, TaxEntry } from './costs';
+import { type Cost, listCosts, type TaxEntry } from './costs';
 import type { DeductionRules } from './exclusions';
+
+export interface YearCosts<Source extends TaxEntry = TaxEntry> {
+  /** Null for the undated entries. */
+  year: number | null;
+  costs: readonly Cost<Source>[];
+}
 
 export interface YearDeduction<Source extends TaxEntry = TaxEntry> extends Deductions {
   /** Null for the undated entries. */
@@ -36,9 +42,8 @@ function clampDeductions(sums: Deductions): Deductions {
   return { improvementDeduction, repairDeduction: total - improvementDeduction };
 }
 
-function calculateYearDeduction<Source extends TaxEntry>(
-  year: number | null,
-  costs: readonly Cost<Source>[],
+export function calculateYearDeduction<Source extends TaxEntry>(
+  { year, costs }: YearCosts<Source>,
   rules: DeductionRules,
 ): YearDeduction<Source> {
   const candidates = costs.map((cost) => calculateCostDeduction(cost, rules));
@@ -52,15 +57,14 @@ function calculateYearDeduction<Source extends TaxEntry>(
 }
 
 /** Returns one item for each year that has costs, newest first and the undated last. */
-export function calculateYearDeductions<Source extends TaxEntry>(
-  costs: readonly Cost<Source>[],
-  rules: DeductionRules,
-): YearDeduction<Source>[] {
-  const costsByYear = groupBy(costs, ({ entry }) =>
+export function listYearCosts<Source extends TaxEntry>(
+  entries: readonly Source[],
+): YearCosts<Source>[] {
+  const costsByYear = groupBy(listCosts(entries), ({ entry }) =>
     entry.date === null ? null : getYear(entry.date),
   );
   return [...costsByYear]
-    .map(([year, yearCosts]) => calculateYearDeduction(year, yearCosts, rules))
+    .map(([year, costs]) => ({ year, costs }))
     .sort((a, b) => (b.year ?? 0) - (a.year ?? 0));
 }
 
