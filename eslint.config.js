@@ -43,7 +43,7 @@ const layerZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'ios/', 'server/', '**/.expo/', 'src/infrastructure/api/generated/'] },
+  { ignores: ['**/dist/', 'ios/', 'server/', '**/.expo/', 'src/infrastructure/api/generated/'] },
   expoConfig,
   {
     files: ['**/*.ts', '**/*.tsx'],
@@ -83,7 +83,7 @@ module.exports = defineConfig([
   {
     files: ['src/features/*/{domain,data}/**', 'src/lib/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }],
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo', 'expo-*'] }],
     },
   },
   {
