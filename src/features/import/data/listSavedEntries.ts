@@ -1,7 +1,7 @@
+import { loadNamesById } from '@/features/entries/data/listReferenceOptions';
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import { entries } from '@/ledger/schema/entryTables';
-import { companies } from '@/ledger/schema/referenceTables';
 import { selectRows } from '@/ledger/selectRows';
 
 import type { SavedEntry } from '../domain/planImport';
@@ -20,11 +20,7 @@ const ENTRY_COLUMNS = {
 
 /** Lists the home's live entries with the fields that imported rows are compared on. */
 export function listSavedEntries(database: Database, homeId: string): SavedEntry[] {
-  const companyColumns = { id: companies.id, name: companies.name };
-  const companyRows = selectRows(database, companies, companyColumns, isLiveIn(companies, homeId));
-  const companyNames = new Map<string | null, string>(
-    companyRows.map(({ id, name }) => [id, name]),
-  );
+  const companyNames = loadNamesById(database, homeId, 'company');
   return selectRows(database, entries, ENTRY_COLUMNS, isLiveIn(entries, homeId)).map((entry) =>
     Object.assign(entry, { companyName: companyNames.get(entry.companyId) ?? null }),
   );

@@ -1,6 +1,7 @@
 import { type EntryTotals, sumEntries } from '@/features/entries/domain/entryTotals';
 import type { Entry } from '@/ledger/records';
 import { getYear } from '@/lib/calendarDate';
+import { sumAmounts } from '@/lib/money';
 
 export interface SpendingEntry extends Pick<
   Entry,
@@ -66,15 +67,15 @@ function createBreakdown(
   field: 'roomId' | 'projectId',
   targets: readonly Named[],
 ): Breakdown {
-  const liveIds = new Set<string | null>(targets.map((target) => target.id));
-  const amountById = sumByKey(entries, (entry) =>
-    liveIds.has(entry[field]) ? entry[field] : null,
-  );
+  const amountById = sumByKey(entries, (entry) => entry[field]);
   const totals = targets
     .filter(({ id }) => amountById.has(id))
     .map(({ id, name }) => ({ id, name, amount: amountById.get(id) ?? 0 }))
     .sort((a, b) => b.amount - a.amount);
-  return { totals, unassignedAmount: amountById.get(null) ?? null };
+  for (const { id } of totals) amountById.delete(id);
+  // What remains has no reference, or a dangling one.
+  const unassignedAmount = amountById.size > 0 ? sumAmounts([...amountById.values()]) : null;
+  return { totals, unassignedAmount };
 }
 
 export function summarizeSpending(
