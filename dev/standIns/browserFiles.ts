@@ -1,6 +1,6 @@
 import type { FileContent } from './createMemoryShareInbox';
 
-export function readBrowserFiles(fileList: FileList | null | undefined): Promise<FileContent[]> {
+function readBrowserFiles(fileList: FileList | null | undefined): Promise<FileContent[]> {
   return Promise.all(
     [...(fileList ?? [])].map(async (file) => ({
       name: file.name,

@@ -10,12 +10,6 @@ export type StoredFile = Pick<Attachment, 'kind' | 'sha256' | 'byteCount'>;
 
 const EXTENSION_BY_KIND: Record<AttachmentKind, string> = { photo: 'jpg', pdf: 'pdf' };
 
-export class FileTooLargeError extends Error {
-  constructor(byteCount: number) {
-    super(`File of ${byteCount} bytes exceeds the limit of ${MAX_FILE_BYTES} bytes`);
-  }
-}
-
 /** Files are named by their content, so attachments with equal bytes share one file. */
 export function getLocalPath(file: Pick<Attachment, 'kind' | 'sha256'>): string {
   return `${file.sha256}.${EXTENSION_BY_KIND[file.kind]}`;
@@ -27,7 +21,9 @@ export async function storeAttachmentFile(
   kind: AttachmentKind,
   bytes: Uint8Array,
 ): Promise<StoredFile> {
-  if (bytes.length > MAX_FILE_BYTES) throw new FileTooLargeError(bytes.length);
+  if (bytes.length > MAX_FILE_BYTES) {
+    throw new Error(`File of ${bytes.length} bytes exceeds the limit of ${MAX_FILE_BYTES} bytes`);
+  }
   const file = { kind, sha256: await services.computeSha256(bytes), byteCount: bytes.length };
   await services.files.writeAttachment(getLocalPath(file), bytes);
   return file;

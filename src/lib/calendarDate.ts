@@ -14,11 +14,11 @@ export function getYear(date: CalendarDate): number {
 }
 
 /** Returns 1 for January. */
-export function getMonth(date: CalendarDate): number {
+function getMonth(date: CalendarDate): number {
   return Number(date.slice(5, 7));
 }
 
-export function getDayOfMonth(date: CalendarDate): number {
+function getDayOfMonth(date: CalendarDate): number {
   return Number(date.slice(8, 10));
 }
 

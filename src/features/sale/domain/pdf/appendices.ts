@@ -30,7 +30,7 @@ export type FileProblem = 'missing' | 'locked' | 'damaged';
 export const MAX_VOLUME_BYTES = 15 * 1024 * 1024;
 
 /** Lists the rows of the form's two tables, oldest year first. */
-export function listDeductedRows(
+function listDeductedRows(
   estimate: SaleEstimate<LabelledEntry>,
 ): CostDeduction<LabelledEntry>[] {
   const rows = [...estimate.years].reverse().flatMap((year) => year.rows);
