@@ -3,6 +3,7 @@ import {
   loadCurrentHomeStore,
 } from '@/features/homes/data/currentHomeStore';
 import { reconcilePlaceholderHome } from '@/features/homes/data/placeholderHome';
+import { detectInterruptedWork, logMarkerError } from '@/features/interruptions/data/workMarker';
 import { setLanguage } from '@/infrastructure/localization/translate';
 import type { Services } from '@/infrastructure/services/services';
 import { loadFonts } from '@/infrastructure/theme/loadFonts';
@@ -24,5 +25,6 @@ export async function startSession(services: Services): Promise<Session> {
   reconcilePlaceholderHome(ledger);
   // This is the first subscriber, so no screen ever reads a ledger without a home.
   ledger.subscribe(() => reconcilePlaceholderHome(ledger));
+  await detectInterruptedWork(services.keyValueStorage).catch(logMarkerError);
   return { ledger, currentHomeStore: await loadCurrentHomeStore(services.keyValueStorage) };
 }

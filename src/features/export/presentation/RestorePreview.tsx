@@ -11,6 +11,7 @@ import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
 import { TaskProgress } from '@/components/TaskProgress';
 import { useHomeSelection } from '@/features/homes/presentation/CurrentHomeProvider';
+import { useWorkMarker } from '@/features/interruptions/presentation/useWorkMarker';
 import { formatTimestamp } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
@@ -54,6 +55,7 @@ export function RestorePreview({ inspected, onPickAgain }: RestorePreviewProps):
   const services = useServices();
   const { selectHome } = useHomeSelection();
   const [result, setResult] = useState<RestoreResult | null>(null);
+  useWorkMarker('restore', result === null);
   const restoration = useTask(async (task) => {
     const restored = await restoreExport(ledger, services, inspected, task);
     selectHome(restored.homeId);

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { useTask } from '@/components/hooks/useTask';
 import { Screen } from '@/components/Screen';
 import { TaskProgress } from '@/components/TaskProgress';
+import { useWorkMarker } from '@/features/interruptions/presentation/useWorkMarker';
 import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 import { TaskCancelledError } from '@/lib/task';
@@ -31,6 +32,7 @@ export function RestoreScreen(): ReactElement {
   const services = useServices();
   const deleteOnClose = useTemporaryFiles();
   const [state, setState] = useState<RestoreState>({ status: 'idle' });
+  useWorkMarker('restore', state.status === 'inspecting');
   const inspection = useTask(async (task) => {
     const zipFiles = await services.pickers.pickFiles(ZIP_FILES);
     if (zipFiles.length === 0) return;

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { DeviceOwnerQuestion } from '@/features/homes/presentation/DeviceOwnerQuestion';
+import { InterruptedWorkBanner } from '@/features/interruptions/presentation/InterruptedWorkBanner';
 import { SyncBanners } from '@/features/sync/presentation/SyncBanners';
 import { useSyncRefreshControl } from '@/features/sync/presentation/useSyncRefreshControl';
 import { t } from '@/infrastructure/localization/translate';
@@ -24,6 +25,7 @@ export function OverviewScreen(): ReactElement {
   const needsPurchaseDetails = home.purchaseDate === null && !home.isReadOnly;
   return (
     <Screen refreshControl={refreshControl}>
+      <InterruptedWorkBanner />
       <SyncBanners />
       {home.deviceOwnerId === null && !home.isReadOnly && <DeviceOwnerQuestion />}
       {isEmpty ? (

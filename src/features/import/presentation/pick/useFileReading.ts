@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { type Task, useTask } from '@/components/hooks/useTask';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { useWorkMarker } from '@/features/interruptions/presentation/useWorkMarker';
 import type { IncomingFile } from '@/infrastructure/services/captureServices';
 import { useServices, useToday } from '@/infrastructure/services/useServices';
 import { TaskCancelledError, type TaskControl } from '@/lib/task';
@@ -27,6 +28,7 @@ export function useFileReading(onRead: (draft: ImportDraft) => void): {
   const { owners } = useCurrentHome();
   const today = useToday();
   const [state, setState] = useState<ReadingState>({ status: 'idle' });
+  useWorkMarker('import', state.status === 'reading');
 
   async function readFile(control: TaskControl, getFiles: FileSource): Promise<void> {
     const [file] = await getFiles();

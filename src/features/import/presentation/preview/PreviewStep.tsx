@@ -8,6 +8,7 @@ import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useSheet } from '@/components/hooks/useSheet';
 import { useTask } from '@/components/hooks/useTask';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
+import { useWorkMarker } from '@/features/interruptions/presentation/useWorkMarker';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
@@ -40,6 +41,7 @@ export function PreviewStep({ initialDraft, onImported }: PreviewStepProps): Rea
   const plan = planImport(draft, savedEntries);
   const items = listPreviewItems(plan, expandedSections);
   useDiscardGuard(draft !== initialDraft);
+  useWorkMarker('import', true);
 
   const commit = useTask(
     async (task, confirmedDraft: ImportDraft) => {

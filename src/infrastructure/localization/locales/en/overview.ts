@@ -14,6 +14,20 @@ export default {
     title: 'Deductions when you sell',
     subtitle: 'See how much your receipts lower the tax',
   },
+  interrupted: {
+    import: {
+      title: 'The import was interrupted',
+      message:
+        'Stomme was closed during the import. Your entries and your file are safe. Choose the file again: rows that are already saved are skipped.',
+      retry: 'Import again',
+    },
+    restore: {
+      title: 'The restore was interrupted',
+      message:
+        'Stomme was closed during the restore. Your entries and your export are safe. Choose the export again to finish.',
+      retry: 'Restore again',
+    },
+  },
   empty: {
     title: 'No entries yet',
     message: 'Photograph a receipt and Stomme fills in the amount, date, company and ROT.',
