@@ -83,6 +83,16 @@ it('keeps a refund linked to a purchase that moves with it', () => {
   expect(refund?.refundOfEntryId).toBe(purchase?.id);
 });
 
+it('takes the refunds of a moved purchase along', () => {
+  const purchaseId = addEntry(ledger, sourceId);
+  addEntry(ledger, sourceId, { amount: -100_00, refundOfEntryId: purchaseId });
+
+  moveEntries(ledger, sourceId, targetId, [purchaseId]);
+
+  expect(listEntities(ledger.database, sourceId, 'entry')).toEqual([]);
+  expect(listMoved()).toHaveLength(2);
+});
+
 it('unlinks a refund whose purchase stays', () => {
   const refundOfEntryId = addEntry(ledger, sourceId);
   const refundId = addEntry(ledger, sourceId, { amount: -100_00, refundOfEntryId });

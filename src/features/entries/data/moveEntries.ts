@@ -1,4 +1,6 @@
-import { isAnyOf } from '@/ledger/database';
+import { or } from 'drizzle-orm';
+
+import { type Database, isAnyOf } from '@/ledger/database';
 import type { Ledger } from '@/ledger/ledger';
 import { listEntities } from '@/ledger/readRecords';
 import type { Entry } from '@/ledger/records';
@@ -35,6 +37,16 @@ function mapCompanies(
   return mapping;
 }
 
+/** Linked refunds follow their purchase, which would otherwise be deducted in full. */
+export function listEntriesToMove(
+  database: Database,
+  homeId: string,
+  entryIds: readonly string[],
+): Entry[] {
+  const condition = or(isAnyOf(entries.id, entryIds), isAnyOf(entries.refundOfEntryId, entryIds));
+  return listEntities(database, homeId, 'entry', condition);
+}
+
 /**
  * Copies entries and their attachments to another home under new ids, and deletes them here, in
  * one transaction. Room, project and payers are cleared; links survive only among the moved
@@ -47,7 +59,7 @@ export function moveEntries(
   entryIds: readonly string[],
 ): void {
   const { database } = ledger;
-  const movedEntries = listEntities(database, sourceHomeId, 'entry', isAnyOf(entries.id, entryIds));
+  const movedEntries = listEntriesToMove(database, sourceHomeId, entryIds);
   const movedIds = movedEntries.map((entry) => entry.id);
   const newIds = new Map<string | null, string>(movedIds.map((id) => [id, ledger.createId()]));
   const companies = mapCompanies(ledger, sourceHomeId, targetHomeId, movedEntries);

@@ -8,7 +8,7 @@ import { getLocalPath } from '@/ledger/attachmentFiles';
 import { useLedger } from '@/ledger/useLedger';
 
 import { listEntryAttachments } from '../../data/listEntryAttachments';
-import { moveEntries } from '../../data/moveEntries';
+import { listEntriesToMove, moveEntries } from '../../data/moveEntries';
 
 /** Moves entries once all their files are here, since the other home could not fetch them later. */
 export function useEntryMove(
@@ -21,8 +21,9 @@ export function useEntryMove(
   const { showMessage } = useDialogs();
   const downloadAttachments = useAttachmentDownloader();
   return useTask(async (task, targetHomeId: string) => {
-    await downloadAttachments(listEntryAttachments(ledger.database, home.id, entryIds), task);
-    const count = listEntryAttachments(ledger.database, home.id, entryIds).filter(
+    const movedIds = listEntriesToMove(ledger.database, home.id, entryIds).map(({ id }) => id);
+    await downloadAttachments(listEntryAttachments(ledger.database, home.id, movedIds), task);
+    const count = listEntryAttachments(ledger.database, home.id, movedIds).filter(
       (attachment) => files.findAttachmentUri(getLocalPath(attachment)) === null,
     ).length;
     if (count > 0) {

@@ -77,7 +77,7 @@ export default {
     sheetTitle: 'Move to another home',
     title: { one: 'Move 1 entry to %{name}?', other: 'Move %{count} entries to %{name}?' },
     message:
-      'Receipts and companies come along. Room, project and payer are cleared, since they belong to this home.',
+      'Receipts, companies and linked refunds come along. Room, project and payer are cleared, since they belong to this home.',
     downloading: 'Fetching receipts',
     missingTitle: 'Nothing was moved',
     missingMessage: {

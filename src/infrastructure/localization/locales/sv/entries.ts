@@ -83,7 +83,7 @@ export default {
       other: 'Vill du flytta %{count} utgifter till %{name}?',
     },
     message:
-      'Kvitton och företag följer med. Rum, projekt och betalare töms, eftersom de hör till den här bostaden.',
+      'Kvitton, företag och kopplade återbetalningar följer med. Rum, projekt och betalare töms, eftersom de hör till den här bostaden.',
     downloading: 'Hämtar kvitton',
     missingTitle: 'Inget flyttades',
     missingMessage: {
