@@ -1,6 +1,9 @@
 import { UnreadableFileError } from '@/features/attachments/domain/unreadableFile';
+import type { FileStore } from '@/infrastructure/services/coreServices';
+import { getLocalPath } from '@/ledger/attachmentFiles';
 import type { Database } from '@/ledger/database';
 import { listEntities } from '@/ledger/readRecords';
+import type { Attachment } from '@/ledger/records';
 import type { CalendarDate } from '@/lib/calendarDate';
 import type { TaskControl } from '@/lib/task';
 import type { TextPage } from '@/lib/textBox';
@@ -15,6 +18,17 @@ interface ReceiptRequest {
   documents: readonly DocumentFile[];
   /** Pages of documents that are already read, by URI. `readReceipt` adds to it. */
   pageCache: Map<string, TextPage[]>;
+}
+
+/** Leaves out the attachments whose files are not on this device. */
+export function listDocumentFiles(
+  files: FileStore,
+  attachments: readonly Attachment[],
+): DocumentFile[] {
+  return attachments.flatMap((attachment) => {
+    const uri = files.findAttachmentUri(getLocalPath(attachment));
+    return uri === null ? [] : [{ uri, kind: attachment.kind }];
+  });
 }
 
 /** Reads `documents` as one receipt, skipping unreadable ones. Returns null if none has text. */

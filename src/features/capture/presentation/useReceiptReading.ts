@@ -3,12 +3,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { listAttachments } from '@/features/attachments/data/listAttachments';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { useServices, useToday } from '@/infrastructure/services/useServices';
-import { getLocalPath } from '@/ledger/attachmentFiles';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 import { BACKGROUND_TASK } from '@/lib/task';
 import type { TextPage } from '@/lib/textBox';
 
-import { readReceipt } from '../data/readReceipt';
+import { listDocumentFiles, readReceipt } from '../data/readReceipt';
 import type { ReceiptReading } from '../domain/reading/receiptReading';
 
 export interface ReceiptReadingState {
@@ -30,10 +29,7 @@ export function useReceiptReading(entryId: string, isEnabled: boolean): ReceiptR
   const [pageCache] = useState(() => new Map<string, TextPage[]>());
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
-  const documents = (isEnabled ? attachments : []).flatMap((attachment) => {
-    const uri = services.files.findAttachmentUri(getLocalPath(attachment));
-    return uri === null ? [] : [{ uri, kind: attachment.kind }];
-  });
+  const documents = listDocumentFiles(services.files, isEnabled ? attachments : []);
   const documentsKey = documents.map((document) => document.uri).join('\n');
   const currentOutcome = outcome?.documentsKey === documentsKey ? outcome : null;
   const isReading = documents.length > 0 && currentOutcome === null;

@@ -69,10 +69,16 @@ export function EntryEditor({ home, entryId, params }: EntryEditorProps): ReactE
 
   const hasAttachments = attachments.length > 0;
   const isSavedEntry = params.entryId !== undefined && !params.isCaptured;
+  const footer = (
+    <SaveFooter
+      hasNextEntry={Boolean(params.nextEntryIds?.length)}
+      isReading={readingState.status === 'reading'}
+    />
+  );
   return (
     <EntryFormContext value={{ form, home, entryId, stored, hasAttachments, reading }}>
       <EntryFormExit params={params} isSavedEntry={isSavedEntry}>
-        <Screen footer={<SaveFooter hasNextEntry={Boolean(params.nextEntryIds?.length)} />}>
+        <Screen footer={footer}>
           <AttachmentStrip target={target}>
             <ReadingStatus state={readingState} />
           </AttachmentStrip>

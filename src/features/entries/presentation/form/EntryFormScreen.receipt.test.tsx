@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
 import { listEntities } from '@/ledger/readRecords';
@@ -58,6 +58,27 @@ describe('prefill', () => {
     expect(listSaved('company')).toMatchObject([
       { name: 'Söders Tak AB', orgNumber: '556677-8899', phone: expect.stringMatching(/^08/) },
     ]);
+  });
+
+  test('stores only the text of a reading that ends after Save', async () => {
+    const entryId = await addCapturedEntry();
+    const { textRecognizer } = device.services;
+    const { recognizeImage } = textRecognizer;
+    let finishRecognition = () => {};
+    const recognitionDelay = new Promise<void>((resolve) => (finishRecognition = resolve));
+    textRecognizer.recognizeImage = (...args) =>
+      recognitionDelay.then(() => recognizeImage(...args));
+    await renderEntryForm(device, { entryId, isCaptured: true });
+    await enterText(AMOUNT, '900');
+    await pressButton('Save');
+
+    await act(async () => finishRecognition());
+
+    await waitFor(() =>
+      expect(listSaved('entry')).toMatchObject([
+        { amount: 90_000, date: null, recognizedText: expect.stringContaining('Takomläggning') },
+      ]),
+    );
   });
 
   test('reads a receipt that was kept for later', async () => {

@@ -3,7 +3,9 @@ import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { FooterCaption } from '@/components/Footer';
+import { saveRecognizedText } from '@/features/capture/data/saveRecognizedText';
 import { t } from '@/infrastructure/localization/translate';
+import { useServices } from '@/infrastructure/services/useServices';
 import { listMissingFields } from '@/ledger/entryStatus';
 import { useLedger } from '@/ledger/useLedger';
 
@@ -11,10 +13,23 @@ import { useDraft, useEntryForm } from './entryFormContext';
 import { useSubmitEntry } from './useSubmitEntry';
 import { saveEntry } from '../../data/saveEntry';
 
-export function SaveFooter({ hasNextEntry }: { hasNextEntry: boolean }): ReactElement {
+interface SaveFooterProps {
+  hasNextEntry: boolean;
+  isReading: boolean;
+}
+
+export function SaveFooter({ hasNextEntry, isReading }: SaveFooterProps): ReactElement {
   const ledger = useLedger();
+  const services = useServices();
   const { home } = useEntryForm();
-  const save = useSubmitEntry((entrySave) => saveEntry(ledger, home.id, entrySave));
+  const save = useSubmitEntry((entrySave) => {
+    saveEntry(ledger, home.id, entrySave);
+    if (!isReading) return;
+    // Leaving the form cancels its reading, and Save must not wait for it.
+    saveRecognizedText(ledger, services, home.id, entrySave.entryId).catch((error: unknown) =>
+      console.warn('Cannot save the recognized text', error),
+    );
+  });
   return (
     <>
       <StatusCaption />
