@@ -66,7 +66,7 @@ test('export', async ({ page }) => {
   await releaseDigests();
   await page.getByText(t('export.result.title')).waitFor({ timeout: 60_000 });
   await captureScreen(page, 'export-ready');
-  await pressButton(page, t('export.result.save', { count: 1 }));
+  await pressButton(page, t('export.result.save'));
   await captureScreen(page, 'export-saved');
 });
 

@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { classifyWriteError } from './classifyWriteError';
 import { NativePdfViewer } from './NativePdfViewer';
+import { saveInDirectory } from './saveInDirectory';
 import { type DocumentServices, PRINT_PAGE } from '../services/documentServices';
 
 async function printPdf(html: string): Promise<Uint8Array> {
@@ -22,5 +23,10 @@ async function printPdf(html: string): Promise<Uint8Array> {
 }
 
 export function createDocumentServices(): DocumentServices {
-  return { printPdf, PdfViewer: NativePdfViewer, shareFile: (uri) => shareAsync(uri) };
+  return {
+    printPdf,
+    PdfViewer: NativePdfViewer,
+    shareFile: (uri) => shareAsync(uri),
+    saveInDirectory,
+  };
 }

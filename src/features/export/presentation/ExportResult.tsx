@@ -13,6 +13,7 @@ import { useServices } from '@/infrastructure/services/useServices';
 
 import { formatByteCount } from './formatByteCount';
 import { MissingFileList } from './MissingFileList';
+import { SaveAllButton } from './SaveAllButton';
 import type { ExportVolume, ZipExport } from '../data/createZipExport';
 
 interface ExportResultProps {
@@ -21,7 +22,7 @@ interface ExportResultProps {
   children: ReactNode;
 }
 
-/** Leads through the share sheet once per volume. iOS does not tell whether a file was saved. */
+/** Offers the volumes for saving. The share sheet does not tell whether a file was saved. */
 export function ExportResult({ zipExport, children }: ExportResultProps): ReactElement {
   const { volumes, missingPaths } = zipExport;
   const navigation = useNavigation();
@@ -29,24 +30,28 @@ export function ExportResult({ zipExport, children }: ExportResultProps): ReactE
   const [offeredUris, setOfferedUris] = useState<string[]>([]);
   const sharing = useAction(async ({ uri }: ExportVolume) => {
     await shareFile(uri);
-    setOfferedUris((uris) => [...uris, uri]);
+    setOfferedUris((previousUris) => [...previousUris, uri]);
   });
 
   const total = volumes.length;
-  const nextIndex = volumes.findIndex(({ uri }) => !offeredUris.includes(uri));
-  const nextVolume = volumes[nextIndex];
-  const footer = nextVolume ? (
-    <Button
-      icon="export-variant"
-      label={t('export.result.save', { count: total, number: nextIndex + 1 })}
-      isBusy={sharing.isBusy}
-      onPress={() => sharing.run(nextVolume)}
-    />
-  ) : (
-    <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-  );
+  const uris = volumes.map(({ uri }) => uri);
+  const nextVolume = volumes.find(({ uri }) => !offeredUris.includes(uri));
+
+  function renderFooter(): ReactElement {
+    if (!nextVolume) return <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
+    if (total > 1) return <SaveAllButton uris={uris} onSaved={() => setOfferedUris(uris)} />;
+    return (
+      <Button
+        icon="export-variant"
+        label={t('export.result.save')}
+        isBusy={sharing.isBusy}
+        onPress={() => sharing.run(nextVolume)}
+      />
+    );
+  }
+
   return (
-    <MissingFileList files={missingPaths.map((path) => ({ path }))} footer={footer}>
+    <MissingFileList files={missingPaths.map((path) => ({ path }))} footer={renderFooter()}>
       {children}
       <Banner
         tone="success"

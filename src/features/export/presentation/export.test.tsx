@@ -4,6 +4,7 @@ import { listHomes } from '@/features/homes/data/listHomes';
 import { getLocalPath } from '@/ledger/attachmentFiles';
 import { updateHomeState } from '@/ledger/homeState';
 import { listEntities } from '@/ledger/readRecords';
+import { TaskCancelledError } from '@/lib/task';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { addHome } from '@test/factories';
@@ -56,6 +57,33 @@ describe('Export', () => {
 
     const files = await unzip({ name: '', bytes: device.services.sharedFiles[0]!.bytes });
     expect(Object.keys(files)).toContain('Bilagor/2026-05-01 Färg 10000 kr.jpg');
+  });
+
+  async function createTwoVolumesInApp() {
+    await addHomeWithReceipts(device, 2);
+    jest.spyOn(device.services.files, 'getByteCount').mockReturnValue(20_000_000);
+    await createZipInApp();
+  }
+
+  test('saves all volumes in one directory', async () => {
+    await createTwoVolumesInApp();
+
+    await pressButton('Save all in a folder');
+
+    expect(await screen.findByText(/^The 2 files are in the new folder/)).toBeOnTheScreen();
+    expect(device.services.savedDirectories).toMatchObject([
+      { name: 'Stomme Björkvägen 12 2027-01-10', contents: { length: 2 } },
+    ]);
+  });
+
+  test('offers saving again, without a message, after a cancelled directory picker', async () => {
+    jest.spyOn(device.services, 'saveInDirectory').mockRejectedValue(new TaskCancelledError());
+    await createTwoVolumesInApp();
+
+    await pressButton('Save all in a folder');
+
+    expect(screen.getByRole('button', { name: 'Save all in a folder' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('dialog')).toBeNull();
   });
 
   test('deletes its temporary zip when the screen closes', async () => {

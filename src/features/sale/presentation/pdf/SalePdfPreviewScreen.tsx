@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Chip, ChipScroller } from '@/components/Chip';
 import { Footer, FooterCaption } from '@/components/Footer';
 import { useAction } from '@/components/hooks/useAction';
+import { SaveAllButton } from '@/features/export/presentation/SaveAllButton';
 import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 import { spacing } from '@/infrastructure/theme/metrics';
@@ -59,7 +60,9 @@ export function SalePdfPreviewScreen({ route }: StaticScreenProps<{ pdf: SalePdf
         <FooterCaption>
           {hasVolumes ? t('sale.pdf.volumesNote', { total }) : t('sale.pdf.keepNote')}
         </FooterCaption>
+        {hasVolumes && <SaveAllButton uris={volumeUris} />}
         <Button
+          variant={hasVolumes ? 'plain' : 'primary'}
           icon="export-variant"
           label={
             hasVolumes

@@ -23,9 +23,15 @@ export default {
     },
     missingMessage:
       'The files at the bottom could not be fetched to this phone. Export again when it has synced, or from the device that has them.',
-    save: { one: 'Save or share', other: 'Save part %{number} of %{count}' },
+    save: 'Save or share',
     saveAgain: 'Tap to save again',
     note: 'The export has no password. Anyone who gets it can read your receipts.',
+  },
+  saveAll: {
+    label: 'Save all in a folder',
+    saving: 'Saving the files',
+    saved: 'All parts are saved',
+    savedMessage: 'The %{total} files are in the new folder “%{name}”.',
   },
   restore: {
     title: 'Restore',

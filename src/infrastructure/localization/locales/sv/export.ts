@@ -25,9 +25,15 @@ export default {
     },
     missingMessage:
       'Filerna längst ned gick inte att hämta till telefonen. Exportera igen när den har synkroniserats, eller från enheten där bilagorna finns.',
-    save: { one: 'Spara eller dela', other: 'Spara del %{number} av %{count}' },
+    save: 'Spara eller dela',
     saveAgain: 'Tryck för att spara igen',
     note: 'Exporten har inget lösenord. Alla som får den kan läsa dina kvitton.',
+  },
+  saveAll: {
+    label: 'Spara alla i en mapp',
+    saving: 'Sparar filerna',
+    saved: 'Alla delar är sparade',
+    savedMessage: 'De %{total} filerna ligger i den nya mappen ”%{name}”.',
   },
   restore: {
     title: 'Återställ',
