@@ -13,6 +13,7 @@ import { createSharingStandIns, type SharingStandIns } from './standIns/createSh
 import { createSyncStandIns, type SyncStandIns } from './standIns/createSyncStandIns';
 import { DialogHost } from './standIns/DialogHost';
 import { openMemoryDatabase } from './standIns/openMemoryDatabase';
+import { reportFontScale } from './standIns/reportFontScale';
 
 /** iOS draws no focus ring around text inputs, and its switches have a white thumb. */
 const IOS_LOOK_CSS = `
@@ -35,6 +36,7 @@ async function createPreviewServices(): Promise<Services & SyncStandIns & Sharin
   return services;
 }
 
+reportFontScale();
 const servicesPromise = createPreviewServices();
 
 function Preview(): ReactElement {

@@ -101,8 +101,8 @@ test('a workbook, then a bank file that overlaps it', async ({ page }) => {
   await captureScreen(page, 'import-history');
 });
 
-test('a refused file, the camera and no earlier imports', async ({ page }) => {
-  await openPreview(page, 'scenario=empty');
+test('a refused file, a slow photo and no earlier imports', async ({ page }) => {
+  await openPreview(page, 'scenario=empty&recognition=slow');
   await openTab(page, t('navigation.More'));
   await pressButton(page, t('more.importHistory'));
   await captureScreen(page, 'import-history-empty');
@@ -112,4 +112,7 @@ test('a refused file, the camera and no earlier imports', async ({ page }) => {
   await captureScreen(page, 'import-failed');
   await pressButton(page, t('import.pick.camera'));
   await captureScreen(page, 'import-camera');
+  await pressButton(page, t('import.camera.takePhoto'));
+  await page.getByText(t('import.pick.reading', { name: t('import.camera.fileName') })).waitFor();
+  await captureScreen(page, 'import-reading');
 });

@@ -5,6 +5,7 @@ import type { ColorName } from '@/infrastructure/theme/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/infrastructure/theme/metrics';
 import { createThemedStyles, useColors } from '@/infrastructure/theme/useTheme';
 
+import { useIsLargeText } from './hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,6 +38,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -47,7 +49,7 @@ export function Button({
       style={[styles.button, styles[variant]]}
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={labelColor} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} size={20} color={labelColor} />}
       <Text variant="strong" color={labelColor} align="center" style={styles.label}>
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/infrastructure/theme/colors';
 import { spacing } from '@/infrastructure/theme/metrics';
 
+import { useIsLargeText } from './hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -16,6 +17,9 @@ export interface ListRowProps extends AccessibilityProps {
   titleVariant?: 'strong' | 'body';
   titleColor?: ColorName;
   subtitle?: string;
+  /** Truncates `subtitle` to one line, except with large text. */
+  isSubtitleTruncated?: boolean;
+  /** Left out with large text, which needs the width. */
   icon?: IconName;
   iconTone?: Tone;
   /** Takes the place of `icon`, for a thumbnail or a check box. */
@@ -33,11 +37,15 @@ export interface ListRowProps extends AccessibilityProps {
   onLongPress?: () => void;
 }
 
+/** A longer title takes more of the row, so that a wide `value` moves below it. */
+const MAX_SHORT_TITLE_LENGTH = 32;
+
 export function ListRow({
   title,
   titleVariant = 'strong',
   titleColor,
   subtitle,
+  isSubtitleTruncated = false,
   icon,
   iconTone,
   leading,
@@ -50,22 +58,32 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const hasLongTitle = title.length > MAX_SHORT_TITLE_LENGTH;
+  const subtitleLineCount = isSubtitleTruncated && !isLargeText ? 1 : undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile name={icon} tone={iconTone} />)}
+      {leading ??
+        (icon && !isLargeText && (
+          <View style={styles.icon}>
+            <IconTile name={icon} tone={iconTone} />
+          </View>
+        ))}
       <View style={styles.body}>
-        <View style={styles.columns}>
-          <View style={styles.texts}>
+        <View style={isLargeText ? undefined : styles.columns}>
+          <View style={!isLargeText && [styles.texts, hasLongTitle && styles.wideTexts]}>
             <Text variant={titleVariant} color={titleColor} numberOfLines={3}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" color="secondaryText">
+              <Text variant="caption" color="secondaryText" numberOfLines={subtitleLineCount}>
                 {subtitle}
               </Text>
             ) : null}
           </View>
-          {value || detail ? <RowValue value={value} color={valueColor} detail={detail} /> : null}
+          {value || detail ? (
+            <RowValue value={value} color={valueColor} detail={detail} isStacked={isLargeText} />
+          ) : null}
         </View>
         {children}
       </View>
@@ -95,18 +113,23 @@ interface RowValueProps {
   value?: string;
   color?: ColorName;
   detail?: ReactNode;
+  isStacked: boolean;
 }
 
-function RowValue({ value, color, detail }: RowValueProps): ReactElement {
+function RowValue({ value, color, detail, isStacked }: RowValueProps): ReactElement {
   return (
-    <View style={styles.value}>
+    <View style={isStacked ? styles.stackedValue : styles.value}>
       {value ? (
         <Text variant="strong" color={color} isNumeric>
           {value}
         </Text>
       ) : null}
       {typeof detail === 'string' ? (
-        <Text variant={value ? 'caption' : 'small'} color="secondaryText" align="right">
+        <Text
+          variant={value ? 'caption' : 'small'}
+          color="secondaryText"
+          align={isStacked ? 'left' : 'right'}
+        >
           {detail}
         </Text>
       ) : (
@@ -125,6 +148,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.margin,
     paddingVertical: spacing.gap,
   },
+  icon: { alignSelf: 'flex-start' },
   body: { flex: 1, gap: 6 },
   columns: {
     flexDirection: 'row',
@@ -134,5 +158,7 @@ const styles = StyleSheet.create({
   },
   // With flexShrink too, Yoga would ignore this basis and never wrap the row.
   texts: { flexGrow: 1, flexBasis: '45%' },
+  wideTexts: { flexBasis: '60%' },
+  stackedValue: { alignItems: 'flex-start' },
   value: { marginLeft: 'auto', maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -65,5 +65,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.tiny,
     borderRadius: radius.field - 3,
   },
-  selectedSegment: { backgroundColor: colors.card, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)' },
+  selectedSegment: {
+    backgroundColor: colors.selectedSegment,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.12)',
+  },
 }));

@@ -49,7 +49,6 @@ export function SpendingContent({ summary }: { summary: SpendingSummary }): Reac
           <ListRow
             icon="calendar-question-outline"
             title={t('common.noDate')}
-            titleVariant="body"
             value={formatMoney(summary.undatedAmount)}
             onPress={() => openYear(null)}
           />

@@ -70,8 +70,9 @@ function YearCard({ comparison, isChosen }: YearCardProps): ReactElement {
   );
 }
 
-function formatChange(amount: number, isUpperBound: boolean): string {
-  return formatBound(`${amount > 0 ? '+' : ''}${formatMoney(amount)}`, isUpperBound);
+function formatChange(figure: 'deduction' | 'tax', change: number, isUpperBound: boolean): string {
+  const amount = formatBound(formatMoney(Math.abs(change)), isUpperBound);
+  return t(`sale.comparison.${figure}Change.${change > 0 ? 'increase' : 'decrease'}`, { amount });
 }
 
 interface ChangeRowProps {
@@ -83,9 +84,8 @@ function ChangeRow({ saleYear, change }: ChangeRowProps): ReactElement {
   const navigation = useNavigation();
   const { deduction, tax, isUpperBound, reducedEntryIds: ids } = change;
   const subtitle = [
-    deduction !== 0 &&
-      t('sale.comparison.deductionChange', { amount: formatChange(deduction, isUpperBound) }),
-    !!tax && t('sale.comparison.taxChange', { amount: formatChange(tax, isUpperBound) }),
+    deduction !== 0 && formatChange('deduction', deduction, isUpperBound),
+    !!tax && formatChange('tax', tax, isUpperBound),
   ]
     .filter(Boolean)
     .join('\n');

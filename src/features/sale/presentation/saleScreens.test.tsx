@@ -75,7 +75,7 @@ describe('Sale', () => {
     const entries = [{ ...ASSESSED, date: '2022-05-01', description: 'Tätskikt' }];
     await openSale(await createSaleDevice({ entries }));
     await pressButton(/^Compare sale years/);
-    expect(screen.getByText('Deductions −6 000 kr Tax +1 320 kr')).toBeVisible();
+    expect(screen.getByText('Deductions fall by 6 000 kr Tax rises by 1 320 kr')).toBeVisible();
 
     await pressButton(/1 entry drops out/);
 

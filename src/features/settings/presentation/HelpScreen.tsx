@@ -11,8 +11,8 @@ import { ExplanationRow } from './ExplanationRow';
 
 const KINDS = [
   { key: 'improvement', icon: 'home-plus-outline' },
-  { key: 'repair', icon: 'format-paint' },
-  { key: 'none', icon: 'cancel' },
+  { key: 'repair', icon: 'wrench-outline' },
+  { key: 'none', icon: 'shopping-outline' },
 ] as const;
 
 const RULES = [

@@ -59,7 +59,7 @@ export function BulkEditButtons({ entryIds }: { entryIds: string[] }): ReactElem
         <EditButton
           key={type}
           field={type}
-          icon={type === 'room' ? 'floor-plan' : 'clipboard-text-outline'}
+          icon={type === 'room' ? 'floor-plan' : 'hammer-wrench'}
           count={count}
           options={referenceOptions[type]}
           onSelect={(id) => setEntriesReference(ledger, home.id, entryIds, type, { id })}

@@ -79,6 +79,7 @@ function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   checkMark: {
+    alignSelf: 'flex-start',
     width: ICON_TILE_SIZE,
     height: ICON_TILE_SIZE,
     alignItems: 'center',

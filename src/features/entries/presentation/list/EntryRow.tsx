@@ -10,7 +10,6 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import type { DeductionClass } from '@/ledger/records';
 import { formatMoney } from '@/lib/money';
-import { truncateText } from '@/lib/text';
 
 import type { EntrySummary } from '../../domain/entryGroups';
 
@@ -19,11 +18,9 @@ interface EntryRowProps extends Partial<ListRowProps> {
   isPossibleDuplicate?: boolean;
 }
 
-const MAX_SUBTITLE_NAME_LENGTH = 24;
-
 const CLASS_ICONS: Record<DeductionClass, IconName> = {
   improvement: 'home-plus-outline',
-  repair: 'hammer-wrench',
+  repair: 'wrench-outline',
   none: 'shopping-outline',
   unset: 'receipt-text-outline',
 };
@@ -41,18 +38,11 @@ function getIcon(entry: EntrySummary): IconName {
   return entry.partId === null ? CLASS_ICONS[entry.deductionClass] : PART_ICONS[entry.partId];
 }
 
-/** Keeps a long name from pushing the date, which comes last, down many lines. */
-function shortenName(name: string | null): string | null {
-  if (name === null || name.length <= MAX_SUBTITLE_NAME_LENGTH) return name;
-  return `${truncateText(name, MAX_SUBTITLE_NAME_LENGTH - 1).trimEnd()}…`;
-}
-
-/** The group's heading names the month and year, so a row adds only a known day. */
+/** The group's heading names the month and year. The day comes first, so it is never cut off. */
 function formatSubtitle(entry: EntrySummary): string {
   const { companyName, roomName, date, datePrecision } = entry;
-  const day = datePrecision === 'day' && date && formatDayAndMonth(date).replace(' ', '\u00a0');
-  const names = [companyName === getEntryTitle(entry) ? null : companyName, roomName];
-  return joinDetails([...names.map(shortenName), day]);
+  const day = datePrecision === 'day' && date && formatDayAndMonth(date);
+  return joinDetails([day, companyName !== getEntryTitle(entry) && companyName, roomName]);
 }
 
 function formatDetail(entry: EntrySummary): string | undefined {
@@ -68,6 +58,7 @@ export function EntryRow({ entry, isPossibleDuplicate, ...rowProps }: EntryRowPr
     <ListRow
       title={getEntryTitle(entry)}
       subtitle={formatSubtitle(entry)}
+      isSubtitleTruncated
       icon={getIcon(entry)}
       value={entry.amount === null ? undefined : formatMoney(entry.amount)}
       valueColor={isRefund(entry) ? 'success' : undefined}

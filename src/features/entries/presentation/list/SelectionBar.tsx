@@ -17,6 +17,9 @@ import { useEntryDeletion } from './useEntryDeletion';
 import { useEntryMove } from './useEntryMove';
 import type { EntrySelection } from './useEntrySelection';
 
+/** The capture button rises above the tab bar, right below Delete. */
+const CAPTURE_BUTTON_CLEARANCE = 26;
+
 /** The count of selected entries and what can be done with them. */
 export function SelectionBar({ selection }: { selection: EntrySelection }): ReactElement {
   const styles = useStyles();
@@ -26,7 +29,9 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
   const entryIds = [...selection.selectedIds];
   const count = entryIds.length;
   const move = useEntryMove(entryIds, selection.stop);
-  const paddingBottom = Math.max(isAboveTabBar ? 0 : insets.bottom, spacing.margin);
+  const paddingBottom = isAboveTabBar
+    ? CAPTURE_BUTTON_CLEARANCE
+    : Math.max(insets.bottom, spacing.margin);
   if (move.isBusy) {
     return (
       <View style={[styles.bar, styles.progress, { paddingBottom }]}>

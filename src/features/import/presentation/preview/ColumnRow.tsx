@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { useSheet } from '@/components/hooks/useSheet';
-import { Icon } from '@/components/Icon';
 import { type Option, OptionSheet } from '@/components/OptionSheet';
 import { Text } from '@/components/Text';
 import { t } from '@/infrastructure/localization/translate';
@@ -40,12 +40,13 @@ function createFieldOption(field: ImportField | null): Option<ImportField | null
 /** A column of the file with two of its values, and the field that it fills. */
 export function ColumnRow({ column, field, onSelect }: ColumnRowProps): ReactElement {
   const sheet = useSheet();
+  const isLargeText = useIsLargeText();
   const name =
     column.header || t('import.columns.unnamed', { letter: formatColumnLetter(column.index) });
   const label = getFieldLabel(field);
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.fullWidth]}>
         <Text variant="strong" color={field ? 'text' : 'secondaryText'} numberOfLines={2}>
           {name}
         </Text>
@@ -54,7 +55,6 @@ export function ColumnRow({ column, field, onSelect }: ColumnRowProps): ReactEle
         </Text>
       </View>
       <View style={styles.choice}>
-        <Icon name="arrow-right" size={16} color="secondaryText" />
         <Chip
           label={label}
           variant={field ? 'suggestion' : 'plain'}
@@ -84,12 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   texts: { flexGrow: 1, flexBasis: '40%' },
-  choice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.small,
-    minWidth: 152,
-    maxWidth: '100%',
-  },
+  fullWidth: { flexBasis: '100%' },
+  // Stretches the chips to one width.
+  choice: { minWidth: 140, maxWidth: '100%' },
 });

@@ -19,7 +19,7 @@ export default {
   help: {
     title: 'What is deductible?',
     introduction:
-      'When you sell, what you spent on improving the home is deducted from the gain. With the usual rates, each 1 000 kr of deductions lowers the tax by about 220 kr.',
+      'When you sell, what you spent on improving the home is deducted from the gain. With the usual rates, each 1\u00a0000\u00a0kr of deductions lowers the tax by about 220\u00a0kr.',
     kinds: 'Three kinds of cost',
     improvement:
       'Something new, or a higher standard: an extension, a deck, a new floor plan. Counts however long ago it was.',
@@ -27,8 +27,9 @@ export default {
       'Restores wear: painting, wallpaper, a kitchen or roof of the same standard. Counts in the year of sale and the five years before, as far as the home is in better condition than when you bought it.',
     none: 'Your own labour, tools you bought, furniture, and running costs such as cleaning and servicing.',
     rules: 'Good to know',
-    threshold: 'At least 5 000 kr a year',
-    thresholdText: 'A year counts only if its improvements and repairs together reach 5 000 kr.',
+    threshold: 'At least 5\u00a0000\u00a0kr a year',
+    thresholdText:
+      'A year counts only if its improvements and repairs together reach 5\u00a0000\u00a0kr.',
     rot: 'ROT is not deducted twice',
     rotText: 'What was covered by ROT, grön teknik, a grant or insurance is taken off first.',
     replacement: 'An upgrade is part repair',

@@ -61,7 +61,7 @@ export default {
   },
   validation: {
     integer: 'Enter a whole number from %{min} to %{max}.',
-    amount: 'Enter an amount such as 1 250 or 249,50.',
+    amount: 'Enter an amount such as 1\u00a0250 or 249,50.',
     name: 'Enter a name.',
     year: 'Enter a year with four digits.',
   },

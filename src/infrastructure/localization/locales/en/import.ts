@@ -126,7 +126,7 @@ export default {
   },
   confirm: { one: 'Import 1 entry', other: 'Import %{count} entries' },
   nothingNew: 'Nothing new to import',
-  undoWindow: 'undo for 24 hours',
+  undoWindow: '24 hours to undo',
   saveFailed: 'Nothing was imported, and your choices are still here.',
   result: {
     title: 'Import finished',

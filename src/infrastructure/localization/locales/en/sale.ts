@@ -130,8 +130,11 @@ export default {
     deductions: 'Deductions: %{amount}',
     dropped: { one: '1 entry drops out', other: '%{count} entries drop out' },
     droppedTitle: 'Drops out in %{year}',
-    deductionChange: 'Deductions %{amount}',
-    taxChange: 'Tax %{amount}',
+    deductionChange: {
+      increase: 'Deductions rise by %{amount}',
+      decrease: 'Deductions fall by %{amount}',
+    },
+    taxChange: { increase: 'Tax rises by %{amount}', decrease: 'Tax falls by %{amount}' },
     unchanged: 'Nothing drops out',
     added: 'Later entries are added',
   },

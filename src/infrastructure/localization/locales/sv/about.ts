@@ -21,7 +21,7 @@ export default {
   help: {
     title: 'Vad får jag dra av?',
     introduction:
-      'När du säljer får du dra av det du har lagt på att förbättra bostaden från vinsten. Med vanlig skattesats sänker varje tusenlapp i avdrag skatten med ungefär 220 kr.',
+      'När du säljer får du dra av det du har lagt på att förbättra bostaden från vinsten. Med vanlig skattesats sänker varje tusenlapp i avdrag skatten med ungefär 220\u00a0kr.',
     kinds: 'Tre sorters utgifter',
     improvement:
       'Något nytt eller en högre standard: tillbyggnad, altan, ny planlösning. Räknas oavsett hur länge sedan det var.',
@@ -29,9 +29,9 @@ export default {
       'Åtgärdar slitage: målning, tapetsering, kök eller tak i samma standard. Räknas under försäljningsåret och de fem åren före, i den mån bostaden är i bättre skick än när du köpte den.',
     none: 'Eget arbete, verktyg du har köpt, möbler och löpande kostnader som städning och service.',
     rules: 'Bra att veta',
-    threshold: 'Minst 5 000 kr per år',
+    threshold: 'Minst 5\u00a0000\u00a0kr per år',
     thresholdText:
-      'Ett år räknas bara om förbättringar och reparationer tillsammans blir minst 5 000 kr.',
+      'Ett år räknas bara om förbättringar och reparationer tillsammans blir minst 5\u00a0000\u00a0kr.',
     rot: 'ROT dras inte av två gånger',
     rotText: 'Det som har täckts av ROT-avdrag, grön teknik, bidrag eller försäkring räknas bort.',
     replacement: 'Ett byte är delvis reparation',

@@ -4,7 +4,7 @@ export default {
   title: 'Byggdelar',
   done: 'Gjort %{year}',
   notRecorded: 'Okänt år',
-  typically: 'håller ca %{count} år',
+  typically: 'håller ca\u00a0%{count}\u00a0år',
   age: {
     one: '1 år',
     other: '%{count} år',

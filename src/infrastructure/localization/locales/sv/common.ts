@@ -63,7 +63,7 @@ export default {
   },
   validation: {
     integer: 'Skriv ett heltal från %{min} till %{max}.',
-    amount: 'Skriv ett belopp, till exempel 1 250 eller 249,50.',
+    amount: 'Skriv ett belopp, till exempel 1\u00a0250 eller 249,50.',
     name: 'Skriv ett namn.',
     year: 'Skriv ett årtal med fyra siffror.',
   },

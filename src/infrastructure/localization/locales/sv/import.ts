@@ -44,7 +44,7 @@ export default {
     noText:
       'Ingen tabell med datum eller belopp hittades. Ta en skarpare bild rakt framifrån, eller exportera kalkylbladet som CSV.',
   },
-  rowCount: { one: '1 rad', other: '%{count} rader' },
+  rowCount: { one: '1\u00a0rad', other: '%{count}\u00a0rader' },
   tables: {
     title: 'Blad och tabeller',
     selected: '%{selected} av %{count} tabeller',
@@ -99,7 +99,7 @@ export default {
   section: {
     doubts: { one: '1 värde att kontrollera', other: '%{count} värden att kontrollera' },
     duplicates: { one: '1 möjlig dubblett', other: '%{count} möjliga dubbletter' },
-    rows: { one: '1 rad', other: '%{count} rader' },
+    rows: { one: '1\u00a0rad', other: '%{count}\u00a0rader' },
     skipped: { one: '1 redan sparad', other: '%{count} redan sparade' },
     omitted: { one: '1 utelämnad rad', other: '%{count} utelämnade rader' },
   },
@@ -138,9 +138,9 @@ export default {
   saveFailed: 'Inget importerades, och dina val finns kvar.',
   result: {
     title: 'Importen är klar',
-    added: { one: '1 tillagd', other: '%{count} tillagda' },
-    skipped: { one: '1 överhoppad', other: '%{count} överhoppade' },
-    flagged: { one: '1 flaggad', other: '%{count} flaggade' },
+    added: { one: '1\u00a0tillagd', other: '%{count}\u00a0tillagda' },
+    skipped: { one: '1\u00a0överhoppad', other: '%{count}\u00a0överhoppade' },
+    flagged: { one: '1\u00a0flaggad', other: '%{count}\u00a0flaggade' },
     flaggedHint: 'Jämför och slå ihop eller behåll båda',
     incomplete: { one: '1 utgift att komplettera', other: '%{count} utgifter att komplettera' },
     incompleteHint: 'Markera flera och välj avdragstyp på en gång',
