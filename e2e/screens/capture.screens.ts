@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { t } from '@/infrastructure/localization/translate';
 
 import { openPreview, pressButton, test } from '../preview';
-import { captureScreen } from './captureScreen';
+import { captureScreen, waitForPdfViewer } from './captureScreen';
 
 /** Drops empty files on the window, which the preview treats as a share from another app. */
 async function shareFiles(page: Page, fileNames: string[]): Promise<void> {
@@ -69,6 +69,7 @@ test('read receipt with a PDF', async ({ page }) => {
   await page.getByText(t('capture.status.read.title')).waitFor();
   await captureScreen(page, 'receipt-read');
   await pressButton(page, pdfLabel);
+  await waitForPdfViewer(page);
   await captureScreen(page, 'attachment-viewer-pdf');
 });
 

@@ -34,6 +34,8 @@ const VARIANTS: Variant[] = [
   { name: 'tall', colorScheme: 'light', viewport: { width: 375, height: 1500 } },
 ];
 
+const PDF_PAINT_DELAY_MS = 3_000;
+
 const requestedNames = process.env.SCREENSHOTS?.split(',') ?? [];
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
@@ -47,6 +49,12 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
       .filter((animation) => animation.effect?.getComputedTiming().endTime !== Infinity);
     await Promise.allSettled(transitions.map((animation) => animation.finished));
   });
+}
+
+/** Chromium's PDF viewer has no event for its first paint, so a screenshot needs a delay. */
+export async function waitForPdfViewer(page: Page): Promise<void> {
+  await page.getByTitle('PDF', { exact: true }).waitFor({ timeout: 60_000 });
+  if (requestedNames.length > 0) await page.waitForTimeout(PDF_PAINT_DELAY_MS);
 }
 
 /** Checks accessibility in light and dark, and saves `screenshots/LANGUAGE/VARIANT/NAME.png`. */

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { t, type TranslationKey } from '@/infrastructure/localization/translate';
 
 import { goBack, openPreview, openTab, pressButton, test } from '../preview';
-import { captureScreen } from './captureScreen';
+import { captureScreen, waitForPdfViewer } from './captureScreen';
 
 async function openSale(page: Page, scenario: string): Promise<void> {
   await openPreview(page, `scenario=${scenario}`);
@@ -20,6 +20,18 @@ async function visitScreen(
   await pressButton(page, typeof label === 'string' ? t(label) : label);
   await captureScreen(page, name);
   await goBack(page);
+}
+
+/** Pauses the printer stand-in, which decodes an image per page. Returns a function to resume it. */
+async function holdPrinter(page: Page): Promise<() => Promise<void>> {
+  await page.evaluate(() => {
+    const decode = Reflect.get(HTMLImageElement.prototype, 'decode');
+    const release = new Promise((resolve) => window.addEventListener('releasePrinter', resolve));
+    HTMLImageElement.prototype.decode = function () {
+      return release.then(() => decode.call(this));
+    };
+  });
+  return () => page.evaluate(() => void window.dispatchEvent(new Event('releasePrinter')));
 }
 
 test('sale', async ({ page }) => {
@@ -48,8 +60,11 @@ test('review and PDF', async ({ page }) => {
   await captureScreen(page, 'sale-review-answered');
   await pressButton(page, t('sale.review.continue'));
   await captureScreen(page, 'sale-pdf-check');
+  const releasePrinter = await holdPrinter(page);
   await pressButton(page, t('sale.createPdf'));
-  await page.getByTitle('PDF').waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'sale-pdf-progress');
+  await releasePrinter();
+  await waitForPdfViewer(page);
   await captureScreen(page, 'sale-pdf-preview');
 });
 

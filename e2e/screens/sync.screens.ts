@@ -12,9 +12,20 @@ import { captureScreen } from './captureScreen';
 declare const syncStandIns: SyncStandIns;
 
 const UUID = '3f0c1c9e-7b1a-4c55-9d20-5a6e8b7c4d00';
+const ROOFING = { ...ENTRY_DEFAULTS, description: 'Takomläggning', createdAt: 1 };
+const MISSING_INVOICE = {
+  purpose: 'entry',
+  entryId: 'roofing',
+  kind: 'pdf',
+  sha256: '0'.repeat(64),
+  byteCount: 1,
+  originalName: 'Faktura.pdf',
+  sortIndex: 0,
+  createdAt: 1,
+};
 
-function buildRecord(type: string, id: string, data: object): object {
-  const version = { updatedAt: 1, changeId: UUID, deletedAt: null, schemaVersion: SCHEMA_VERSION };
+function buildRecord(type: string, id: string, data: object, updatedAt = 1): object {
+  const version = { updatedAt, changeId: UUID, deletedAt: null, schemaVersion: SCHEMA_VERSION };
   return { type, id, ...version, data };
 }
 
@@ -88,7 +99,7 @@ test('deleted on another device', async ({ page }) => {
   await captureBannerAndDetails(page, t('sync.deleted.message'), 'deleted');
 });
 
-test('new phone', async ({ page }) => {
+test('new phone, where an entry arrives without its file and then changes', async ({ page }) => {
   await openPreview(page, 'scenario=empty');
   await page.getByText(t('sync.searching.title')).waitFor();
   await captureScreen(page, 'sync-banner-searching');
@@ -100,10 +111,23 @@ test('new phone', async ({ page }) => {
   const owners = [{ id: 'anna', name: 'Anna', sharePct: 100, deferredGain: 0 }];
   const records = [
     buildRecord('home', 'home', { ...HOME_DEFAULTS, name: 'Björkvägen 12', owners, createdAt: 1 }),
-    buildRecord('entry', 'roofing', { ...ENTRY_DEFAULTS, createdAt: 1 }),
+    buildRecord('entry', 'roofing', ROOFING),
+    buildRecord('attachment', 'invoice', MISSING_INVOICE),
   ];
   await writeCloudFile(page, `${cloudPaths.getChanges(UUID)}/a.json`, { records });
   await reconnect(page);
   await page.getByText(t('sync.move.decline')).waitFor();
   await captureScreen(page, 'sync-banner-move');
+
+  await pressButton(page, t('sync.move.accept', { name: 'Björkvägen 12' }));
+  await openTab(page, t('navigation.Entries'));
+  await pressButton(page, ROOFING.description);
+  await page.getByLabel(t('entryForm.label.amount')).fill('46500');
+  const edit = buildRecord('entry', 'roofing', { ...ROOFING, description: 'Nytt tak' }, 2);
+  await writeCloudFile(page, `${cloudPaths.getChanges(UUID)}/b.json`, { records: [edit] });
+  await reconnect(page);
+  await page.getByText(t('entryForm.conflict.banner')).waitFor();
+  await captureScreen(page, 'entry-form-conflict');
+  await pressButton(page, t('attachments.position', { number: 1, total: 1 }));
+  await captureScreen(page, 'attachment-missing');
 });
