@@ -14,7 +14,7 @@ export default {
   deleteMessage: 'Its entries and receipts are kept, but need a company again to be complete.',
   empty: {
     title: 'No companies yet',
-    message: 'The shops and tradespeople on your receipts gather here, with a number to call.',
+    message: 'The shops and tradespeople on your receipts are listed here, with a number to call.',
   },
   merge: {
     action: 'Merge with another spelling',

@@ -4,7 +4,7 @@ export default {
   banner: '%{count} possible duplicates',
   listTitle: 'Possible duplicates',
   listHint:
-    'A cost may be deducted only once. Tap an entry to compare it with the one that it resembles.',
+    'A cost may be deducted only once. Tap an entry to compare it with the one it resembles.',
   none: { title: 'No possible duplicates', message: 'No two entries look like the same cost.' },
   resolved: {
     title: 'Nothing to compare',

@@ -8,7 +8,7 @@ export default {
   missing: 'Missing %{fields}',
   empty: {
     title: 'No entries yet',
-    message: 'Every receipt that you save is listed here, month by month.',
+    message: 'Every receipt you save is listed here, month by month.',
     capture: 'Photograph a receipt',
   },
   emptyList: {
@@ -17,7 +17,7 @@ export default {
   },
   noMatch: {
     searchHint: 'Check the spelling, or try a company, a word on the receipt or an amount.',
-    filterHint: 'No entry matches everything that you chose. Remove a filter to see more.',
+    filterHint: 'No entry matches all the filters. Remove a filter to see more.',
     showAll: 'Show all entries',
   },
   filter: {
@@ -88,10 +88,9 @@ export default {
   },
   deleted: {
     title: 'Recently deleted',
-    hint: 'Deleted entries count in no total. They keep their receipts until you delete them permanently.',
+    hint: 'Deleted entries are left out of all totals. They keep their receipts until you delete them permanently.',
     emptyTitle: 'Nothing deleted',
-    emptyMessage:
-      'An entry that you delete stays here with its receipts, so you can change your mind.',
+    emptyMessage: 'Deleted entries stay here with their receipts, so you can change your mind.',
     deletedOn: 'Deleted %{date}',
     sheetTitle: 'Deleted entry',
     restore: 'Restore',

@@ -124,7 +124,7 @@ export default {
   },
   conflict: {
     banner: 'Changed while you were editing',
-    bannerMessage: 'Both changes are kept when you save. You choose if they clash.',
+    bannerMessage: 'Both changes are kept when you save. If they clash, you choose which to keep.',
     title: 'Someone else changed this too',
     message: '%{label}\nTheirs: %{stored}\nYours: %{edited}',
     keepEdited: 'Keep mine',
@@ -137,7 +137,7 @@ export default {
   close: {
     title: 'Keep the receipt for later?',
     message:
-      'It then waits among the entries to complete, without what is filled in here. If you discard it, it goes to Recently deleted.',
+      'It is saved as an entry to complete, without the values shown here. If you discard it, it goes to Recently deleted.',
     keep: 'Keep for later',
     keepAll: 'Keep all %{count} for later',
     discard: 'Discard the receipt',

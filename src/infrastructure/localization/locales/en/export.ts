@@ -72,7 +72,7 @@ export default {
       tooNew:
         '“%{name}” was made by a newer version of Stomme. Update the app in the App Store and try again.',
       differentExports:
-        '“%{name}” belongs to another export than the rest of what you chose. Choose the parts of one export at a time.',
+        '“%{name}” belongs to a different export from the other files you chose. Choose the parts of one export at a time.',
     },
   },
 };

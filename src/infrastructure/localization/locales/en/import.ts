@@ -83,7 +83,7 @@ export default {
   signs: {
     label: 'Minus means a purchase',
     flipped: 'As in a bank file: purchases are saved as costs, and money in as refunds.',
-    kept: 'Now negative amounts are saved as refunds.',
+    kept: 'Negative amounts are now saved as refunds.',
   },
   dateOrder: {
     question: 'Which date is %{text}?',

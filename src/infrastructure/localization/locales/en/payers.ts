@@ -6,9 +6,10 @@ export default {
   toEvenOut: 'To even it out',
   settlement: '%{from} pays %{amount} to %{to}.',
   even: 'Everyone has paid their share',
-  note: 'Counted on what was really paid, after ROT and other reductions. The mark on a bar is the ownership share.',
+  note: 'Based on what was actually paid, after ROT and other reductions. The mark on a bar is the ownership share.',
   empty: {
     title: 'No payments yet',
-    message: 'When you have entries, you see here what each owner has paid against their share.',
+    message:
+      'Once you have entries, this shows what each owner has paid compared with their share.',
   },
 };

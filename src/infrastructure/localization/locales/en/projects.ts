@@ -17,7 +17,7 @@ export default {
   },
   paidAfterRot: 'Paid after ROT',
   beforeRot: 'Before ROT',
-  budgetTitle: 'Budget against paid after ROT',
+  budgetTitle: 'Budget used, after ROT',
   listNote: 'Amounts and bars show what was paid after ROT.',
   noBudget: 'No budget',
   remainingOfBudget: '%{amount} left of %{budget}',
@@ -28,7 +28,7 @@ export default {
   deleteMessage: 'Its entries and receipts are kept, without a project.',
   empty: {
     title: 'No projects yet',
-    message: 'Gather the receipts of a renovation and follow it against a budget.',
+    message: 'Gather the receipts of a renovation and track them against a budget.',
   },
   plans: {
     total: 'Planned for the next ten years',

@@ -97,7 +97,7 @@ export default {
     },
     unreachable: {
       title: 'The App Store cannot be reached',
-      message: 'Check your connection to the internet and try again.',
+      message: 'Check your internet connection and try again.',
     },
     purchaseFailed:
       'The purchase could not be completed. Check your connection and that in-app purchases are allowed. If you were charged, choose Restore purchase.',
@@ -132,7 +132,7 @@ export default {
     ready: {
       title: 'The invitation is ready',
       message:
-        '%{name} can join until %{time}. Whoever has the link can use it, so send it to nobody else.',
+        '%{name} can join until %{time}. Whoever has the link can use it, so do not send it to anyone else.',
     },
     sendAgain: 'Send again',
     text: 'Join me in %{name} in the Stomme app. Open the link on your iPhone, or copy this whole message and paste it in Stomme under More > Sharing. It works once, until %{time}.\n\n%{link}',

@@ -19,7 +19,7 @@ export default {
   },
   paidAfterRot: 'Betalt efter ROT',
   beforeRot: 'Före ROT',
-  budgetTitle: 'Budget mot betalt efter ROT',
+  budgetTitle: 'Använt av budgeten, efter ROT',
   listNote: 'Belopp och staplar visar det som är betalt efter ROT.',
   noBudget: 'Ingen budget',
   remainingOfBudget: '%{amount} kvar av %{budget}',
