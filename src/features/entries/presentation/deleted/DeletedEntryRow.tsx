@@ -22,6 +22,7 @@ export function DeletedEntryRow({ entry, onPress }: DeletedEntryRowProps): React
     <EntryRow
       entry={{ ...entry, missingFields: [] }}
       subtitle={`${origin}\n${t('entries.deleted.deletedOn', { date })}`}
+      isSubtitleTruncated={false}
       detail={null}
       onPress={onPress}
     />

@@ -62,19 +62,16 @@ export function PickStep({ sharedFile, onRead }: PickStepProps): ReactElement {
   const introduction = (
     <EmptyState icon="table" title={t('import.pick.title')} message={t('import.pick.message')} />
   );
-  if (isReadOnly || state.status === 'reading') {
+  if (state.status === 'reading') {
+    const title = t('import.pick.reading', { name: state.fileName });
+    const progress = <TaskProgress title={title} fraction={task.fraction} onCancel={task.cancel} />;
+    return <Screen footer={progress}>{introduction}</Screen>;
+  }
+  if (isReadOnly) {
     return (
       <Screen>
+        <Banner tone="info" icon="lock-outline" title={t('common.readOnly')} />
         {introduction}
-        {state.status === 'reading' ? (
-          <TaskProgress
-            title={t('import.pick.reading', { name: state.fileName })}
-            fraction={task.fraction}
-            onCancel={task.cancel}
-          />
-        ) : (
-          <Banner tone="info" icon="lock-outline" title={t('common.readOnly')} />
-        )}
       </Screen>
     );
   }

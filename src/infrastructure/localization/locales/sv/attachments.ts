@@ -26,7 +26,7 @@ export default {
     deleteMessage: 'Den raderas på alla enheter och går inte att få tillbaka.',
   },
   notArrived: {
-    label: 'Finns inte på telefonen än',
+    label: 'Har inte kommit fram än',
     message:
       'Den kommer när enheten som lade till den har synkat. Öppna Stomme där och kontrollera att båda är uppkopplade.',
     download: 'Hämta nu',
