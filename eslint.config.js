@@ -47,7 +47,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.ts', '**/*.tsx'],
-    settings: { 'import/resolver': { typescript: true } },
+    // Without import/ignore, the cycle check parses every package.
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       ...typescriptEslint.configs.strict.at(-1).rules,
       '@typescript-eslint/explicit-module-boundary-types': 'error',

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 
 import { t } from '@/infrastructure/localization/translate';
 import { getLocalPath } from '@/ledger/attachmentFiles';
@@ -224,7 +224,7 @@ describe('attachments', () => {
 describe('a share from another app', () => {
   test('reaches the prefilled form after a cold start with the extension’s link', async () => {
     const link = 'stomme://dataUrl=stommeShareKey?nonce=1#file';
-    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(link);
+    device.services.openLink(link);
     await device.services.shareInbox.receiveFiles([INVOICE]);
     await renderApp(device);
 
@@ -236,9 +236,8 @@ describe('a share from another app', () => {
   test('does not change the screen through its link', async () => {
     await renderApp(device);
     await openTab('Plans');
-    const handleLink = jest.mocked(Linking.addEventListener).mock.lastCall![1];
 
-    act(() => handleLink({ url: 'stomme://dataUrl=stommeShareKey?nonce=1#file' }));
+    act(() => device.services.openLink('stomme://dataUrl=stommeShareKey?nonce=1#file'));
     await flushUpdates();
 
     expect(screen.getByRole('tab', { name: 'Plans' })).toBeSelected();
