@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import { patchRecords } from '@/ledger/editRecords';
-import { listEntities } from '@/ledger/readRecords';
+import { listEntities, listRecords } from '@/ledger/readRecords';
 import type { Entry, Home } from '@/ledger/records';
+import { mergeRecords } from '@/ledger/writeRecords';
 import { createStorageServices, createTestClock, createTestLedger } from '@test/createTestLedger';
 import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { readDraft } from '@test/import/readDraft';
@@ -219,6 +220,19 @@ describe('undoImport', () => {
 
     expect(listImports(ledger.database, homeId)).toMatchObject([{ entryCount: 1 }]);
     expect([listNames('company'), listNames('room')]).toEqual([['IKEA'], ['Kök']]);
+  });
+
+  test('loses to an earlier edit from another device that arrives afterwards', async () => {
+    const { clock, ledger, homeId, importLines, listEntries } = await setUp();
+    const { batchId } = await importLines(JULA);
+    const [imported] = listRecords(ledger.database, homeId, 'entry');
+    const edited = { ...imported!, updatedAt: imported!.updatedAt + HOUR, changeId: 'edit' };
+    clock.advance(2 * HOUR);
+
+    undoImport(ledger, homeId, batchId!);
+    mergeRecords(ledger, homeId, [edited], 'server');
+
+    expect(listEntries()).toMatchObject([{ description: 'Skruv' }]);
   });
 
   test('keeps an entry that has gained an attachment', async () => {

@@ -6,11 +6,11 @@ import { deleteRecords, patchRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import { isLiveIn, listRecordsByIds } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
-import type { LedgerRecord } from '@/ledger/records';
+import { type LedgerRecord, SCHEMA_VERSION } from '@/ledger/records';
 import { recordTables } from '@/ledger/recordTables';
 import { attachments, entries } from '@/ledger/schema/entryTables';
 import { paintRecords } from '@/ledger/schema/referenceTables';
-import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
+import { mergeRecords } from '@/ledger/writeRecords';
 
 import { canUndoImport } from '../domain/undoWindow';
 
@@ -66,6 +66,26 @@ function listUntouchedIds(
 }
 
 /**
+ * It is purged, since the file still has the row. It is only 1 ms newer than the import, so that
+ * another device's edit of the entry wins even when it syncs after the undo.
+ */
+function createTombstone(
+  ledger: Ledger,
+  batch: LedgerRecord<'importBatch'>,
+  id: string,
+): LedgerRecord<'entry'> {
+  return {
+    type: 'entry',
+    id,
+    updatedAt: batch.updatedAt + 1,
+    changeId: ledger.createId(),
+    deletedAt: ledger.getTime(),
+    schemaVersion: SCHEMA_VERSION,
+    data: { ...ENTRY_DEFAULTS, createdAt: 0, isPurged: true },
+  };
+}
+
+/**
  * Removes the entries of an import, and the companies, rooms and projects that only they used.
  * An entry stays if it was edited, or gained an attachment, a refund or a paint record.
  */
@@ -75,12 +95,10 @@ export function undoImport(ledger: Ledger, homeId: string, batchId: string): voi
   const [batch] = listRecordsByIds(database, homeId, 'importBatch', [batchId]);
   if (!batch || !canUndoImport(batch.data, now)) throw new UndoExpiredError(batchId);
   ledger.runTransaction(() => {
-    // The file still has these rows, so they do not fill "Recently deleted".
-    const data = { ...ENTRY_DEFAULTS, createdAt: 0, isPurged: true };
-    const tombstones = listUntouchedIds(database, homeId, batch, 'entry').map(
-      (id): RecordChange => ({ type: 'entry', id, data, isDeleted: true }),
+    const tombstones = listUntouchedIds(database, homeId, batch, 'entry').map((id) =>
+      createTombstone(ledger, batch, id),
     );
-    writeRecords(ledger, homeId, tombstones);
+    mergeRecords(ledger, homeId, tombstones, 'local');
     for (const type of ['company', 'room', 'project'] as const) {
       deleteRecords(ledger, homeId, type, listUntouchedIds(database, homeId, batch, type));
     }
