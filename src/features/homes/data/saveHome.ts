@@ -5,13 +5,14 @@ import { patchRecords } from '@/ledger/editRecords';
 import { updateHomeState } from '@/ledger/homeState';
 import type { Ledger } from '@/ledger/ledger';
 import { findEntity } from '@/ledger/readRecords';
-import { HOME_RECORD_ID, type RecordData } from '@/ledger/records';
+import { HOME_RECORD_ID } from '@/ledger/records';
 import { entries } from '@/ledger/schema/entryTables';
 import { writeRecords } from '@/ledger/writeRecords';
 
+import { applyHomeEdit, type HomeFields } from '../domain/applyHomeEdit';
 import { type SuccessorIds, transferPayments } from '../domain/transferPayments';
 
-export interface HomeEdit extends Omit<RecordData<'home'>, 'createdAt'> {
+export interface HomeEdit extends HomeFields {
   deviceOwnerId: string | null;
   successorIds: SuccessorIds;
 }
@@ -32,12 +33,23 @@ export function listEntryIdsPaidBy(
     .map((entry) => entry.id);
 }
 
-/** Creates or updates a home, and hands removed owners' payments to their successors. */
-export function saveHome(ledger: Ledger, homeId: string, edit: HomeEdit): void {
+/**
+ * Creates a home, or updates one that was `base` when the edit began. Hands removed owners'
+ * payments to their successors.
+ */
+export function saveHome(
+  ledger: Ledger,
+  homeId: string,
+  edit: HomeEdit,
+  base: HomeFields | undefined,
+): void {
   const { deviceOwnerId, successorIds, ...fields } = edit;
   ledger.runTransaction(() => {
     const savedHome = findEntity(ledger.database, homeId, 'home', HOME_RECORD_ID);
-    const data = { ...fields, createdAt: savedHome?.createdAt ?? ledger.getTime() };
+    const data =
+      savedHome && base
+        ? applyHomeEdit(savedHome, base, fields)
+        : { ...fields, createdAt: ledger.getTime() };
     writeRecords(ledger, homeId, [{ type: 'home', id: HOME_RECORD_ID, data }]);
     updateHomeState(ledger, homeId, { deviceOwnerId });
     const entryIds = listEntryIdsPaidBy(ledger.database, homeId, Object.keys(successorIds));

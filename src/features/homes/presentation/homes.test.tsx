@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { patchRecords } from '@/ledger/editRecords';
+import { updateHomeState } from '@/ledger/homeState';
+import { listEntities } from '@/ledger/readRecords';
+import { HOME_RECORD_ID } from '@/ledger/records';
 import { createTestDevice } from '@test/createTestDevice';
 import { addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import {
@@ -9,8 +13,6 @@ import {
   renderApp,
   selectOption,
 } from '@test/renderApp';
-import { updateHomeState } from '@/ledger/homeState';
-import { listEntities } from '@/ledger/readRecords';
 
 import { listHomes } from '../data/listHomes';
 
@@ -25,7 +27,7 @@ async function openSharedHomeForm() {
   await renderApp(device);
   await pressButton(/switch home/);
   await pressButton('Edit Björkvägen 12');
-  return { database: device.ledger.database, homeId };
+  return { ledger: device.ledger, database: device.ledger.database, homeId };
 }
 
 test('a new home is saved and becomes the current one', async () => {
@@ -66,6 +68,17 @@ test('removing an owner hands their payments to the chosen owner', async () => {
 
   const [entry] = listEntities(database, homeId, 'entry');
   expect(entry?.payments).toEqual([{ ownerId: ANNA.id, amount: 1000 }]);
+});
+
+test('saving keeps what a co-owner changed in other fields while the form was open', async () => {
+  const { ledger, database, homeId } = await openSharedHomeForm();
+  const arrived = { purchaseCosts: 5_000_000, owners: [ANNA, { ...ERIK, deferredGain: 100_000 }] };
+  patchRecords(ledger, homeId, 'home', [HOME_RECORD_ID], () => arrived);
+
+  await enterText('Name', 'Villan');
+  await pressButton('Save');
+
+  expect(listHomes(database)).toMatchObject([{ name: 'Villan', ...arrived }]);
 });
 
 test('closing the form with typed input asks first', async () => {

@@ -42,6 +42,7 @@ export function HomeFormScreen({ route }: HomeFormScreenProps): ReactElement {
   const [newHomeId] = useState(ledger.createId);
   // A home that sync deletes while the form is open is saved as a new one.
   const homeId = savedHome?.id ?? newHomeId;
+  const [openedHome] = useState(savedHome);
   const [defaultValues] = useState(() =>
     savedHome ? createHomeFormValues(savedHome) : createNewHomeValues(ledger.createId()),
   );
@@ -52,7 +53,7 @@ export function HomeFormScreen({ route }: HomeFormScreenProps): ReactElement {
 
   const save = useAction(
     form.handleSubmit((edit) => {
-      saveHome(ledger, homeId, edit);
+      saveHome(ledger, homeId, edit, openedHome);
       selectHome(homeId);
       void notificationAsync(NotificationFeedbackType.Success);
       liftDiscardGuard();
