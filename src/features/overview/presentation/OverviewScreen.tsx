@@ -13,8 +13,8 @@ import { useSyncRefreshControl } from '@/features/sync/presentation/useSyncRefre
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { loadOverview } from '../data/loadOverview';
 import { SpendingContent } from './SpendingContent';
+import { loadOverview } from '../data/loadOverview';
 
 export function OverviewScreen(): ReactElement {
   const navigation = useNavigation();

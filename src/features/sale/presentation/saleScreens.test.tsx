@@ -3,7 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { updateHomeState } from '@/ledger/homeState';
 import { findEntity } from '@/ledger/readRecords';
 import { NO_TAX_OVERRIDES } from '@/ledger/recordDefaults';
-import { addEntry, addProject, addRoom, ANNA, ERIK } from '@test/factories';
+import { addAttachment, addEntry, addProject, addRoom, ANNA, ERIK } from '@test/factories';
 import { printPlainPdf } from '@test/fakes/printPlainPdf';
 import {
   enterText,
@@ -248,6 +248,21 @@ describe('creating the PDF', () => {
     await pressButton(/^Without a receipt/);
 
     expect(screen.getByText('Tak')).toBeVisible();
+  });
+
+  it('saves all volumes in one directory', async () => {
+    const device = await createSaleDevice({ entries: [{ ...ASSESSED, id: 'roof' }] });
+    const { ledger, services, homeId } = device;
+    for (const byte of [1, 2]) {
+      const fields = { entryId: 'roof', byteCount: 10_000_000 };
+      await addAttachment(ledger, services, homeId, Uint8Array.of(byte), fields);
+    }
+    await startPdf(device);
+    await screen.findByTestId('pdfViewer', {}, { timeout: 20_000 });
+
+    await pressButton('Save all in a folder');
+
+    expect(services.savedDirectories).toMatchObject([{ contents: { length: 2 } }]);
   });
 
   it('can be cancelled', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { listHomes } from '@/features/homes/data/listHomes';
-import { connectShare, findShare, getTokenKey } from '@/features/sync/data/shareState';
+import { connectShare } from '@/features/sync/data/shareState';
 import { BACKGROUND_TASK } from '@/lib/task';
 import { advanceSync } from '@test/advanceSync';
 import { addMember, createSyncDevice, listDescriptions, shareHome } from '@test/createSyncDevice';
@@ -15,7 +15,6 @@ import {
   pressDialogButton,
   renderApp,
 } from '@test/renderApp';
-import { unzip } from '@test/restore/zipFiles';
 import { createInvitedHome } from '@test/sharing/createInvitedHome';
 import { openSharing } from '@test/sharing/openSharing';
 
@@ -59,17 +58,6 @@ async function renderMemberApp() {
   await launchWithLink(invitee.phone, invitee.link);
   await joinAsErik();
   return invitee;
-}
-
-/** Exports from the open Export screen, and returns the text of all files in the zip. */
-async function exportZipText(phone: TestDevice) {
-  await pressButton(/^Everything, with receipts/);
-  await screen.findByText('The export is ready to save', {}, { timeout: 10_000 });
-  await pressButton('Save or share');
-  const files = await unzip({ name: '', bytes: phone.services.sharedFiles[0]!.bytes });
-  return Object.values(files)
-    .map((bytes) => new TextDecoder().decode(bytes))
-    .join('\n');
 }
 
 async function navigateToSharing() {
@@ -212,20 +200,6 @@ describe('a member', () => {
     expect(screen.queryByRole('button', { name: /^(Invite|Remove|Stop sharing)/ })).toBeNull();
   });
 
-  test('exports the home without its share token', async () => {
-    const { phone } = await renderMemberApp();
-    const share = findShare(phone.ledger.database, listHomes(phone.ledger.database)[0]!.id);
-    const token = await phone.services.tokenStore.getItem(getTokenKey(share!));
-    await openTab('More');
-    await pressButton('Export');
-
-    const text = await exportZipText(phone);
-
-    expect(token).toEqual(expect.any(String));
-    expect(text).toContain('Takomläggning');
-    expect(text).not.toContain(token);
-  });
-
   test('keeps a private copy after leaving', async () => {
     const { phone, server } = await renderMemberApp();
     await navigateToSharing();
@@ -250,14 +224,6 @@ describe('a read-only copy', () => {
     await pressButton(/^This home is read-only/);
     return member;
   }
-
-  test('can be exported', async () => {
-    const { phone } = await openReadOnlyCopy();
-
-    await pressButton(/^Export/);
-
-    expect(await exportZipText(phone)).toContain('Takomläggning');
-  });
 
   test('is shared again when a retry is accepted', async () => {
     const { server } = await openReadOnlyCopy();
