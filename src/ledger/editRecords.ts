@@ -19,34 +19,15 @@ export function patchRecords<Type extends RecordType>(
   writeRecords(ledger, homeId, changes);
 }
 
-function setDeleted(
-  ledger: Ledger,
-  homeId: string,
-  type: RecordType,
-  ids: readonly string[],
-  isDeleted: boolean,
-): void {
-  const changes = listRecordsByIds(ledger.database, homeId, type, ids)
-    .filter((record) => (record.deletedAt !== null) !== isDeleted)
-    .map((record) => ({ ...record, isDeleted }));
-  writeRecords(ledger, homeId, changes);
-}
-
-/** Writes tombstones that keep their data, so that `undeleteRecords` can bring them back. */
+/** Writes tombstones that keep their data, so that a later version can bring the record back. */
 export function deleteRecords(
   ledger: Ledger,
   homeId: string,
   type: RecordType,
   ids: readonly string[],
 ): void {
-  setDeleted(ledger, homeId, type, ids, true);
-}
-
-export function undeleteRecords(
-  ledger: Ledger,
-  homeId: string,
-  type: RecordType,
-  ids: readonly string[],
-): void {
-  setDeleted(ledger, homeId, type, ids, false);
+  const changes = listRecordsByIds(ledger.database, homeId, type, ids)
+    .filter((record) => record.deletedAt === null)
+    .map((record) => ({ ...record, isDeleted: true }));
+  writeRecords(ledger, homeId, changes);
 }

@@ -1,6 +1,7 @@
 import { createSyncEngine } from '@/features/sync/data/createSyncEngine';
 import { getLocalPath, removeUnreferencedFiles } from '@/ledger/attachmentFiles';
-import { deleteRecords, patchRecords, undeleteRecords } from '@/ledger/editRecords';
+import { restoreEntries } from '@/features/entries/data/deleteEntries';
+import { deleteRecords, patchRecords } from '@/ledger/editRecords';
 import { listEntities, listRecords } from '@/ledger/readRecords';
 import { createRandom } from '@dev/sampleData/createRandom';
 import type { MemoryServer } from '@dev/standIns/server/createMemoryServer';
@@ -119,7 +120,7 @@ export const ACTIONS = {
   deleteEntry: (device, value) =>
     deleteRecords(device.ledger, device.homeId, 'entry', pickEntryIds(device, value)),
   restoreEntry: (device, value) =>
-    undeleteRecords(device.ledger, device.homeId, 'entry', pickEntryIds(device, value)),
+    restoreEntries(device.ledger, device.homeId, pickEntryIds(device, value)),
   addPhoto: ({ ledger, services, homeId }, value) =>
     addAttachment(ledger, services, homeId, Uint8Array.of(1, 2, value % 3), {
       id: ledger.createId(),

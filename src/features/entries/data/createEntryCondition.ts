@@ -1,4 +1,4 @@
-import { and, between, eq, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
 import { type Database, isAnyOf } from '@/ledger/database';
@@ -40,9 +40,9 @@ function matchPayer(database: Database, homeId: string, payerId: string | null):
   return sql`(select total(${amount}) from ${payments} where ${isByOwner}) <> ${entries.amount}`;
 }
 
-function matchNoReceipt(homeId: string): SQL {
+export function hasAttachment(homeId: string): SQL {
   const isReceipt = and(isLiveIn(attachments, homeId), isNotNull(attachments.entryId));
-  return sql`${entries.id} not in (select ${attachments.entryId} from ${attachments} where ${isReceipt})`;
+  return sql`${entries.id} in (select ${attachments.entryId} from ${attachments} where ${isReceipt})`;
 }
 
 function matchPossibleDuplicates(database: Database, homeId: string): SQL {
@@ -78,7 +78,7 @@ export function createEntryCondition(
     importBatchId !== undefined && eq(entries.importBatchId, importBatchId),
     ids !== undefined && isAnyOf(entries.id, ids),
     filter.isIncomplete && eq(entries.status, 'incomplete'),
-    filter.hasNoReceipt && matchNoReceipt(homeId),
+    filter.hasNoReceipt && not(hasAttachment(homeId)),
     filter.isPossibleDuplicate && matchPossibleDuplicates(database, homeId),
     matchQuery(query),
   ];

@@ -118,3 +118,20 @@ describe('purgeEntries', () => {
     expect(findEntity(ledger.database, homeId, 'entry', entryId)).toBeNull();
   });
 });
+
+describe('when a receipt arrives for an entry that has been deleted permanently', () => {
+  beforeEach(async () => {
+    deleteAndPurge();
+    await attachReceipt(entryId);
+  });
+
+  it('lists the entry as deleted', () => {
+    expect(listDeletedEntryIds(ledger.database, homeId, null)).toEqual([entryId]);
+  });
+
+  it('restores it as a blank entry', () => {
+    restoreEntries(ledger, homeId, [entryId]);
+
+    expect(findEntity(ledger.database, homeId, 'entry', entryId)).toMatchObject(ENTRY_DEFAULTS);
+  });
+});

@@ -1,11 +1,16 @@
+import { and } from 'drizzle-orm';
+
 import type { FileStore } from '@/infrastructure/services/coreServices';
 import { getLocalPath, removeUnreferencedFiles } from '@/ledger/attachmentFiles';
-import { deleteRecords, undeleteRecords } from '@/ledger/editRecords';
+import { isAnyOf } from '@/ledger/database';
+import { deleteRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
-import { listRecordsByIds } from '@/ledger/readRecords';
+import { listRecords, listRecordsByIds } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
+import { entries } from '@/ledger/schema/entryTables';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 
+import { isRestorableIn } from './listDeletedEntries';
 import { listEntryAttachments } from './listEntryAttachments';
 
 /** Moves entries to "Recently deleted". They keep their attachments and history. */
@@ -13,12 +18,13 @@ export function deleteEntries(ledger: Ledger, homeId: string, entryIds: readonly
   deleteRecords(ledger, homeId, 'entry', entryIds);
 }
 
-/** Brings deleted entries back. A purged entry stays deleted. */
+/** Brings back those of `entryIds` that "Recently deleted" lists. */
 export function restoreEntries(ledger: Ledger, homeId: string, entryIds: readonly string[]): void {
-  const restorableIds = listRecordsByIds(ledger.database, homeId, 'entry', entryIds)
-    .filter((record) => !record.data.isPurged)
-    .map((record) => record.id);
-  undeleteRecords(ledger, homeId, 'entry', restorableIds);
+  const condition = and(isRestorableIn(homeId), isAnyOf(entries.id, entryIds));
+  const changes = listRecords(ledger.database, homeId, 'entry', condition).map(
+    ({ id, data }): RecordChange => ({ type: 'entry', id, data: { ...data, isPurged: false } }),
+  );
+  writeRecords(ledger, homeId, changes);
 }
 
 /**

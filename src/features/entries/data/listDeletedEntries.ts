@@ -1,8 +1,9 @@
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/ledger/database';
 import { entries } from '@/ledger/schema/entryTables';
 
+import { hasAttachment } from './createEntryCondition';
 import { selectEntrySummaries } from './selectEntrySummaries';
 import type { EntrySummary } from '../domain/entryGroups';
 
@@ -10,8 +11,10 @@ export interface DeletedEntry extends EntrySummary {
   deletedAt: number;
 }
 
-function isRestorableIn(homeId: string): SQL | undefined {
-  return and(eq(entries.homeId, homeId), isNotNull(entries.deletedAt), eq(entries.isPurged, false));
+/** A purged entry counts too when another device attached a receipt before the purge reached it. */
+export function isRestorableIn(homeId: string): SQL | undefined {
+  const hasContent = or(eq(entries.isPurged, false), hasAttachment(homeId));
+  return and(eq(entries.homeId, homeId), isNotNull(entries.deletedAt), hasContent);
 }
 
 /** Lists the first `limit` entries that can be restored, most recently deleted first. */
