@@ -1,7 +1,7 @@
-import { showQueuedDialog } from '@dev/standIns/DialogHost';
-import { TextDatePicker } from '@dev/standIns/TextDatePicker';
 import type { CoreServices } from '@/infrastructure/services/coreServices';
 import type { Ledger } from '@/ledger/ledger';
+import { showQueuedDialog } from '@dev/standIns/DialogHost';
+import { TextDatePicker } from '@dev/standIns/TextDatePicker';
 
 import {
   createStorageServices,

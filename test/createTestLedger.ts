@@ -1,11 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { createMemoryFileStore } from '@dev/standIns/createMemoryFileStore';
-import { createMemoryStorage } from '@dev/standIns/createMemoryStorage';
-import { openMemoryDatabase } from '@dev/standIns/openMemoryDatabase';
 import type { CoreServices } from '@/infrastructure/services/coreServices';
 import { createLedger, type Ledger } from '@/ledger/ledger';
 import { migrateDatabase } from '@/ledger/migrateDatabase';
+import { createMemoryFileStore } from '@dev/standIns/createMemoryFileStore';
+import { createMemoryStorage } from '@dev/standIns/createMemoryStorage';
+import { openMemoryDatabase } from '@dev/standIns/openMemoryDatabase';
 
 /** Noon on 2027-01-10, UTC. */
 export const TEST_START_TIME = Date.UTC(2027, 0, 10, 12);

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { openMemoryDatabase } from '@dev/standIns/openMemoryDatabase';
 import { listHomes } from '@/features/homes/data/listHomes';
 import { loadOverview } from '@/features/overview/data/loadOverview';
 import { migrateDatabase } from '@/ledger/migrateDatabase';
@@ -9,6 +8,7 @@ import { parseRecord } from '@/ledger/parseRecord';
 import { listRecords } from '@/ledger/readRecords';
 import { RECORD_TYPES } from '@/ledger/records';
 import { entryVersions } from '@/ledger/schema/entryTables';
+import { openMemoryDatabase } from '@dev/standIns/openMemoryDatabase';
 
 const HOME_ID = 'demo-house';
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 
-import { clearDialogQueue, DialogHost } from '@dev/standIns/DialogHost';
-import { DATE_PICKER_LABEL } from '@dev/standIns/TextDatePicker';
 import { App } from '@/App';
 import type { Services } from '@/infrastructure/services/services';
+import { clearDialogQueue, DialogHost } from '@dev/standIns/DialogHost';
+import { DATE_PICKER_LABEL } from '@dev/standIns/TextDatePicker';
 
 type TextMatch = string | RegExp;
 type Element = ReturnType<typeof screen.getByText>;

@@ -1,6 +1,10 @@
 import { TextDecoder } from 'node:util';
 
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// A lazily imported module is transformed on first use, which takes seconds with an empty cache.
+configure({ asyncUtilTimeout: 30_000 });
 
 // Where Buffer exists, @exodus/bytes expects Node's TextDecoder, not Expo's UTF-8-only one.
 Object.assign(globalThis, { TextDecoder });

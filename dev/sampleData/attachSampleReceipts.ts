@@ -4,8 +4,8 @@ import type { Ledger } from '@/ledger/ledger';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 import { formatAmount } from '@/lib/money';
 
-import { drawReceipt } from '../standIns/drawReceipt';
 import type { SampleEntry, SampleHome } from './sampleHome';
+import { drawReceipt } from '../standIns/drawReceipt';
 
 const LINE_WIDTH = 34;
 

@@ -1,6 +1,6 @@
+import { restoreEntries } from '@/features/entries/data/deleteEntries';
 import { createSyncEngine } from '@/features/sync/data/createSyncEngine';
 import { getLocalPath, removeUnreferencedFiles } from '@/ledger/attachmentFiles';
-import { restoreEntries } from '@/features/entries/data/deleteEntries';
 import { deleteRecords, patchRecords } from '@/ledger/editRecords';
 import { listEntities, listRecords } from '@/ledger/readRecords';
 import { createRandom } from '@dev/sampleData/createRandom';

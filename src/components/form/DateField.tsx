@@ -5,11 +5,11 @@ import { formatDate } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import type { CalendarDate, DatePrecision } from '@/lib/calendarDate';
 
-import { useSheet } from '../hooks/useSheet';
 import { DateSheet } from './DateSheet';
 import type { FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 import type { ControlledProps } from './TextField';
+import { useSheet } from '../hooks/useSheet';
 
 interface DateFieldProps<Values extends FieldValues>
   extends ControlledProps<Values, CalendarDate | null>, FieldProps {

@@ -1,6 +1,6 @@
+import { deleteRecords, patchRecords } from '@/ledger/editRecords';
 import { createTestLedger } from '@test/createTestLedger';
 import { addEntry, addHome } from '@test/factories';
-import { deleteRecords, patchRecords } from '@/ledger/editRecords';
 
 import { listBuildingParts, loadBuildingPart, saveBuildingPart } from './buildingParts';
 import { listSuggestedEntries } from './partSuggestions';

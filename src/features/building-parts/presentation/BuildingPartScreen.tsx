@@ -15,9 +15,9 @@ import type { PartKind } from '@/ledger/records';
 import { useLedgerQuery } from '@/ledger/useLedger';
 import { getYear } from '@/lib/calendarDate';
 
-import { loadBuildingPart } from '../data/buildingParts';
 import { formatAge } from './describePart';
 import { PartSuggestions } from './PartSuggestions';
+import { loadBuildingPart } from '../data/buildingParts';
 
 export function BuildingPartScreen({ route }: StaticScreenProps<{ kind: PartKind }>): ReactElement {
   const { kind } = route.params;

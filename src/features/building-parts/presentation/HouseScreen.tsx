@@ -16,10 +16,10 @@ import { useToday } from '@/infrastructure/services/useServices';
 import { useLedgerQuery } from '@/ledger/useLedger';
 import { getYear } from '@/lib/calendarDate';
 
-import { listBuildingParts } from '../data/buildingParts';
-import type { BuildingPart } from '../domain/buildingPart';
 import { AgeBar } from './AgeBar';
 import { describePart, formatAge } from './describePart';
+import { listBuildingParts } from '../data/buildingParts';
+import type { BuildingPart } from '../domain/buildingPart';
 
 function renderStatus(part: BuildingPart, isReadOnly: boolean): ReactNode {
   if (part.isDueByAverage) return <Badge label={t('buildingParts.dueByAverage')} />;

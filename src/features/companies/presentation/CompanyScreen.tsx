@@ -15,9 +15,9 @@ import { useEditAction } from '@/features/homes/presentation/useEditAction';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
+import { MergeCompanyRow } from './MergeCompanyRow';
 import { findCompany } from '../data/companies';
 import { createPhoneUrl } from '../domain/createPhoneUrl';
-import { MergeCompanyRow } from './MergeCompanyRow';
 
 export function CompanyScreen({ route }: StaticScreenProps<{ companyId: string }>): ReactElement {
   const { companyId } = route.params;

@@ -7,8 +7,8 @@ import { entries } from '@/ledger/schema/entryTables';
 import { selectRows } from '@/ledger/selectRows';
 import { groupBy } from '@/lib/groupBy';
 
-import { type EntryTotals, sumEntries } from '../domain/entryTotals';
 import type { ReferenceType } from './createReferenceResolver';
+import { type EntryTotals, sumEntries } from '../domain/entryTotals';
 
 export type WithTotals<Type extends ReferenceType> = Entity<Type> & EntryTotals;
 

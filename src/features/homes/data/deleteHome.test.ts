@@ -1,6 +1,6 @@
+import { listRecords } from '@/ledger/readRecords';
 import { createStorageServices, createTestLedger } from '@test/createTestLedger';
 import { addAttachment, addEntry, addHome } from '@test/factories';
-import { listRecords } from '@/ledger/readRecords';
 
 import { deleteHome } from './deleteHome';
 

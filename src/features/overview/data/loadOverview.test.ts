@@ -1,9 +1,9 @@
+import { deleteRecords } from '@/ledger/editRecords';
+import { sumAmounts } from '@/lib/money';
 import { createDemoHouse } from '@dev/sampleData/demoHouse';
 import { writeSampleHome } from '@dev/sampleData/sampleHome';
 import { createTestLedger } from '@test/createTestLedger';
 import { addEntry, addHome, addRoom } from '@test/factories';
-import { deleteRecords } from '@/ledger/editRecords';
-import { sumAmounts } from '@/lib/money';
 
 import { loadOverview } from './loadOverview';
 

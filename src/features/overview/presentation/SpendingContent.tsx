@@ -9,8 +9,8 @@ import { TotalsCard } from '@/features/entries/presentation/TotalsCard';
 import { t } from '@/infrastructure/localization/translate';
 import { formatMoney } from '@/lib/money';
 
-import type { SpendingSummary } from '../domain/summarizeSpending';
 import { SpendingBreakdown } from './SpendingBreakdown';
+import type { SpendingSummary } from '../domain/summarizeSpending';
 
 export function SpendingContent({ summary }: { summary: SpendingSummary }): ReactElement {
   const navigation = useNavigation();

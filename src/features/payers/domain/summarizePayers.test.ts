@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { ANNA, buildEntry, ERIK } from '@test/factories';
 import { getPaidAmount } from '@/features/entries/domain/entryAmounts';
 import { createPayments } from '@/features/entries/domain/payments';
 import { sumAmounts } from '@/lib/money';
+import { ANNA, buildEntry, ERIK } from '@test/factories';
 
 import { summarizePayers } from './summarizePayers';
 

@@ -14,9 +14,9 @@ import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 import { formatMoney } from '@/lib/money';
 
+import { OwnerTotals } from './OwnerTotals';
 import { loadPayers } from '../data/loadPayers';
 import type { PayerTotals } from '../domain/summarizePayers';
-import { OwnerTotals } from './OwnerTotals';
 
 function formatYear(year: number | null): string {
   return year === null ? t('common.noDate') : String(year);

@@ -19,8 +19,8 @@ import { t } from '@/infrastructure/localization/translate';
 import { PROJECT_STATES } from '@/ledger/records';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { deleteProject, findProject, saveProject } from '../data/projects';
 import { ProjectStateControl } from './ProjectStateControl';
+import { deleteProject, findProject, saveProject } from '../data/projects';
 
 /** Without `projectId`, the form adds a project, which is ongoing unless `isPlan` is set. */
 type ProjectFormScreenProps = StaticScreenProps<{ projectId?: string; isPlan?: boolean }>;

@@ -16,9 +16,9 @@ import type { ProjectState } from '@/ledger/records';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 import { formatMoney } from '@/lib/money';
 
-import { findProject, setProjectState } from '../data/projects';
 import { BudgetBar } from './BudgetBar';
 import { ProjectStateControl } from './ProjectStateControl';
+import { findProject, setProjectState } from '../data/projects';
 
 export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }>): ReactElement {
   const { projectId } = route.params;

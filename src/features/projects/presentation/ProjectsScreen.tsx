@@ -14,8 +14,8 @@ import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 import { formatMoney } from '@/lib/money';
 
-import { listProjects } from '../data/projects';
 import { BudgetBar } from './BudgetBar';
+import { listProjects } from '../data/projects';
 
 const STATE_SECTIONS = [
   { state: 'ongoing', icon: 'hammer-wrench' },

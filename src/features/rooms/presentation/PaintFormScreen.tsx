@@ -12,9 +12,9 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
+import { ReceiptField } from './ReceiptField';
 import { deletePaintRecord, savePaintRecord } from '../data/paintRecords';
 import { findRoom } from '../data/rooms';
-import { ReceiptField } from './ReceiptField';
 
 type PaintFormScreenProps = StaticScreenProps<{ roomId: string; paintId?: string }>;
 

@@ -10,8 +10,8 @@ import { useEditAction } from '@/features/homes/presentation/useEditAction';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { findRoom } from '../data/rooms';
 import { PaintSection } from './PaintSection';
+import { findRoom } from '../data/rooms';
 
 export function RoomScreen({ route }: StaticScreenProps<{ roomId: string }>): ReactElement {
   const { roomId } = route.params;

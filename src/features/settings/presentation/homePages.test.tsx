@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
+import { updateHomeState } from '@/ledger/homeState';
+import { findEntity, listEntities } from '@/ledger/readRecords';
 import { createTestDevice } from '@test/createTestDevice';
 import { addCompany, addEntry, addHome, addProject, addRecord, addRoom } from '@test/factories';
 import {
@@ -11,8 +13,6 @@ import {
   renderApp,
   selectOption,
 } from '@test/renderApp';
-import { updateHomeState } from '@/ledger/homeState';
-import { findEntity, listEntities } from '@/ledger/readRecords';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 

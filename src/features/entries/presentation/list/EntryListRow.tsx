@@ -9,10 +9,10 @@ import { ICON_TILE_SIZE } from '@/infrastructure/theme/metrics';
 import { formatMoney } from '@/lib/money';
 import { truncateText } from '@/lib/text';
 
-import type { EntrySummary } from '../../domain/entryGroups';
 import { EntryRow, getEntryTitle } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 import type { EntrySelection } from './useEntrySelection';
+import type { EntrySummary } from '../../domain/entryGroups';
 
 interface EntryListRowProps {
   entry: EntrySummary;

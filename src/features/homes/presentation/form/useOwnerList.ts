@@ -5,9 +5,9 @@ import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 import { useLedger } from '@/ledger/useLedger';
 
+import type { HomeForm, HomeFormValues } from './homeFormSchema';
 import { listEntryIdsPaidBy } from '../../data/saveHome';
 import { createEqualSharePcts } from '../../domain/ownerShares';
-import type { HomeForm, HomeFormValues } from './homeFormSchema';
 
 type OwnerValues = HomeFormValues['owners'][number];
 
