@@ -1,5 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import { normalizeCompanyName } from '@/lib/text';
+
 import { getLocalPath } from './attachmentFiles';
 import { type Database, HOME_ID, isAnyOf, upsertRows } from './database';
 import { createFingerprint, listMissingFields } from './entryStatus';
@@ -11,6 +13,11 @@ import { companies } from './schema/referenceTables';
 import { createSearchText } from './searchText';
 
 type EntryColumns = Pick<typeof entries.$inferSelect, 'status' | 'fingerprint' | 'searchText'>;
+
+interface CompanyName {
+  name: string;
+  key: string;
+}
 
 const getCompanyNamesQuery = prepareOnce((database) =>
   database
@@ -24,17 +31,23 @@ function loadCompanyNames(
   database: Database,
   homeId: string,
   companyIds: readonly string[],
-): Map<string | null, string> {
+): Map<string | null, CompanyName> {
   if (companyIds.length === 0) return new Map();
   const rows = getCompanyNamesQuery(database).all({ homeId, ids: [...new Set(companyIds)] });
-  return new Map(rows.map((row) => [row.id, row.name]));
+  return new Map(
+    rows.map((row) => [row.id, { name: row.name, key: normalizeCompanyName(row.name) }]),
+  );
 }
 
-function deriveEntryColumns(entry: RecordData<'entry'>, companyName: string | null): EntryColumns {
+function deriveEntryColumns(
+  entry: RecordData<'entry'>,
+  company: CompanyName | undefined,
+): EntryColumns {
   return {
-    status: listMissingFields(entry, companyName !== null).length === 0 ? 'complete' : 'incomplete',
-    fingerprint: createFingerprint(entry, companyName),
-    searchText: createSearchText(entry, companyName),
+    status:
+      listMissingFields(entry, company !== undefined).length === 0 ? 'complete' : 'incomplete',
+    fingerprint: createFingerprint(entry, company?.key ?? ''),
+    searchText: createSearchText(entry, company?.name ?? null),
   };
 }
 
@@ -51,7 +64,7 @@ export function deriveColumns(
   return records.map((record) => {
     if (record.type === 'attachment') return { localPath: getLocalPath(record.data) };
     if (record.type !== 'entry') return {};
-    return deriveEntryColumns(record.data, companyNames.get(record.data.companyId) ?? null);
+    return deriveEntryColumns(record.data, companyNames.get(record.data.companyId));
   });
 }
 
@@ -70,7 +83,7 @@ export function refreshCompanyEntries(
     .all();
   const refreshedRows = rows.map((row) => ({
     ...row,
-    ...deriveEntryColumns(row, companyNames.get(row.companyId) ?? null),
+    ...deriveEntryColumns(row, companyNames.get(row.companyId)),
   }));
   upsertRows(database, entries, refreshedRows);
 }

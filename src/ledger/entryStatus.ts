@@ -1,6 +1,5 @@
 import { type CalendarDate, type DatePrecision, truncateDate } from '@/lib/calendarDate';
 import { sumAmounts } from '@/lib/money';
-import { normalizeCompanyName } from '@/lib/text';
 
 import type { Entry } from './records';
 
@@ -32,8 +31,8 @@ export interface FingerprintFields {
   datePrecision: DatePrecision;
 }
 
-/** Date, amount and normalized company. A missing value leaves its part empty. */
-export function createFingerprint(entry: FingerprintFields, companyName: string | null): string {
+/** `companyKey` comes from `normalizeCompanyName`. A missing value leaves its part empty. */
+export function createFingerprint(entry: FingerprintFields, companyKey: string): string {
   const date = entry.date === null ? '' : truncateDate(entry.date, entry.datePrecision);
-  return `${date}|${entry.amount ?? ''}|${normalizeCompanyName(companyName ?? '')}`;
+  return `${date}|${entry.amount ?? ''}|${companyKey}`;
 }

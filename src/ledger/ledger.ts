@@ -38,7 +38,11 @@ function runAtomically<Result>(database: Database, action: () => Result): Result
   }
 }
 
+/** With SQLite's default of 2 MB, a bulk write rewrites the same index pages many times. */
+const PAGE_CACHE_KIB = 16_384;
+
 export function createLedger(dependencies: LedgerDependencies): Ledger {
+  dependencies.database.run(sql.raw(`pragma cache_size = -${PAGE_CACHE_KIB}`));
   const listeners = new Set<() => void>();
   let commitCount = 0;
   let isInTransaction = false;

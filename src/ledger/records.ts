@@ -189,7 +189,8 @@ export const recordDataSchemas = {
   project: projectSchema,
   buildingPart: buildingPartSchema,
   importBatch: importBatchSchema,
-  entry: entrySchema,
+  // Compiled, because an import or a first sync validates thousands of entries.
+  entry: z.compile(entrySchema),
   attachment: attachmentSchema,
   paintRecord: paintRecordSchema,
 };

@@ -3,8 +3,9 @@ import { createDuplicateMatcher } from '@/features/duplicates/domain/createDupli
 import { createFingerprint } from '@/ledger/entryStatus';
 import { MAX_NAME_LENGTH } from '@/ledger/records';
 import { groupBy } from '@/lib/groupBy';
-import { foldText, truncateText } from '@/lib/text';
+import { foldText, normalizeCompanyName, truncateText } from '@/lib/text';
 
+import { cacheByText } from './cacheByText';
 import type { ImportDraft, RowAddress, RowEdit } from './draft';
 import type { ImportRow, RowValues } from './rows/importRow';
 
@@ -38,11 +39,14 @@ function createMatchKey(fingerprint: string, description: string): string {
   return /^\||\|\||\|$/.test(fingerprint) ? `${fingerprint}|${foldText(description)}` : fingerprint;
 }
 
-function createRowFingerprint(values: RowValues): string {
-  return createFingerprint(values, truncateText(values.company, MAX_NAME_LENGTH));
-}
-
-function planRow(row: ImportRow, address: RowAddress, edit: RowEdit | undefined): PlannedRow {
+function planRow(
+  row: ImportRow,
+  address: RowAddress,
+  edit: RowEdit | undefined,
+  getCompanyKey: (name: string) => string,
+): PlannedRow {
+  const createRowFingerprint = (values: RowValues): string =>
+    createFingerprint(values, getCompanyKey(values.company));
   const sourceFingerprint = createRowFingerprint(row.values);
   const sourceKey = createMatchKey(sourceFingerprint, row.values.description);
   const corrections = edit?.values;
@@ -78,9 +82,14 @@ function skipMatchingRows(
 
 /** Decides what becomes of each row of the selected tables. Time is linear in rows and entries. */
 export function planImport(draft: ImportDraft, savedEntries: readonly SavedEntry[]): ImportPlan {
+  const getCompanyKey = cacheByText((name) =>
+    normalizeCompanyName(truncateText(name, MAX_NAME_LENGTH)),
+  );
   const rows = draft.tables.flatMap(({ isSelected, reading, edits }, tableIndex) =>
     isSelected
-      ? reading.rows.map((row, rowIndex) => planRow(row, { tableIndex, rowIndex }, edits[rowIndex]))
+      ? reading.rows.map((row, rowIndex) =>
+          planRow(row, { tableIndex, rowIndex }, edits[rowIndex], getCompanyKey),
+        )
       : [],
   );
   const unpairedEntries = skipMatchingRows(
