@@ -17,7 +17,13 @@ export function migrateServerDatabase(env: NodeJS.ProcessEnv): boolean {
 
 /** Starts the server so that the browser preview, which has another origin, can call it too. */
 export function startServer(host: string, port: number, env: NodeJS.ProcessEnv): ChildProcess {
-  const args = ['-m', 'uvicorn', 'stomme_server.app:create_app', '--factory', '--no-access-log'];
+  const args = [
+    '-m',
+    'uvicorn',
+    'stomme_server.app:create_app',
+    '--factory',
+    '--log-level=warning',
+  ];
   return spawn(PYTHON_PATH, [...args, '--host', host, '--port', String(port)], {
     cwd: SERVER_DIRECTORY,
     env: { CORS_ORIGINS: '["*"]', ...env },

@@ -65,6 +65,12 @@ test('names the transfer that evens it out', () => {
   expect(settlements).toEqual([{ fromOwnerId: ERIK.id, toOwnerId: ANNA.id, amount: 200 }]);
 });
 
+test('suggests no transfer of less than a krona', () => {
+  expect(summarizeEntry({ amount: 1000, payments: buildPayments(503, 497) }).settlements).toEqual(
+    [],
+  );
+});
+
 describe('for any ledger', () => {
   const owners = [
     { ...ANNA, sharePct: 33.3 },
