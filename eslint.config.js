@@ -84,7 +84,10 @@ module.exports = defineConfig([
   {
     files: ['src/features/*/{domain,data}/**', 'src/lib/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo', 'expo-*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo', 'expo-*'] },
+      ],
     },
   },
   {

@@ -30,9 +30,7 @@ export type FileProblem = 'missing' | 'locked' | 'damaged';
 export const MAX_VOLUME_BYTES = 15 * 1024 * 1024;
 
 /** Lists the rows of the form's two tables, oldest year first. */
-function listDeductedRows(
-  estimate: SaleEstimate<LabelledEntry>,
-): CostDeduction<LabelledEntry>[] {
+function listDeductedRows(estimate: SaleEstimate<LabelledEntry>): CostDeduction<LabelledEntry>[] {
   const rows = [...estimate.years].reverse().flatMap((year) => year.rows);
   return rows.filter((row) => row.exclusion === null);
 }
