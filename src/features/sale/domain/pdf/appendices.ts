@@ -27,7 +27,7 @@ export interface AppendixFile {
 export type FileProblem = 'missing' | 'locked' | 'damaged';
 
 /** Bounds the memory that building a volume takes, and lets it pass a mail limit of 25 MB. */
-export const MAX_VOLUME_BYTES = 15 * 1024 * 1024;
+export const MAX_VOLUME_BYTES = 10 * 1024 * 1024;
 
 /** Lists the rows of the form's two tables, oldest year first. */
 function listDeductedRows(estimate: SaleEstimate<LabelledEntry>): CostDeduction<LabelledEntry>[] {
