@@ -7,6 +7,7 @@ import { deleteRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import { listRecords, listRecordsByIds } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
+import type { Attachment } from '@/ledger/records';
 import { entries } from '@/ledger/schema/entryTables';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 
@@ -28,9 +29,30 @@ export function restoreEntries(ledger: Ledger, homeId: string, entryIds: readonl
 }
 
 /**
- * Permanently deletes those of `entryIds` that are deleted: empties their tombstones and removes
- * their history, attachments and unreferenced files. Files cannot be rolled back, so do not call
- * it inside a transaction.
+ * Replaces entries with empty tombstones, which cannot be restored, and deletes their history and
+ * attachment records. Returns those attachments, whose files stay in storage.
+ */
+export function eraseEntries(
+  ledger: Ledger,
+  homeId: string,
+  entryIds: readonly string[],
+): Attachment[] {
+  const attachments = listEntryAttachments(ledger.database, homeId, entryIds);
+  const emptyEntry = { ...ENTRY_DEFAULTS, createdAt: 0, isPurged: true };
+  writeRecords(ledger, homeId, [
+    ...entryIds.map((id): RecordChange => {
+      return { type: 'entry', id, data: emptyEntry, isDeleted: true };
+    }),
+    ...attachments.map(({ id, ...data }): RecordChange => {
+      return { type: 'attachment', id, data: { ...data, originalName: '' }, isDeleted: true };
+    }),
+  ]);
+  return attachments;
+}
+
+/**
+ * Erases those of `entryIds` that are deleted, and removes the files that nothing else refers to.
+ * Files cannot be rolled back, so do not call it inside a transaction.
  */
 export function purgeEntries(
   ledger: Ledger,
@@ -38,22 +60,9 @@ export function purgeEntries(
   homeId: string,
   entryIds: readonly string[],
 ): void {
-  const { database } = ledger;
-  const purgedIds = listRecordsByIds(database, homeId, 'entry', entryIds)
+  const deletedIds = listRecordsByIds(ledger.database, homeId, 'entry', entryIds)
     .filter((record) => record.deletedAt !== null)
     .map((record) => record.id);
-  const attachments = listEntryAttachments(database, homeId, purgedIds);
-  const emptyEntry = { ...ENTRY_DEFAULTS, createdAt: 0, isPurged: true };
-  writeRecords(ledger, homeId, [
-    ...purgedIds.map((id): RecordChange => ({
-      type: 'entry',
-      id,
-      data: emptyEntry,
-      isDeleted: true,
-    })),
-    ...attachments.map(({ id, ...data }): RecordChange => {
-      return { type: 'attachment', id, data: { ...data, originalName: '' }, isDeleted: true };
-    }),
-  ]);
-  removeUnreferencedFiles(database, files, attachments.map(getLocalPath));
+  const attachments = eraseEntries(ledger, homeId, deletedIds);
+  removeUnreferencedFiles(ledger.database, files, attachments.map(getLocalPath));
 }

@@ -13,7 +13,8 @@ import {
   addRoom,
 } from '@test/factories';
 
-import { purgeEntries } from './deleteEntries';
+import { restoreEntries } from './deleteEntries';
+import { listDeletedEntryIds } from './listDeletedEntries';
 import { moveEntries } from './moveEntries';
 
 let ledger: Ledger;
@@ -35,6 +36,25 @@ it('deletes the entry here and copies it under a new id', () => {
   expect(listEntities(ledger.database, sourceId, 'entry')).toEqual([]);
   expect(listMoved()).toMatchObject([{ amount: 12_500_00, rotAmount: 3_000_00 }]);
   expect(listMoved()[0]?.id).not.toBe(id);
+});
+
+it('does not list the original as recently deleted', async () => {
+  const entryId = addEntry(ledger, sourceId);
+  await addAttachment(ledger, createStorageServices(), sourceId, Uint8Array.of(1), { entryId });
+
+  moveEntries(ledger, sourceId, targetId, [entryId]);
+
+  expect(listDeletedEntryIds(ledger.database, sourceId, null)).toEqual([]);
+});
+
+it('counts in one home only after an attempt to restore the original', () => {
+  const id = addEntry(ledger, sourceId);
+  moveEntries(ledger, sourceId, targetId, [id]);
+
+  restoreEntries(ledger, sourceId, [id]);
+
+  expect(listEntities(ledger.database, sourceId, 'entry')).toEqual([]);
+  expect(listMoved()).toHaveLength(1);
 });
 
 it('clears room, project and payers', () => {
@@ -102,13 +122,12 @@ it('unlinks a refund whose purchase stays', () => {
   expect(listMoved()).toMatchObject([{ refundOfEntryId: null }]);
 });
 
-it('keeps the receipt with the copy after the original is purged', async () => {
+it('takes the receipt along', async () => {
   const services = createStorageServices();
   const entryId = addEntry(ledger, sourceId);
   const receipt = await addAttachment(ledger, services, sourceId, Uint8Array.of(1), { entryId });
 
   moveEntries(ledger, sourceId, targetId, [entryId]);
-  purgeEntries(ledger, services.files, sourceId, [entryId]);
 
   expect(listEntities(ledger.database, targetId, 'attachment')).toMatchObject([
     { entryId: listMoved()[0]?.id, sha256: receipt.sha256 },

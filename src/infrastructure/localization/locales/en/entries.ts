@@ -77,7 +77,8 @@ export default {
     sheetTitle: 'Move to another home',
     title: { one: 'Move 1 entry to %{name}?', other: 'Move %{count} entries to %{name}?' },
     message:
-      'Receipts, companies and linked refunds come along. Room, project and payer are cleared, since they belong to this home.',
+      'Receipts, companies and linked refunds come along. Room, project, payer and history are cleared, since they belong to this home.',
+    sharedMessage: 'Your co-owners will no longer have what you move, and cannot restore it.',
     downloading: 'Fetching receipts',
     missingTitle: 'Nothing was moved',
     missingMessage: {

@@ -83,7 +83,8 @@ export default {
       other: 'Vill du flytta %{count} utgifter till %{name}?',
     },
     message:
-      'Kvitton, företag och kopplade återbetalningar följer med. Rum, projekt och betalare töms, eftersom de hör till den här bostaden.',
+      'Kvitton, företag och kopplade återbetalningar följer med. Rum, projekt, betalare och historik rensas, eftersom de hör till den här bostaden.',
+    sharedMessage: 'Det du flyttar försvinner även för delägarna, och de kan inte återställa det.',
     downloading: 'Hämtar kvitton',
     missingTitle: 'Inget flyttades',
     missingMessage: {
