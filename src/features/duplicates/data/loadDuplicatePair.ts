@@ -6,7 +6,6 @@ import type { Attachment, Entry } from '@/ledger/records';
 
 import { listCosts } from './listCosts';
 import { findEntryToMerge } from './mergeEntries';
-import { isComparable } from '../domain/costFields';
 import { createDuplicateMatcher } from '../domain/createDuplicateMatcher';
 
 export interface ComparedEntry extends NamedEntry {
@@ -27,22 +26,17 @@ function isBetterToKeep(a: ComparedEntry, b: ComparedEntry): boolean {
   return hasReceiptA === hasReceiptB ? a.createdAt <= b.createdAt : hasReceiptA;
 }
 
-/**
- * Loads an entry beside `otherEntryId` or, when that is null, beside a possible duplicate.
- * Returns null when there is nothing left to decide.
- */
+/** Loads an entry beside a possible duplicate of it, or returns null when it has none. */
 export function loadDuplicatePair(
   database: Database,
   homeId: string,
   entryId: string,
-  otherEntryId: string | null,
 ): DuplicatePair | null {
   const entry = findEntryToMerge(database, homeId, entryId);
   if (entry === null) return null;
-  const otherId =
-    otherEntryId ?? createDuplicateMatcher(listCosts(database, homeId)).findMatch(entry)?.id;
-  const other = otherId === undefined ? null : findEntryToMerge(database, homeId, otherId);
-  if (other === null || !isComparable(entry, other)) return null;
+  const match = createDuplicateMatcher(listCosts(database, homeId)).findMatch(entry);
+  const other = match && findEntryToMerge(database, homeId, match.id);
+  if (other === null) return null;
   const [a, b] = [addDetails(database, homeId, entry), addDetails(database, homeId, other)];
   return isBetterToKeep(a, b) ? [a, b] : [b, a];
 }

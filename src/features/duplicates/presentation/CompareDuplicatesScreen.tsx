@@ -11,13 +11,12 @@ import { useLedgerQuery } from '@/ledger/useLedger';
 import { PairComparison } from './PairComparison';
 import { loadDuplicatePair } from '../data/loadDuplicatePair';
 
-type CompareDuplicatesProps = StaticScreenProps<{ entryId: string; otherEntryId?: string }>;
+type CompareDuplicatesProps = StaticScreenProps<{ entryId: string }>;
 
 export function CompareDuplicatesScreen({ route }: CompareDuplicatesProps): ReactElement {
   const navigation = useNavigation();
   const home = useCurrentHome();
-  const { entryId, otherEntryId = null } = route.params;
-  const pair = useLedgerQuery(loadDuplicatePair, home.id, entryId, otherEntryId);
+  const pair = useLedgerQuery(loadDuplicatePair, home.id, route.params.entryId);
   if (pair !== null) return <PairComparison pair={pair} onResolved={navigation.goBack} />;
   return (
     <Screen>

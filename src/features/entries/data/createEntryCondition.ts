@@ -1,6 +1,6 @@
 import { and, between, eq, isNotNull, isNull, not, or, type SQL, sql } from 'drizzle-orm';
 
-import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
+import { listDuplicateIds } from '@/features/duplicates/data/listDuplicateIds';
 import { type Database, isAnyOf } from '@/ledger/database';
 import { findEntity, isLiveIn } from '@/ledger/readRecords';
 import { HOME_RECORD_ID } from '@/ledger/records';
@@ -45,18 +45,20 @@ export function hasAttachment(homeId: string): SQL {
   return sql`${entries.id} in (select ${attachments.entryId} from ${attachments} where ${isReceipt})`;
 }
 
-function matchPossibleDuplicates(database: Database, homeId: string): SQL {
-  const entryIds = listPossibleDuplicates(database, homeId).map(({ entryId }) => entryId);
-  return isAnyOf(entries.id, entryIds);
+/**
+ * `glob` skips to each occurrence of the first character, which is about twice as fast as `instr`
+ * unless that character is a space. A leading space is therefore tested last.
+ */
+function matchText(text: string): SQL | undefined {
+  const pattern = `*${text.trimStart().replace(/[*?[]/g, '[$&]')}*`;
+  return and(
+    sql`${entries.searchText} glob ${pattern}`,
+    text.startsWith(' ') ? sql`instr(${entries.searchText}, ${text}) > 0` : undefined,
+  );
 }
 
-/** `instr` has no wildcards, so `%` and `_` are plain text. */
 function matchQuery(query: string): SQL | undefined {
-  return and(
-    ...parseSearchQuery(query).map((term) =>
-      or(...term.map((text) => sql`instr(${entries.searchText}, ${text}) > 0`)),
-    ),
-  );
+  return and(...parseSearchQuery(query).map((term) => or(...term.map(matchText))));
 }
 
 /** The SQL condition for the live entries that match `filter` and the typed `query`. */
@@ -79,7 +81,7 @@ export function createEntryCondition(
     ids !== undefined && isAnyOf(entries.id, ids),
     filter.isIncomplete && eq(entries.status, 'incomplete'),
     filter.hasNoReceipt && not(hasAttachment(homeId)),
-    filter.isPossibleDuplicate && matchPossibleDuplicates(database, homeId),
+    filter.isPossibleDuplicate && isAnyOf(entries.id, listDuplicateIds(database, homeId)),
     matchQuery(query),
   ];
   return and(...conditions.map((condition) => condition || undefined));

@@ -154,7 +154,7 @@ describe('search', () => {
     expect(searchIds('12 500')).toEqual([]);
   });
 
-  it.each(['%', '_', '\\', "'"])('treats %s as plain text', (character) => {
+  it.each(['%', '_', '*', '?', '[', '[0]', '\\', "'"])('treats %s as plain text', (character) => {
     const id = add({ description: `Rabatt 20${character}` });
     add({ description: 'Rabatt 200' });
 

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
+import { listDuplicateIds } from '@/features/duplicates/data/listDuplicateIds';
 import { listEntities } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
 import type { RecordType } from '@/ledger/records';
@@ -145,7 +145,7 @@ describe('a receipt that matches a saved entry', () => {
     await pressButton('Save');
 
     expect(listSaved('entry')).toHaveLength(2);
-    expect(listPossibleDuplicates(device.ledger.database, homeId)).toEqual([]);
+    expect(listDuplicateIds(device.ledger.database, homeId)).toEqual([]);
   });
 });
 

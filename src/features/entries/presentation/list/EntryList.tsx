@@ -6,7 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { useContentPadding } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
+import { listDuplicateIds } from '@/features/duplicates/data/listDuplicateIds';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { useSyncRefreshControl } from '@/features/sync/presentation/useSyncRefreshControl';
 import { t } from '@/infrastructure/localization/translate';
@@ -48,8 +48,7 @@ export function EntryList({
   const selection = useEntrySelection(filter, query);
   const refreshControl = useSyncRefreshControl();
   const deletion = useEntryDeletion();
-  const duplicates = useLedgerQuery(listPossibleDuplicates, home.id);
-  const duplicateIds = new Set(duplicates.map(({ entryId }) => entryId));
+  const duplicateIds = new Set(useLedgerQuery(listDuplicateIds, home.id));
   const isWholeList = isFilterEmpty(filter) && query === '';
 
   function openEntry(entryId: string): void {
