@@ -11,13 +11,14 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { ENTRY_FIELDS } from '@/features/entries/domain/entryFields';
 import { FieldComparison } from '@/features/entries/presentation/FieldComparison';
-import { formatEntryField } from '@/features/entries/presentation/formatEntryField';
+import {
+  formatEntryField,
+  formatReceiptValues,
+} from '@/features/entries/presentation/formatEntryField';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
-import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger } from '@/ledger/useLedger';
-import { formatMoney } from '@/lib/money';
 
 import { CandidateCard } from './CandidateCard';
 import type { DuplicatePair } from '../data/loadDuplicatePair';
@@ -45,12 +46,7 @@ export function PairComparison({ pair, onResolved }: PairComparisonProps): React
   const filledFields = ENTRY_FIELDS.filter((field) =>
     pair.some((entry) => formatEntryField(field, entry, home.owners) !== null),
   );
-  const result = { ...kept, ...mergeEntryFields(kept, merged) };
-  const resultText = joinDetails([
-    formatEntryField('amount', result, home.owners),
-    result.rotAmount > 0 && t('entries.rot', { amount: formatMoney(result.rotAmount) }),
-    formatEntryField('date', result, home.owners),
-  ]);
+  const resultText = formatReceiptValues(mergeEntryFields(kept, merged));
 
   const merge = useAction(async () => {
     const isConfirmed = await askConfirmation({

@@ -2,17 +2,20 @@ import type { Database } from '@/ledger/database';
 import { findEntity } from '@/ledger/readRecords';
 import type { Entry } from '@/ledger/records';
 
+import { loadReferenceNames } from './findStoredEntry';
 import type { NamedEntry } from '../domain/entryFields';
 
+export function findPurchaseName(
+  database: Database,
+  homeId: string,
+  purchaseId: string | null,
+): string | null {
+  const purchase = findEntity(database, homeId, 'entry', purchaseId);
+  if (purchase === null) return null;
+  return purchase.description || loadReferenceNames(database, homeId, purchase).companyName;
+}
+
 export function addReferenceNames(database: Database, homeId: string, entry: Entry): NamedEntry {
-  const findName = (type: 'company' | 'room' | 'project', id: string | null): string | null =>
-    findEntity(database, homeId, type, id)?.name ?? null;
-  const purchase = findEntity(database, homeId, 'entry', entry.refundOfEntryId);
-  return {
-    ...entry,
-    companyName: findName('company', entry.companyId),
-    roomName: findName('room', entry.roomId),
-    projectName: findName('project', entry.projectId),
-    purchaseName: purchase && (purchase.description || findName('company', purchase.companyId)),
-  };
+  const purchaseName = findPurchaseName(database, homeId, entry.refundOfEntryId);
+  return { ...entry, ...loadReferenceNames(database, homeId, entry), purchaseName };
 }

@@ -8,18 +8,21 @@ export interface ReferenceNames {
   projectName: string;
 }
 
-/** The fields that the form edits. The fields of one group only make sense together. */
+/**
+ * The values that the form edits. The values of one group only make sense together, and a group
+ * has the name of its main `EntryField`.
+ */
 export const DRAFT_GROUPS = {
   amount: ['amount', 'payments'],
   description: ['description'],
-  companyName: ['companyName'],
+  company: ['companyName'],
   date: ['date', 'datePrecision'],
   rotAmount: ['rotAmount'],
-  refundOfEntryId: ['refundOfEntryId'],
+  refundOf: ['refundOfEntryId'],
   deductionClass: ['deductionClass', 'replacementCost'],
-  roomName: ['roomName'],
-  projectName: ['projectName'],
-  partId: ['partId', 'isMaintenanceOnly'],
+  room: ['roomName'],
+  project: ['projectName'],
+  part: ['partId', 'isMaintenanceOnly'],
   otherReductionAmount: ['otherReductionAmount'],
   excludedAmount: ['excludedAmount'],
   condition: ['conditionAtPurchase', 'conditionAtSale'],

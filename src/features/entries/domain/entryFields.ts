@@ -23,14 +23,19 @@ const PROPERTIES_BY_FIELD = {
 export type EntryField = keyof typeof PROPERTIES_BY_FIELD;
 export type EditableValues = Pick<Entry, (typeof PROPERTIES_BY_FIELD)[EntryField][number]>;
 
-/** An entry with the names behind its references. A name is null when its record is gone. */
-export interface NamedEntry extends Entry {
+/** The names behind an entry's references. A name is null or empty when its record is gone. */
+interface EntryNames {
   companyName: string | null;
   roomName: string | null;
   projectName: string | null;
   /** The description or company of the purchase that a refund belongs to. */
   purchaseName: string | null;
 }
+
+export type NamedEntry = Entry & EntryNames;
+
+/** What the user reads of an entry or of a draft. */
+export type NamedValues = Omit<EditableValues, 'companyId' | 'roomId' | 'projectId'> & EntryNames;
 
 export const ENTRY_FIELDS = Object.keys(PROPERTIES_BY_FIELD) as EntryField[];
 

@@ -1,35 +1,45 @@
-import { formatDate } from '@/infrastructure/localization/format';
+import { formatDate, joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import type { Owner } from '@/ledger/records';
 import { formatMoney } from '@/lib/money';
 
-import type { EntryField, NamedEntry } from '../domain/entryFields';
+import type { EntryField, NamedValues } from '../domain/entryFields';
+import type { ReceiptValues } from '../domain/getReceiptTakeover';
 
-type Formatter = (entry: NamedEntry, owners: readonly Owner[]) => string | null;
+type Formatter = (entry: NamedValues, owners: readonly Owner[]) => string | null;
 
 function formatOptionalMoney(amount: number | null): string | null {
   return amount === null ? null : formatMoney(amount);
 }
 
-function formatPayments({ payments, amount }: NamedEntry, owners: readonly Owner[]): string {
+export function getOwnerName(owners: readonly Owner[], ownerId: string): string {
+  return owners.find(({ id }) => id === ownerId)?.name ?? t('entries.value.formerOwner');
+}
+
+/** Returns one line per payment. A sole payer of the whole amount is shown by name alone. */
+export function formatPayments(
+  { payments, amount }: Pick<NamedValues, 'payments' | 'amount'>,
+  owners: readonly Owner[],
+): string {
   return payments
     .map((payment) => {
-      const owner = owners.find(({ id }) => id === payment.ownerId);
-      const name = owner?.name ?? t('entries.value.formerOwner');
-      return payment.amount === amount ? name : `${name} ${formatMoney(payment.amount)}`;
+      const name = getOwnerName(owners, payment.ownerId);
+      const isNameEnough = amount === null || payment.amount === amount;
+      return isNameEnough ? name : `${name} ${formatMoney(payment.amount)}`;
     })
     .join('\n');
 }
 
-function formatPart({ partId, isMaintenanceOnly }: NamedEntry): string | null {
+function formatPart({ partId, isMaintenanceOnly }: NamedValues): string | null {
   if (partId === null) return null;
   const part = t(`common.partKind.${partId}`);
   return isMaintenanceOnly ? t('entries.value.maintenance', { part }) : part;
 }
 
-function formatCondition({ conditionAtPurchase, conditionAtSale }: NamedEntry): string | null {
-  if (conditionAtPurchase === null || conditionAtSale === null) return null;
-  return t('entries.value.condition', { atPurchase: conditionAtPurchase, atSale: conditionAtSale });
+function formatCondition({ conditionAtPurchase, conditionAtSale }: NamedValues): string | null {
+  if (conditionAtPurchase === null && conditionAtSale === null) return null;
+  const values = { atPurchase: conditionAtPurchase ?? '–', atSale: conditionAtSale ?? '–' };
+  return t('entries.value.condition', values);
 }
 
 const FORMATTERS: Record<EntryField, Formatter> = {
@@ -49,14 +59,26 @@ const FORMATTERS: Record<EntryField, Formatter> = {
   replacementCost: (entry) => formatOptionalMoney(entry.replacementCost),
   condition: formatCondition,
   isSuperseded: (entry) => (entry.isSuperseded ? t('common.yes') : null),
-  refundOf: (entry) => entry.refundOfEntryId && (entry.purchaseName ?? t('entries.untitled')),
+  refundOf: (entry) => entry.refundOfEntryId && (entry.purchaseName || t('entries.untitled')),
 };
 
 /** Returns a field's value as the user reads it, or null when it is empty. */
 export function formatEntryField(
   field: EntryField,
-  entry: NamedEntry,
+  entry: NamedValues,
   owners: readonly Owner[],
 ): string | null {
   return FORMATTERS[field](entry, owners) || null;
+}
+
+/** Returns `12 500 kr · ROT 3 000 kr · 18 Nov 2026`, with the values that are present. */
+export function formatReceiptValues(values: Partial<ReceiptValues>): string {
+  const { amount, rotAmount, otherReductionAmount, date, datePrecision } = values;
+  return joinDetails([
+    typeof amount === 'number' && formatMoney(amount),
+    !!rotAmount && t('entries.rot', { amount: formatMoney(rotAmount) }),
+    !!otherReductionAmount &&
+      t('entries.otherReduction', { amount: formatMoney(otherReductionAmount) }),
+    date && formatDate(date, datePrecision),
+  ]);
 }

@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { useAction } from '@/components/hooks/useAction';
-import { useDialogs } from '@/components/hooks/useDialogs';
 import { t } from '@/infrastructure/localization/translate';
-import { useLedger } from '@/ledger/useLedger';
 
 import { useEntryForm } from './entryFormContext';
 import { useFinishEntry } from './EntryFormExit';
-import { deleteEntries } from '../../data/deleteEntries';
+import { useEntryDeletion } from '../list/useEntryDeletion';
 
 export function HistoryButton({ entryId }: { entryId: string }): ReactElement {
   const navigation = useNavigation();
@@ -25,29 +22,16 @@ export function HistoryButton({ entryId }: { entryId: string }): ReactElement {
 
 /** What can be done with an entry that is already saved. */
 export function EntryActions(): ReactElement {
-  const ledger = useLedger();
-  const { askConfirmation } = useDialogs();
-  const { home, entryId } = useEntryForm();
-  const finishEntry = useFinishEntry();
-  const deleteEntry = useAction(async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('entryForm.delete.title'),
-      message: t('entryForm.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteEntries(ledger, home.id, [entryId]);
-    finishEntry();
-  });
+  const { entryId } = useEntryForm();
+  const deletion = useEntryDeletion(useFinishEntry());
   return (
     <>
       <HistoryButton entryId={entryId} />
       <Button
         variant="destructive"
         icon="trash-can-outline"
-        label={t('entryForm.delete.button')}
-        onPress={deleteEntry.run}
+        label={t('entryForm.delete')}
+        onPress={() => deletion.run([entryId])}
       />
     </>
   );

@@ -4,15 +4,14 @@ import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { Field } from '@/components/form/Field';
 import { Text } from '@/components/Text';
-import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
-import { describePayments } from './describeEntry';
 import { useDraft, useEntryForm } from './entryFormContext';
 import { convertToDraft } from './entryFormValues';
 import { PaymentFields } from './PaymentFields';
 import { createCustomSplit, isCustomSplit, type PayerSplit } from '../../domain/payerSplit';
 import type { PayerChoice } from '../../domain/payments';
+import { formatPayments } from '../formatEntryField';
 
 export function PayersSection(): ReactElement {
   const { form, home } = useEntryForm();
@@ -65,12 +64,13 @@ export function PayersSection(): ReactElement {
   );
 }
 
-function PaymentSummary(): ReactElement {
+function PaymentSummary(): ReactElement | null {
   const { home } = useEntryForm();
-  const payments = useDraft((draft) => draft.payments);
+  const entry = useDraft(({ amount, payments }) => ({ amount, payments }));
+  if (entry.amount === null) return null;
   return (
     <Text variant="small" color="secondaryText">
-      {joinDetails(describePayments(payments, home.owners))}
+      {formatPayments(entry, home.owners)}
     </Text>
   );
 }

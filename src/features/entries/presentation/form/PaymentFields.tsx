@@ -10,7 +10,6 @@ import { Text } from '@/components/Text';
 import { t } from '@/infrastructure/localization/translate';
 import { formatAmount, formatMoney } from '@/lib/money';
 
-import { getOwnerName } from './describeEntry';
 import { useDraft, useEntryForm } from './entryFormContext';
 import {
   adjustCustomSplit,
@@ -21,6 +20,7 @@ import {
   resolvePayments,
 } from '../../domain/payerSplit';
 import { scalePayments } from '../../domain/payments';
+import { getOwnerName } from '../formatEntryField';
 
 interface PaymentFieldsProps {
   split: CustomSplit;

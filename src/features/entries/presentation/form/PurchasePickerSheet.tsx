@@ -7,9 +7,10 @@ import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { describeValues, getEntryTitle } from './describeEntry';
 import { listPurchases } from '../../data/listPurchases';
 import { rankPurchases, type Refund } from '../../domain/rankPurchases';
+import { formatReceiptValues } from '../formatEntryField';
+import { getEntryTitle } from '../list/EntryRow';
 
 interface PurchasePickerSheetProps {
   controller: SheetController;
@@ -30,7 +31,10 @@ export function PurchasePickerSheet({
   const options: Option<string | null>[] = rankPurchases(purchases, refund).map((purchase) => ({
     value: purchase.id,
     label: getEntryTitle(purchase),
-    subtitle: joinDetails([purchase.description && purchase.companyName, describeValues(purchase)]),
+    subtitle: joinDetails([
+      purchase.description && purchase.companyName,
+      formatReceiptValues(purchase),
+    ]),
   }));
   return (
     <OptionSheet

@@ -1,55 +1,57 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SummaryCard } from '@/components/SummaryCard';
 import { Text } from '@/components/Text';
 import { AttachmentStrip } from '@/features/attachments/presentation/AttachmentStrip';
 import { t } from '@/infrastructure/localization/translate';
+import { spacing } from '@/infrastructure/theme/metrics';
 import type { Home } from '@/ledger/records';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
-import { describeGroup } from './describeEntry';
 import { HistoryButton } from './EntryActions';
 import { ImportedTextBanner } from './ImportedTextBanner';
+import { findPurchaseName } from '../../data/addReferenceNames';
 import { findStoredEntry } from '../../data/findStoredEntry';
-import { BLANK_DRAFT, DRAFT_GROUP_NAMES } from '../../domain/entryDraft';
+import { BLANK_DRAFT } from '../../domain/entryDraft';
+import { ENTRY_FIELDS } from '../../domain/entryFields';
+import { formatEntryField } from '../formatEntryField';
 
 export function ReadOnlyEntry({ home, entryId }: { home: Home; entryId: string }): ReactElement {
   const stored = useLedgerQuery(findStoredEntry, home.id, entryId);
   const draft = stored?.draft ?? BLANK_DRAFT;
-  const purchase = useLedgerQuery(findStoredEntry, home.id, draft.refundOfEntryId);
-  const references = { owners: home.owners, purchase: purchase?.draft };
-  const [amountText = '–', ...paymentLines] = describeGroup(draft, 'amount', references);
-  const rows = [
-    ...DRAFT_GROUP_NAMES.filter((group) => group !== 'amount').map((group) => ({
-      label: t(`entryForm.label.${group}`),
-      lines: describeGroup(draft, group, references),
-    })),
-    { label: t('entryForm.payers.title'), lines: paymentLines },
-  ].filter(({ lines }) => lines.length > 0);
+  const purchaseName = useLedgerQuery(findPurchaseName, home.id, draft.refundOfEntryId);
+  const values = { ...draft, purchaseName };
+  const rows = ENTRY_FIELDS.filter((field) => field !== 'amount')
+    .map((field) => ({ field, text: formatEntryField(field, values, home.owners) }))
+    .filter(({ text }) => text !== null);
   return (
     <Screen>
       <Banner tone="info" icon="lock-outline" title={t('common.readOnly')} />
       <AttachmentStrip target={{ purpose: 'entry', entryId }} />
-      <SummaryCard label={t('entryForm.label.amount')} figure={amountText} />
+      <SummaryCard
+        label={t('entryForm.label.amount')}
+        figure={formatEntryField('amount', values, home.owners) ?? '–'}
+      />
       <ImportedTextBanner text={stored?.data.importedText} />
       <RowGroup>
-        {rows.map(({ label, lines }) => (
-          <ListRow
-            key={label}
-            accessible
-            title={label}
-            titleVariant="body"
-            titleColor="secondaryText"
-          >
-            <Text variant="strong">{lines.join('\n')}</Text>
-          </ListRow>
+        {rows.map(({ field, text }) => (
+          <View key={field} accessible style={styles.row}>
+            <Text variant="caption" color="secondaryText">
+              {t(`entries.field.${field}`)}
+            </Text>
+            <Text>{text}</Text>
+          </View>
         ))}
       </RowGroup>
       <HistoryButton entryId={entryId} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.margin, paddingVertical: spacing.small },
+});

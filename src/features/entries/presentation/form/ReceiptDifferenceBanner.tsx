@@ -6,10 +6,10 @@ import { Chip, ChipGroup } from '@/components/Chip';
 import type { ReceiptReading } from '@/features/capture/domain/reading/receiptReading';
 import { t } from '@/infrastructure/localization/translate';
 
-import { describeValues } from './describeEntry';
 import { useEntryForm } from './entryFormContext';
 import { applyPrefill } from './useReceiptPrefill';
 import { createPrefill, listDifferingFields } from '../../domain/receiptPrefill';
+import { formatReceiptValues } from '../formatEntryField';
 
 /** Offers the receipt's values where they differ from saved ones, which a reading never replaces. */
 export function ReceiptDifferenceBanner({
@@ -26,7 +26,7 @@ export function ReceiptDifferenceBanner({
     <Banner
       tone="info"
       title={t('entryForm.reading.differs')}
-      message={describeValues(prefill.patch)}
+      message={formatReceiptValues(prefill.patch)}
     >
       <ChipGroup>
         <Chip

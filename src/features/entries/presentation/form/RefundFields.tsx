@@ -9,7 +9,6 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { getEntryTitle } from './describeEntry';
 import { updateValues, useEntryForm } from './entryFormContext';
 import { convertToDraft } from './entryFormValues';
 import { FormRow } from './FormRow';
@@ -18,6 +17,7 @@ import { findStoredEntry } from '../../data/findStoredEntry';
 import { listReferenceOptions } from '../../data/listReferenceOptions';
 import { findCompanyId } from '../../domain/companyNames';
 import type { Refund } from '../../domain/rankPurchases';
+import { getEntryTitle } from '../list/EntryRow';
 
 /** The refund switch, and the purchase that the refund reduces. */
 export function RefundFields(): ReactElement {

@@ -9,11 +9,11 @@ import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
-import { describeValues } from './describeEntry';
 import { updateValues, useDraft, useEntryForm } from './entryFormContext';
 import { useSubmitEntry } from './useSubmitEntry';
 import { attachToSavedEntry } from '../../data/attachToSavedEntry';
 import { getReceiptTakeover, type ReceiptValues } from '../../domain/getReceiptTakeover';
+import { formatReceiptValues } from '../formatEntryField';
 
 /** Offers to attach the receipt to a saved entry of the same cost, so that it counts once. */
 export function SavedMatchBanner(): ReactElement | null {
@@ -49,8 +49,8 @@ function MatchOffer({ match, receipt, onDismiss }: MatchOfferProps): ReactElemen
   const ledger = useLedger();
   const { home } = useEntryForm();
   const attach = useSubmitEntry((save) => attachToSavedEntry(ledger, home.id, save, match));
-  const savedValues = describeValues(match);
-  const newValues = describeValues(getReceiptTakeover(match, receipt));
+  const savedValues = formatReceiptValues(match);
+  const newValues = formatReceiptValues(getReceiptTakeover(match, receipt));
   return (
     <Banner
       icon="content-duplicate"

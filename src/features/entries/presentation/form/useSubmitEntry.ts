@@ -7,14 +7,21 @@ import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 import { useLedger } from '@/ledger/useLedger';
 
-import { describeGroup } from './describeEntry';
 import { useEntryForm } from './entryFormContext';
 import { useFinishEntry } from './EntryFormExit';
 import { convertToDraft, type EntryFormValues } from './entryFormValues';
-import { findStoredEntry } from '../../data/findStoredEntry';
+import { findPurchaseName } from '../../data/addReferenceNames';
 import { type ConflictChoice, resolveAndCommit } from '../../data/resolveAndCommit';
 import type { EntrySave } from '../../data/saveEntry';
 import type { DraftGroup, EntryDraft } from '../../domain/entryDraft';
+import type { EntryField } from '../../domain/entryFields';
+import { formatEntryField } from '../formatEntryField';
+
+/** The field that a group holds besides the one that it is named after. */
+const SECOND_FIELDS: Partial<Record<DraftGroup, EntryField>> = {
+  amount: 'payments',
+  deductionClass: 'replacementCost',
+};
 
 /** Validates the form, settles changes that arrived meanwhile, calls `write` and leaves. */
 export function useSubmitEntry(write: (save: EntrySave) => void): Action<[]> {
@@ -25,9 +32,15 @@ export function useSubmitEntry(write: (save: EntrySave) => void): Action<[]> {
   const finishEntry = useFinishEntry();
 
   function describeVersion(draft: EntryDraft, group: DraftGroup): string {
-    const purchase = findStoredEntry(database, home.id, draft.refundOfEntryId)?.draft;
-    const lines = describeGroup(draft, group, { owners: home.owners, purchase });
-    return joinDetails(lines) || t('entryForm.conflict.empty');
+    const purchaseName = findPurchaseName(database, home.id, draft.refundOfEntryId);
+    const formatField = (field: EntryField): string | null =>
+      formatEntryField(field, { ...draft, purchaseName }, home.owners);
+    const secondField = SECOND_FIELDS[group];
+    const secondValue = secondField && formatField(secondField)?.replaceAll('\n', ', ');
+    return joinDetails([
+      formatField(group) ?? t('entries.value.empty'),
+      secondField && secondValue && `${t(`entries.field.${secondField}`)}: ${secondValue}`,
+    ]);
   }
 
   function askForVersion(
@@ -38,7 +51,7 @@ export function useSubmitEntry(write: (save: EntrySave) => void): Action<[]> {
     return showDialog<ConflictChoice>({
       title: t('entryForm.conflict.title'),
       message: t('entryForm.conflict.message', {
-        label: t(`entryForm.label.${group}`),
+        label: t(`entries.field.${group}`),
         stored: describeVersion(stored, group),
         edited: describeVersion(edited, group),
       }),

@@ -5,6 +5,7 @@ export default {
   unknownMonth: '%{year}, month unknown',
   refund: 'Refund',
   rot: 'ROT %{amount}',
+  otherReduction: 'Other reductions %{amount}',
   missing: 'Missing %{fields}',
   empty: {
     title: 'No entries yet',

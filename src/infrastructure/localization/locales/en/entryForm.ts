@@ -18,7 +18,6 @@ export default {
     partId: 'Building part',
     otherReductionAmount: 'Other reductions and grants',
     excludedAmount: 'Not for the home',
-    condition: 'Condition',
     isSuperseded: 'Since redone or removed',
   },
   missing: { amount: 'Add amount', companyName: 'Add company' },
@@ -56,7 +55,6 @@ export default {
     question: 'Which purchase is it for?',
     choose: 'Choose purchase',
     noPurchase: 'None of these',
-    untitled: 'Entry without a description',
   },
   deduction: {
     help: 'Help me choose',
@@ -89,7 +87,6 @@ export default {
     byShare: 'By share',
     custom: 'Type amounts',
     amountLabel: 'Paid by %{name}',
-    formerOwner: 'Former owner',
     unassigned: 'Choose who paid.',
     soleOwner: 'Add a co-owner to the home to split costs.',
     remainder: '%{amount} left to assign',
@@ -114,7 +111,6 @@ export default {
   },
   condition: {
     scale: '0 is very poor and 5 is new',
-    range: '%{atPurchase} at purchase, %{atSale} at sale',
   },
   match: {
     title: 'Is this cost already saved?',
@@ -129,7 +125,6 @@ export default {
     message: '%{label}\nTheirs: %{stored}\nYours: %{edited}',
     keepEdited: 'Keep mine',
     keepStored: 'Keep theirs',
-    empty: 'empty',
     deletedTitle: 'This entry has been deleted',
     deletedMessage: 'It was deleted or moved while you had it open. Saving brings it back.',
     restore: 'Restore and save',
@@ -142,11 +137,7 @@ export default {
     keepAll: 'Keep all %{count} for later',
     discard: 'Discard the receipt',
   },
-  delete: {
-    button: 'Delete entry',
-    title: 'Delete this entry?',
-    message: 'You can restore it from Recently deleted.',
-  },
+  delete: 'Delete entry',
   gone: {
     entryTitle: 'The entry is not here',
     entryMessage: 'It has been deleted or moved to another home. Look in Recently deleted.',

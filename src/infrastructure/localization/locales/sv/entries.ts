@@ -7,6 +7,7 @@ export default {
   unknownMonth: '%{year}, okänd månad',
   refund: 'Återbetalning',
   rot: 'ROT %{amount}',
+  otherReduction: 'Andra avdrag %{amount}',
   missing: 'Saknar %{fields}',
   empty: {
     title: 'Inga utgifter än',

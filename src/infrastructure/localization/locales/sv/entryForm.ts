@@ -20,7 +20,6 @@ export default {
     partId: 'Byggdel',
     otherReductionAmount: 'Andra avdrag och bidrag',
     excludedAmount: 'Hör inte till bostaden',
-    condition: 'Skick',
     isSuperseded: 'Har gjorts om eller tagits bort',
   },
   missing: { amount: 'Ange belopp', companyName: 'Ange företag' },
@@ -58,7 +57,6 @@ export default {
     question: 'Vilket köp gäller den?',
     choose: 'Välj köp',
     noPurchase: 'Inget av dessa',
-    untitled: 'Utgift utan beskrivning',
   },
   deduction: {
     help: 'Hjälp mig välja',
@@ -91,7 +89,6 @@ export default {
     byShare: 'Efter ägarandel',
     custom: 'Ange belopp',
     amountLabel: '%{name} betalade',
-    formerOwner: 'Tidigare ägare',
     unassigned: 'Välj vem som betalade.',
     soleOwner: 'Lägg till en delägare i bostaden för att dela på utgifter.',
     remainder: '%{amount} kvar att fördela',
@@ -116,7 +113,6 @@ export default {
   },
   condition: {
     scale: '0 är mycket dåligt och 5 är nyskick',
-    range: '%{atPurchase} vid köpet, %{atSale} vid försäljningen',
   },
   match: {
     title: 'Är utgiften redan sparad?',
@@ -131,7 +127,6 @@ export default {
     message: '%{label}\nDeras: %{stored}\nDitt: %{edited}',
     keepEdited: 'Behåll mitt',
     keepStored: 'Behåll deras',
-    empty: 'tomt',
     deletedTitle: 'Utgiften har raderats',
     deletedMessage:
       'Den raderades eller flyttades medan du hade den öppen. Sparar du kommer den tillbaka.',
@@ -145,11 +140,7 @@ export default {
     keepAll: 'Behåll alla %{count} till senare',
     discard: 'Släng kvittot',
   },
-  delete: {
-    button: 'Radera utgift',
-    title: 'Vill du radera utgiften?',
-    message: 'Du kan återställa den från Senast raderade.',
-  },
+  delete: 'Radera utgift',
   gone: {
     entryTitle: 'Utgiften finns inte här',
     entryMessage: 'Den har raderats eller flyttats till en annan bostad. Titta i Senast raderade.',
