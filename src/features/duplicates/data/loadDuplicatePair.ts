@@ -1,12 +1,11 @@
+import { listAttachments } from '@/features/attachments/data/listAttachments';
 import { addReferenceNames } from '@/features/entries/data/addReferenceNames';
-import { listEntryAttachments } from '@/features/entries/data/listEntryAttachments';
 import type { NamedEntry } from '@/features/entries/domain/entryFields';
 import type { Database } from '@/ledger/database';
 import type { Attachment, Entry } from '@/ledger/records';
 
-import { listCosts } from './listCosts';
+import { findDuplicateId } from './findDuplicateId';
 import { findEntryToMerge } from './mergeEntries';
-import { createDuplicateMatcher } from '../domain/createDuplicateMatcher';
 
 export interface ComparedEntry extends NamedEntry {
   attachments: Attachment[];
@@ -16,8 +15,7 @@ export interface ComparedEntry extends NamedEntry {
 export type DuplicatePair = [ComparedEntry, ComparedEntry];
 
 function addDetails(database: Database, homeId: string, entry: Entry): ComparedEntry {
-  const attachments = listEntryAttachments(database, homeId, [entry.id]);
-  attachments.sort((a, b) => a.sortIndex - b.sortIndex);
+  const attachments = listAttachments(database, homeId, { purpose: 'entry', entryId: entry.id });
   return { ...addReferenceNames(database, homeId, entry), attachments };
 }
 
@@ -32,11 +30,10 @@ export function loadDuplicatePair(
   homeId: string,
   entryId: string,
 ): DuplicatePair | null {
+  const otherId = findDuplicateId(database, homeId, entryId);
   const entry = findEntryToMerge(database, homeId, entryId);
-  if (entry === null) return null;
-  const match = createDuplicateMatcher(listCosts(database, homeId)).findMatch(entry);
-  const other = match && findEntryToMerge(database, homeId, match.id);
-  if (other === null) return null;
+  const other = otherId === null ? null : findEntryToMerge(database, homeId, otherId);
+  if (entry === null || other === null) return null;
   const [a, b] = [addDetails(database, homeId, entry), addDetails(database, homeId, other)];
   return isBetterToKeep(a, b) ? [a, b] : [b, a];
 }

@@ -37,6 +37,10 @@ export function createPrefill(reading: ReceiptReading, fields: readonly ReadingF
   return prefill;
 }
 
+export function listUncertainFields(sources: FieldSources): ReadingField[] {
+  return (Object.keys(sources) as ReadingField[]).filter((field) => sources[field] === 'uncertain');
+}
+
 /** Lists the fields that are empty or came from an earlier reading: never typed or saved ones. */
 export function listFillableFields(
   draft: EntryDraft,

@@ -24,7 +24,8 @@ export function DeductionRow(): ReactElement {
         icon="scale-balance"
         label={label}
         valueText={isMissing ? null : valueText}
-        prompt={t('entryForm.deduction.help')}
+        emptyText={t('entryForm.deduction.help')}
+        isRequired
         onPress={sheet.open}
       />
       <Sheet controller={sheet} title={label}>

@@ -16,6 +16,7 @@ import { AmountNotes, ReductionField, TotalField } from './AmountFields';
 import { CompanyField } from './CompanyField';
 import { DeductionRow } from './DeductionRow';
 import { DescriptionField } from './DescriptionField';
+import { DuplicateBanner } from './DuplicateBanner';
 import { EntryActions } from './EntryActions';
 import { EntryFormContext } from './entryFormContext';
 import { EntryFormExit } from './EntryFormExit';
@@ -83,6 +84,7 @@ export function EntryEditor({ home, entryId, params }: EntryEditorProps): ReactE
             <ReadingStatus state={readingState} />
           </AttachmentStrip>
           <StoredChangeBanner />
+          {isSavedEntry && <DuplicateBanner />}
           <ImportedTextBanner text={stored?.data.importedText} />
           {initial.isUnread && hasAttachments && <SavedMatchBanner />}
           {reading && <ReceiptDifferenceBanner reading={reading} />}

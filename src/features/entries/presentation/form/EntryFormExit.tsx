@@ -15,7 +15,7 @@ import { useLedger } from '@/ledger/useLedger';
 
 import { useEntryForm } from './entryFormContext';
 import type { EntryFormParams } from './entryFormParams';
-import { deleteEntries } from '../../data/deleteEntries';
+import { deleteEntries, eraseEntries } from '../../data/deleteEntries';
 import { isBlankDraft } from '../../domain/entryDraft';
 
 type CloseChoice = 'keep' | 'keepAll' | 'discard' | 'stay';
@@ -87,7 +87,11 @@ export function EntryFormExit({
     const needsQuestion = isDirty || receiptCount > 0;
     const choice = needsQuestion ? await showDialog(createCloseDialog(receiptCount)) : 'discard';
     if (choice === 'stay') return;
-    if (choice === 'discard' && isProvisional) deleteEntries(ledger, home.id, [entryId]);
+    if (choice === 'discard' && isProvisional) {
+      // Without a receipt, the blank entry holds nothing worth restoring.
+      const removeEntries = hasAttachments ? deleteEntries : eraseEntries;
+      removeEntries(ledger, home.id, [entryId]);
+    }
     if (choice === 'keepAll') navigation.dispatch(closeAction);
     else finishEntry(closeAction);
   });

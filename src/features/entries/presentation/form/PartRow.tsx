@@ -31,7 +31,8 @@ export function PartRow(): ReactElement {
       <FormRow
         icon={partId ? PART_ICONS[partId] : 'home-variant-outline'}
         label={label}
-        valueText={t(partId ? `common.partKind.${partId}` : 'entryForm.part.none')}
+        valueText={partId && t(`common.partKind.${partId}`)}
+        emptyText={t('entryForm.part.none')}
         onPress={sheet.open}
       />
       {partId !== null && (

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { useSheet } from '@/components/hooks/useSheet';
 import { OptionSheet } from '@/components/OptionSheet';
+import { getRoomIcon } from '@/components/roomIcons';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
@@ -20,7 +21,12 @@ export function ReferenceRow({ type }: { type: 'room' | 'project' }): ReactEleme
   const sheet = useSheet();
   const label = t(`entryForm.label.${type}Name`);
   const names = new Set([...references.map(({ name }) => name), field.value].filter(Boolean));
-  const options = [...names].map((name) => ({ value: name, label: name }));
+  const options = [...names].map((name) => ({
+    value: name,
+    label: name,
+    icon: type === 'room' ? getRoomIcon(name) : ICONS.project,
+  }));
+  const noneOption = { value: '', label: t('common.none'), icon: 'link-off' } as const;
   return (
     <>
       <FormRow
@@ -32,7 +38,7 @@ export function ReferenceRow({ type }: { type: 'room' | 'project' }): ReactEleme
       <OptionSheet
         controller={sheet}
         title={label}
-        options={field.value ? [{ value: '', label: t('common.none') }, ...options] : options}
+        options={field.value ? [noneOption, ...options] : options}
         selectedValue={field.value}
         onSelect={field.onChange}
         onCreate={field.onChange}

@@ -69,7 +69,8 @@ export function RefundFields(): ReactElement {
             icon="cash-refund"
             label={t('entryForm.label.refundOfEntryId')}
             valueText={purchase && !purchase.isDeleted ? getEntryTitle(purchase.draft) : null}
-            prompt={t('entryForm.refund.choose')}
+            emptyText={t('entryForm.refund.choose')}
+            isRequired
             onPress={askForPurchase}
           />
         )}

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { FooterCaption } from '@/components/Footer';
 import { saveRecognizedText } from '@/features/capture/data/saveRecognizedText';
+import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
 import { listMissingFields } from '@/ledger/entryStatus';
 import { useLedger } from '@/ledger/useLedger';
 
 import { useDraft, useEntryForm } from './entryFormContext';
+import type { EntryFormValues } from './entryFormValues';
 import { useSubmitEntry } from './useSubmitEntry';
 import { saveEntry } from '../../data/saveEntry';
+import { listUncertainFields } from '../../domain/receiptPrefill';
 
 interface SaveFooterProps {
   hasNextEntry: boolean;
@@ -42,13 +45,23 @@ export function SaveFooter({ hasNextEntry, isReading }: SaveFooterProps): ReactE
   );
 }
 
+/** Names what needs attention, since its field may be scrolled out of view. */
 function StatusCaption(): ReactElement | null {
   const { form } = useEntryForm();
   const { errors } = useFormState({ control: form.control });
   const missingFields = useDraft((draft) => listMissingFields(draft, draft.companyName !== ''));
-  if (Object.keys(errors).length > 0)
+  const uncertainFields = useWatch({
+    control: form.control,
+    compute: (values: EntryFormValues) => listUncertainFields(values.sources),
+  });
+  if (Object.keys(errors).length > 0) {
     return <FooterCaption>{t('entryForm.fixErrors')}</FooterCaption>;
-  if (missingFields.length === 0) return null;
-  const fields = missingFields.map((field) => t(`common.missingField.${field}`)).join(', ');
-  return <FooterCaption>{t('entryForm.leftToComplete', { fields })}</FooterCaption>;
+  }
+  const uncertainNames = uncertainFields.map((field) => t(`entryForm.reading.field.${field}`));
+  const missingNames = missingFields.map((field) => t(`common.missingField.${field}`));
+  const caption = joinDetails([
+    uncertainNames.length > 0 && t('entryForm.leftToCheck', { fields: uncertainNames.join(', ') }),
+    missingNames.length > 0 && t('entryForm.leftToComplete', { fields: missingNames.join(', ') }),
+  ]);
+  return caption === '' ? null : <FooterCaption>{caption}</FooterCaption>;
 }

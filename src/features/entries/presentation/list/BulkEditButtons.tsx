@@ -36,6 +36,7 @@ export function BulkEditButtons({ entryIds }: { entryIds: string[] }): ReactElem
   const classOptions = DEDUCTION_CLASSES.filter((value) => value !== 'unset').map((value) => ({
     value,
     label: t(`common.deductionClass.${value}`),
+    subtitle: t(`entryForm.deduction.summary.${value}`),
   }));
   const ownerOptions = home.owners.map(({ id, name }) => ({ value: `owner:${id}`, label: name }));
   const splitOptions = (['equal', 'byShare'] as const).map((value) => ({

@@ -105,6 +105,7 @@ export function EntryList({
             <EntryListRow
               entry={entry}
               isPossibleDuplicate={duplicateIds.has(entry.id)}
+              filter={filter}
               selection={selection}
               onOpen={() => openEntry(entry.id)}
               onDelete={deletion.run}

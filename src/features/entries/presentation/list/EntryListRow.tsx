@@ -12,11 +12,13 @@ import { truncateText } from '@/lib/text';
 import { EntryRow, getEntryTitle } from './EntryRow';
 import { SwipeToDelete } from './SwipeToDelete';
 import type { EntrySelection } from './useEntrySelection';
+import type { EntryFilter } from '../../domain/entryFilter';
 import type { EntrySummary } from '../../domain/entryGroups';
 
 interface EntryListRowProps {
   entry: EntrySummary;
   isPossibleDuplicate: boolean;
+  filter: EntryFilter;
   selection: EntrySelection;
   onOpen: () => void;
   onDelete: (entryIds: string[], summary: string) => void;

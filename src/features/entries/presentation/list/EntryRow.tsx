@@ -11,11 +11,15 @@ import { spacing } from '@/infrastructure/theme/metrics';
 import type { DeductionClass } from '@/ledger/records';
 import { formatMoney } from '@/lib/money';
 
+import { ReceiptTile } from './ReceiptTile';
+import type { EntryFilter } from '../../domain/entryFilter';
 import type { EntrySummary } from '../../domain/entryGroups';
 
 interface EntryRowProps extends Partial<ListRowProps> {
   entry: EntrySummary;
   isPossibleDuplicate?: boolean;
+  /** A company or a room that the list's filter fixes is not repeated in the row. */
+  filter?: EntryFilter;
 }
 
 const CLASS_ICONS: Record<DeductionClass, IconName> = {
@@ -39,10 +43,11 @@ function getIcon(entry: EntrySummary): IconName {
 }
 
 /** The group's heading names the month and year. The day comes first, so it is never cut off. */
-function formatSubtitle(entry: EntrySummary): string {
+function formatSubtitle(entry: EntrySummary, filter: EntryFilter): string {
   const { companyName, roomName, date, datePrecision } = entry;
   const day = datePrecision === 'day' && date && formatDayAndMonth(date);
-  return joinDetails([day, companyName !== getEntryTitle(entry) && companyName, roomName]);
+  const showsCompany = !filter.companyId && companyName !== getEntryTitle(entry);
+  return joinDetails([day, showsCompany && companyName, !filter.roomId && roomName]);
 }
 
 function formatDetail(entry: EntrySummary): string | undefined {
@@ -52,14 +57,21 @@ function formatDetail(entry: EntrySummary): string | undefined {
   return t(`common.deductionClassShort.${entry.deductionClass}`);
 }
 
-export function EntryRow({ entry, isPossibleDuplicate, ...rowProps }: EntryRowProps): ReactElement {
+export function EntryRow({
+  entry,
+  isPossibleDuplicate,
+  filter = {},
+  ...rowProps
+}: EntryRowProps): ReactElement {
   const fields = entry.missingFields.map((field) => t(`common.missingField.${field}`)).join(', ');
+  const isUntitled = entry.description === '' && entry.companyName === null;
   return (
     <ListRow
       title={getEntryTitle(entry)}
-      subtitle={formatSubtitle(entry)}
+      subtitle={formatSubtitle(entry, filter)}
       isSubtitleTruncated
       icon={getIcon(entry)}
+      leading={isUntitled ? <ReceiptTile entryId={entry.id} icon={getIcon(entry)} /> : undefined}
       value={entry.amount === null ? undefined : formatMoney(entry.amount)}
       valueColor={isRefund(entry) ? 'success' : undefined}
       detail={formatDetail(entry)}

@@ -1,6 +1,7 @@
 export default {
   title: 'Same cost twice?',
   badge: 'Possible duplicate',
+  compare: 'Possible duplicate: compare',
   banner: '%{count} possible duplicates',
   listTitle: 'Possible duplicates',
   listHint:

@@ -104,7 +104,7 @@ export default {
       other: 'Delete %{count} entries permanently?',
     },
     purgeMessage:
-      'Receipts and history are deleted too, on every device that has this home. This cannot be undone.',
+      'Receipts and history are deleted too, on every device that has this home. This cannot be undone. A hidden copy stays in iCloud until the home is deleted.',
   },
   history: {
     title: 'History',
@@ -120,7 +120,7 @@ export default {
     },
     gone: {
       title: 'The entry is gone',
-      message: 'It was deleted or moved to another home. Look in Recently deleted.',
+      message: 'It was deleted or moved to another home. Deleted entries are in Recently deleted.',
     },
   },
 };

@@ -31,12 +31,20 @@ export default {
       'ROT, other reductions and what is not for the home add up to more than the amount. You can save, but the entry gives no deduction until it is corrected.',
   },
   importedText: 'Could not be read at import',
+  leftToCheck: 'Check: %{fields}',
   leftToComplete: 'Left to complete: %{fields}',
   fixErrors: 'Correct the field marked in red to save.',
   saveAndNext: 'Save and go to next',
   history: 'History',
   reading: {
     uncertain: 'Check against the receipt',
+    field: {
+      amount: 'amount',
+      rotAmount: 'ROT',
+      otherReductionAmount: 'other reductions',
+      date: 'date',
+      company: 'company',
+    },
     confirm: '%{value} is right',
     change: 'Change to %{value}',
     differs: 'The receipt says something else',
@@ -126,7 +134,8 @@ export default {
     keepEdited: 'Keep mine',
     keepStored: 'Keep theirs',
     deletedTitle: 'This entry has been deleted',
-    deletedMessage: 'It was deleted or moved while you had it open. Saving brings it back.',
+    deletedMessage:
+      'It was deleted or moved while you had it open. Saving brings it back, so a moved entry would count in both homes.',
     restore: 'Restore and save',
   },
   close: {
@@ -140,7 +149,8 @@ export default {
   delete: 'Delete entry',
   gone: {
     entryTitle: 'The entry is not here',
-    entryMessage: 'It has been deleted or moved to another home. Look in Recently deleted.',
+    entryMessage:
+      'It has been deleted or moved to another home. Deleted entries are in Recently deleted.',
     homeTitle: 'The home has been deleted',
     homeMessage: 'It was deleted on another device, so the entry cannot be saved there.',
   },

@@ -3,10 +3,11 @@ import type en from '../en/duplicates';
 export default {
   title: 'Samma utgift två gånger?',
   badge: 'Möjlig dubblett',
+  compare: 'Möjlig dubblett – jämför',
   banner: '%{count} möjliga dubbletter',
   listTitle: 'Möjliga dubbletter',
   listHint:
-    'En kostnad får bara dras av en gång. Tryck på en utgift för att jämföra den med den som den liknar.',
+    'En kostnad får bara dras av en gång. Tryck på en utgift för att jämföra den med dubbletten.',
   none: {
     title: 'Inga möjliga dubbletter',
     message: 'Inga utgifter ser ut att vara samma kostnad.',
@@ -24,9 +25,9 @@ export default {
   keep: 'Utgå från denna',
   keepBoth: 'Behåll båda',
   merge: 'Slå ihop',
-  result: 'Ihopslagen: %{result}',
+  result: 'Slås ihop till %{result}',
   mergeHint:
     'När du slår ihop dem behålls utgiften du har valt. Tomma fält fylls i från den andra, och alla kvitton följer med.',
   mergeTitle: 'Vill du slå ihop dem till en utgift?',
-  mergeMessage: 'Den får %{result}. Den andra utgiften hamnar i Senast raderade.',
+  mergeMessage: 'Resultatet blir %{result}. Den andra utgiften hamnar i Senast raderade.',
 } satisfies typeof en;

@@ -102,7 +102,7 @@ export default {
     deletedOn: 'Raderad %{date}',
     sheetTitle: 'Raderad utgift',
     restore: 'Återställ',
-    restoreTogether: 'Återställ alla %{count} som raderades samtidigt',
+    restoreTogether: 'Återställ de %{count} som raderades samtidigt',
     purge: 'Radera permanent',
     purgeAll: 'Radera alla permanent',
     purgeTitle: {
@@ -110,7 +110,7 @@ export default {
       other: 'Vill du radera %{count} utgifter permanent?',
     },
     purgeMessage:
-      'Kvitton och historik raderas också, på alla enheter som har bostaden. Det går inte att ångra.',
+      'Kvitton och historik raderas också, på alla enheter som har bostaden. Det går inte att ångra. En dold kopia ligger kvar i iCloud tills bostaden raderas.',
   },
   history: {
     title: 'Historik',
@@ -126,7 +126,8 @@ export default {
     },
     gone: {
       title: 'Utgiften finns inte här',
-      message: 'Den har raderats eller flyttats till en annan bostad. Titta i Senast raderade.',
+      message:
+        'Den har raderats eller flyttats till en annan bostad. Raderade utgifter finns i Senast raderade.',
     },
   },
 } satisfies typeof en;

@@ -28,17 +28,25 @@ export default {
   youGotBack: 'Du fick tillbaka %{amount}',
   futureDate: 'Datumet ligger i framtiden.',
   excessParts: {
-    title: 'Delarna är större än beloppet',
+    title: 'Avdragen är större än beloppet',
     message:
       'ROT, andra avdrag och det som inte hör till bostaden blir tillsammans mer än beloppet. Du kan spara, men utgiften ger inget avdrag förrän den är rättad.',
   },
   importedText: 'Kunde inte tolkas vid importen',
+  leftToCheck: 'Kontrollera: %{fields}',
   leftToComplete: 'Kvar att fylla i: %{fields}',
   fixErrors: 'Rätta det rödmarkerade fältet för att spara.',
   saveAndNext: 'Spara och gå till nästa',
   history: 'Historik',
   reading: {
     uncertain: 'Jämför med kvittot',
+    field: {
+      amount: 'belopp',
+      rotAmount: 'ROT-avdrag',
+      otherReductionAmount: 'andra avdrag',
+      date: 'datum',
+      company: 'företag',
+    },
     confirm: '%{value} stämmer',
     change: 'Ändra till %{value}',
     differs: 'Det står något annat på kvittot',
@@ -74,7 +82,7 @@ export default {
     costQuestion: 'Vad hade ett likvärdigt byte kostat?',
     costExamples:
       'Den delen räknas som reparation och resten som grundförbättring. En nyare panna eller vitvara av samma slag är en reparation.',
-    sameKind: 'Det är samma slag, bara nyare',
+    sameKind: 'Det är samma sort, bara nyare',
     costUnknown: 'Jag vet inte än',
     neverDeductible: 'Eget arbete och verktyg som du köper är aldrig avdragsgilla.',
     summary: {
@@ -107,7 +115,8 @@ export default {
     replacementCostHint: 'Den delen räknas som reparation. Skriv 0 om inget ersattes.',
     conditionAtPurchase: 'Skick när du köpte bostaden',
     conditionAtSale: 'Skick när du säljer',
-    conditionHint: 'En reparation är avdragsgill till den del skicket är bättre när du säljer.',
+    conditionHint:
+      'En reparation ger avdrag bara i den mån skicket är bättre när du säljer än när du köpte.',
     conditionIncomplete: 'Skicket räknas först när båda är angivna.',
     supersededHint: 'Arbete som inte finns kvar ger inget avdrag.',
   },
@@ -116,7 +125,7 @@ export default {
   },
   match: {
     title: 'Är utgiften redan sparad?',
-    result: 'Om du lägger kvittot där får den utgiften: %{values}.',
+    result: 'Lägger du kvittot där ändras den till %{values}.',
     attach: 'Lägg kvittot där',
     distinct: 'Nej, det är en annan utgift',
   },
@@ -129,7 +138,7 @@ export default {
     keepStored: 'Behåll deras',
     deletedTitle: 'Utgiften har raderats',
     deletedMessage:
-      'Den raderades eller flyttades medan du hade den öppen. Sparar du kommer den tillbaka.',
+      'Den raderades eller flyttades medan du hade den öppen. Sparar du kommer den tillbaka, och en flyttad utgift räknas då i båda bostäderna.',
     restore: 'Återställ och spara',
   },
   close: {
@@ -137,13 +146,14 @@ export default {
     message:
       'Det hamnar då bland utgifter att komplettera, utan det som är ifyllt här. Slänger du det hamnar det i Senast raderade.',
     keep: 'Behåll till senare',
-    keepAll: 'Behåll alla %{count} till senare',
+    keepAll: 'Behåll alla till senare (%{count})',
     discard: 'Släng kvittot',
   },
   delete: 'Radera utgift',
   gone: {
     entryTitle: 'Utgiften finns inte här',
-    entryMessage: 'Den har raderats eller flyttats till en annan bostad. Titta i Senast raderade.',
+    entryMessage:
+      'Den har raderats eller flyttats till en annan bostad. Raderade utgifter finns i Senast raderade.',
     homeTitle: 'Bostaden har raderats',
     homeMessage: 'Den raderades på en annan enhet, så utgiften kan inte sparas där.',
   },
