@@ -11,7 +11,8 @@ import type { Attachment } from '@/ledger/records';
 import { entries } from '@/ledger/schema/entryTables';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 
-import { isRestorableIn } from './listDeletedEntries';
+import { findMoveTargets } from './findMoveTargets';
+import { isRecentlyDeletedIn } from './listDeletedEntries';
 import { listEntryAttachments } from './listEntryAttachments';
 
 /** Moves entries to "Recently deleted". They keep their attachments and history. */
@@ -19,12 +20,16 @@ export function deleteEntries(ledger: Ledger, homeId: string, entryIds: readonly
   deleteRecords(ledger, homeId, 'entry', entryIds);
 }
 
-/** Brings back those of `entryIds` that "Recently deleted" lists. */
+/** Brings back those of `entryIds` that "Recently deleted" lists and that count in no other home. */
 export function restoreEntries(ledger: Ledger, homeId: string, entryIds: readonly string[]): void {
-  const condition = and(isRestorableIn(homeId), isAnyOf(entries.id, entryIds));
-  const changes = listRecords(ledger.database, homeId, 'entry', condition).map(
-    ({ id, data }): RecordChange => ({ type: 'entry', id, data: { ...data, isPurged: false } }),
+  const condition = and(isRecentlyDeletedIn(homeId), isAnyOf(entries.id, entryIds));
+  const deletedEntries = listRecords(ledger.database, homeId, 'entry', condition).map(
+    ({ id, data }) => ({ ...data, id, isPurged: false }),
   );
+  const moveTargets = findMoveTargets(ledger.database, homeId, deletedEntries);
+  const changes = deletedEntries
+    .filter(({ id }) => !moveTargets.has(id))
+    .map((data): RecordChange => ({ type: 'entry', id: data.id, data }));
   writeRecords(ledger, homeId, changes);
 }
 

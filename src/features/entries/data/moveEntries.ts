@@ -8,7 +8,7 @@ import { entries } from '@/ledger/schema/entryTables';
 import { type RecordChange, writeRecords } from '@/ledger/writeRecords';
 
 import { createReferenceResolver } from './createReferenceResolver';
-import { eraseEntries } from './deleteEntries';
+import { deleteEntries } from './deleteEntries';
 import { listEntryAttachments } from './listEntryAttachments';
 
 interface CompanyMapping {
@@ -48,7 +48,7 @@ export function listEntriesToMove(
 }
 
 /**
- * Copies entries and their attachments to another home under new ids, and erases them here, in
+ * Copies entries and their attachments to another home under new ids, and deletes them here, in
  * one transaction. Room, project and payers are cleared; links survive only among the moved
  * entries. Files are shared by content, so download missing ones first.
  */
@@ -90,7 +90,6 @@ export function moveEntries(
       ...entryChanges,
       ...attachmentChanges,
     ]);
-    // A restorable original could be deducted in both homes, also by a co-owner who sees only one.
-    eraseEntries(ledger, sourceHomeId, movedIds);
+    deleteEntries(ledger, sourceHomeId, movedIds);
   });
 }

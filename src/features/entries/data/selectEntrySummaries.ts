@@ -19,7 +19,7 @@ export function selectEntrySummaries(
   database: Database,
   homeId: string,
   { condition, order, limit }: SummaryQuery,
-): (EntrySummary & { deletedAt: number | null })[] {
+): (EntrySummary & { createdAt: number; deletedAt: number | null })[] {
   return database
     .select({
       id: entries.id,
@@ -32,6 +32,7 @@ export function selectEntrySummaries(
       deductionClass: entries.deductionClass,
       refundOfEntryId: entries.refundOfEntryId,
       payments: entries.payments,
+      createdAt: entries.createdAt,
       deletedAt: entries.deletedAt,
       companyName: companies.name,
       roomName: rooms.name,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { useAction } from '@/components/hooks/useAction';
@@ -10,6 +11,7 @@ import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
 import { DeletedEntryRow } from './DeletedEntryRow';
+import { useMoveTargetName } from './useMoveTargetName';
 import { restoreEntries } from '../../data/deleteEntries';
 import { type DeletedEntry, listDeletedEntryIds } from '../../data/listDeletedEntries';
 
@@ -24,15 +26,41 @@ export function DeletedEntrySheet({
   entry,
   onPurge,
 }: DeletedEntrySheetProps): ReactElement {
+  const name = useMoveTargetName(entry);
+  const title = t(name === null ? 'entries.deleted.sheetTitle' : 'entries.deleted.movedTitle');
+  return (
+    <Sheet controller={controller} title={title}>
+      <RowGroup>
+        <DeletedEntryRow entry={entry} />
+      </RowGroup>
+      {name === null ? (
+        <RestoreButtons controller={controller} entry={entry} />
+      ) : (
+        <Banner
+          tone="info"
+          title={t('entries.deleted.countsIn', { name })}
+          message={t('entries.deleted.movedMessage')}
+        />
+      )}
+      <Button
+        variant="destructive"
+        label={t('entries.deleted.purge')}
+        onPress={() => controller.closeAndRun(() => onPurge([entry.id]))}
+      />
+    </Sheet>
+  );
+}
+
+function RestoreButtons({
+  controller,
+  entry,
+}: Omit<DeletedEntrySheetProps, 'onPurge'>): ReactElement {
   const ledger = useLedger();
   const home = useCurrentHome();
   const deletedTogetherIds = useLedgerQuery(listDeletedEntryIds, home.id, entry.deletedAt);
   const restore = useAction((entryIds: string[]) => restoreEntries(ledger, home.id, entryIds));
   return (
-    <Sheet controller={controller} title={t('entries.deleted.sheetTitle')}>
-      <RowGroup>
-        <DeletedEntryRow entry={entry} />
-      </RowGroup>
+    <>
       <Button
         icon="restore"
         label={t('entries.deleted.restore')}
@@ -45,11 +73,6 @@ export function DeletedEntrySheet({
           onPress={() => controller.closeAndRun(() => restore.run(deletedTogetherIds))}
         />
       )}
-      <Button
-        variant="destructive"
-        label={t('entries.deleted.purge')}
-        onPress={() => controller.closeAndRun(() => onPurge([entry.id]))}
-      />
-    </Sheet>
+    </>
   );
 }

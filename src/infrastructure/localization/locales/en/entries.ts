@@ -78,8 +78,9 @@ export default {
     sheetTitle: 'Move to another home',
     title: { one: 'Move 1 entry to %{name}?', other: 'Move %{count} entries to %{name}?' },
     message:
-      'Receipts, companies and linked refunds come along. Room, project, payer and history are cleared, since they belong to this home.',
-    sharedMessage: 'Your co-owners will no longer have what you move, and cannot restore it.',
+      'Receipts, companies and linked refunds come along. Room, project and payer are cleared, since they belong to this home.',
+    sharedMessage:
+      'To your co-owners it looks deleted. Tell them about the move, so that nobody restores it.',
     downloading: 'Fetching receipts',
     missingTitle: 'Nothing was moved',
     missingMessage: {
@@ -94,7 +95,11 @@ export default {
     emptyTitle: 'Nothing deleted',
     emptyMessage: 'Deleted entries stay here with their receipts, so you can change your mind.',
     deletedOn: 'Deleted %{date}',
+    movedTo: 'Moved to %{name}',
     sheetTitle: 'Deleted entry',
+    movedTitle: 'Moved entry',
+    countsIn: 'It now counts in %{name}',
+    movedMessage: 'A cost may count in one home only. To restore it here, delete it there first.',
     restore: 'Restore',
     restoreTogether: 'Restore all %{count} deleted together',
     purge: 'Delete permanently',
@@ -120,7 +125,7 @@ export default {
     },
     gone: {
       title: 'The entry is gone',
-      message: 'It was deleted or moved to another home. Deleted entries are in Recently deleted.',
+      message: 'It was deleted or moved to another home. Look in Recently deleted, under More.',
     },
   },
 };

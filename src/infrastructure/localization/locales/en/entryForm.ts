@@ -150,7 +150,7 @@ export default {
   gone: {
     entryTitle: 'The entry is not here',
     entryMessage:
-      'It has been deleted or moved to another home. Deleted entries are in Recently deleted.',
+      'It has been deleted or moved to another home. Look in Recently deleted, under More.',
     homeTitle: 'The home has been deleted',
     homeMessage: 'It was deleted on another device, so the entry cannot be saved there.',
   },

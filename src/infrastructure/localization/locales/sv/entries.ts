@@ -84,8 +84,9 @@ export default {
       other: 'Vill du flytta %{count} utgifter till %{name}?',
     },
     message:
-      'Kvitton, företag och kopplade återbetalningar följer med. Rum, projekt, betalare och historik rensas, eftersom de hör till den här bostaden.',
-    sharedMessage: 'Det du flyttar försvinner även för delägarna, och de kan inte återställa det.',
+      'Kvitton, företag och kopplade återbetalningar följer med. Rum, projekt och betalare töms, eftersom de hör till den här bostaden.',
+    sharedMessage:
+      'För delägarna ser det ut som en radering. Berätta om flytten, så att ingen återställer något.',
     downloading: 'Hämtar kvitton',
     missingTitle: 'Inget flyttades',
     missingMessage: {
@@ -100,7 +101,12 @@ export default {
     emptyTitle: 'Inget raderat',
     emptyMessage: 'En utgift som du raderar hamnar här med sina kvitton, så att du kan ångra dig.',
     deletedOn: 'Raderad %{date}',
+    movedTo: 'Flyttad till %{name}',
     sheetTitle: 'Raderad utgift',
+    movedTitle: 'Flyttad utgift',
+    countsIn: 'Den räknas nu i %{name}',
+    movedMessage:
+      'En kostnad får bara räknas i en bostad. Radera den där först om du vill återställa den här.',
     restore: 'Återställ',
     restoreTogether: 'Återställ de %{count} som raderades samtidigt',
     purge: 'Radera permanent',
@@ -127,7 +133,7 @@ export default {
     gone: {
       title: 'Utgiften finns inte här',
       message:
-        'Den har raderats eller flyttats till en annan bostad. Raderade utgifter finns i Senast raderade.',
+        'Den har raderats eller flyttats till en annan bostad. Titta i Senast raderade under Mer.',
     },
   },
 } satisfies typeof en;

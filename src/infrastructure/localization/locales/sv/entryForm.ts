@@ -153,7 +153,7 @@ export default {
   gone: {
     entryTitle: 'Utgiften finns inte här',
     entryMessage:
-      'Den har raderats eller flyttats till en annan bostad. Raderade utgifter finns i Senast raderade.',
+      'Den har raderats eller flyttats till en annan bostad. Titta i Senast raderade under Mer.',
     homeTitle: 'Bostaden har raderats',
     homeMessage: 'Den raderades på en annan enhet, så utgiften kan inte sparas där.',
   },
