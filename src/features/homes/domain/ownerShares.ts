@@ -12,8 +12,12 @@ export function parseSharePct(text: string): number | null {
   return sharePct <= 100 ? sharePct : null;
 }
 
+function convertToUnits(sharePct: number): number {
+  return Math.round(sharePct * UNITS_PER_PERCENT);
+}
+
 function sumShareUnits(sharePcts: readonly number[]): number {
-  return sumAmounts(sharePcts.map((sharePct) => Math.round(sharePct * UNITS_PER_PERCENT)));
+  return sumAmounts(sharePcts.map(convertToUnits));
 }
 
 export function sumSharePcts(sharePcts: readonly number[]): number {
@@ -29,4 +33,10 @@ export function isShareTotalValid(sharePcts: readonly number[]): boolean {
 export function createEqualSharePcts(ownerCount: number): number[] {
   const weights = Array.from({ length: ownerCount }, () => 1);
   return splitAmount(100 * UNITS_PER_PERCENT, weights).map((units) => units / UNITS_PER_PERCENT);
+}
+
+/** True for shares that differ only by rounding, such as 33.34, 33.33 and 33.33. */
+export function areSharesEqual(sharePcts: readonly number[]): boolean {
+  const units = sharePcts.map(convertToUnits);
+  return Math.max(...units) - Math.min(...units) <= TOLERANCE_UNITS;
 }

@@ -5,7 +5,8 @@ import { sumAmounts } from '@/lib/money';
 /** For each removed owner's id, the id of the owner who takes over their payments. */
 export type SuccessorIds = Record<string, string>;
 
-function resolveOwnerId(ownerId: string, successorIds: SuccessorIds): string {
+/** Returns the id of the owner who holds the payments that `ownerId` made. */
+export function resolveOwnerId(ownerId: string, successorIds: SuccessorIds): string {
   const successorId = successorIds[ownerId];
   // A successor can have been removed later, in favor of a third owner.
   return successorId === undefined ? ownerId : resolveOwnerId(successorId, successorIds);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { patchRecords } from '@/ledger/editRecords';
 import { updateHomeState } from '@/ledger/homeState';
@@ -28,6 +28,17 @@ async function openSharedHomeForm() {
   await pressButton(/switch home/);
   await pressButton('Edit Björkvägen 12');
   return { ledger: device.ledger, database: device.ledger.database, homeId };
+}
+
+async function addOwner(name: string) {
+  await pressButton('Add owner');
+  // Until the owner has a name, a chip below the input has the same label.
+  const input = screen.getAllByLabelText(/^Owner \d$/).at(-2)!;
+  fireEvent.changeText(input, name);
+}
+
+function listShareTexts() {
+  return screen.getAllByLabelText(/^Share of owner/).map((input) => input.props.value);
 }
 
 test('a new home is saved and becomes the current one', async () => {
@@ -68,6 +79,40 @@ test('removing an owner hands their payments to the chosen owner', async () => {
 
   const [entry] = listEntities(database, homeId, 'entry');
   expect(entry?.payments).toEqual([{ ownerId: ANNA.id, amount: 1000 }]);
+});
+
+test('adding an owner keeps equal shares equal', async () => {
+  await openSharedHomeForm();
+
+  await pressButton('Add owner');
+
+  expect(listShareTexts()).toEqual(['33.34', '33.33', '33.33']);
+});
+
+test('adding an owner leaves unequal shares as they were typed', async () => {
+  await openSharedHomeForm();
+  await enterText('Share of owner 1', '70');
+  await enterText('Share of owner 2', '30');
+
+  await pressButton('Add owner');
+
+  expect(listShareTexts()).toEqual(['70', '30', '']);
+});
+
+test('removing an owner who has taken over payments asks again who gets them', async () => {
+  const { database, homeId } = await openSharedHomeForm();
+  await addOwner('Karl');
+  await addOwner('Lisa');
+  await pressButton('Remove owner 2');
+  await pressDialogButton('Karl');
+
+  await pressButton('Remove owner 2');
+  await pressDialogButton('Lisa');
+  await pressButton('Save');
+
+  const lisa = listHomes(database)[0]?.owners[1];
+  const [entry] = listEntities(database, homeId, 'entry');
+  expect(entry?.payments).toContainEqual({ ownerId: lisa?.id, amount: 300 });
 });
 
 test('saving keeps what a co-owner changed in other fields while the form was open', async () => {

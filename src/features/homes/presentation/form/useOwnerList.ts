@@ -7,7 +7,8 @@ import { useLedger } from '@/ledger/useLedger';
 
 import type { HomeForm, HomeFormValues } from './homeFormSchema';
 import { listEntryIdsPaidBy } from '../../data/saveHome';
-import { createEqualSharePcts } from '../../domain/ownerShares';
+import { areSharesEqual, createEqualSharePcts, parseSharePct } from '../../domain/ownerShares';
+import { resolveOwnerId } from '../../domain/transferPayments';
 
 type OwnerValues = HomeFormValues['owners'][number];
 
@@ -27,18 +28,28 @@ export function useOwnerList(
   const { showDialog } = useServices();
   const { fields, replace } = useFieldArray({ control, name: 'owners', keyName: 'key' });
 
-  function replaceWithEqualShares(owners: OwnerValues[]): void {
+  /** Equal shares stay equal and a sole owner gets all. Other shares are the user's to change. */
+  function replaceOwners(owners: OwnerValues[]): void {
+    const previousPcts = getValues('owners').map((owner) => parseSharePct(owner.sharePct) ?? 0);
+    if (owners.length > 1 && !areSharesEqual(previousPcts)) {
+      replace(owners);
+      return;
+    }
     const sharePcts = createEqualSharePcts(owners.length).map((share) => formatDecimal(share, 2));
     replace(owners.map((owner, index) => ({ ...owner, sharePct: sharePcts[index] ?? '' })));
   }
 
   function addOwner(): void {
     const newOwner = { id: ledger.createId(), name: '', sharePct: '', deferredGain: '' };
-    replaceWithEqualShares([...getValues('owners'), newOwner]);
+    replaceOwners([...getValues('owners'), newOwner]);
   }
 
   function askForSuccessorId(owner: OwnerValues, others: OwnerValues[]): Promise<string | null> {
-    const count = listEntryIdsPaidBy(ledger.database, homeId, [owner.id]).length;
+    const successorIds = getValues('successorIds');
+    const payerIds = [owner.id, ...Object.keys(successorIds)].filter(
+      (payerId) => resolveOwnerId(payerId, successorIds) === owner.id,
+    );
+    const count = listEntryIdsPaidBy(ledger.database, homeId, payerIds).length;
     if (count === 0) return Promise.resolve(others[0]?.id ?? null);
     return showDialog({
       title: t('homes.removeOwner.title'),
@@ -56,7 +67,7 @@ export function useOwnerList(
     const successorId = await askForSuccessorId(owner, others);
     if (successorId === null) return;
     setValue('successorIds', { ...getValues('successorIds'), [owner.id]: successorId });
-    replaceWithEqualShares(others);
+    replaceOwners(others);
   }
 
   return { keys: fields.map((field) => field.key), addOwner, removeOwner };

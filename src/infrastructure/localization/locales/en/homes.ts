@@ -34,7 +34,7 @@ export default {
     shareTotalInvalid: 'The shares total %{total}. They must total 100%.',
     forSale: 'For the sale',
     purchaseCosts: 'Costs of buying',
-    purchaseCostsHint: 'Title registration (lagfart), mortgage deeds (pantbrev) and survey.',
+    purchaseCostsHint: 'Such as title registration (lagfart) and mortgage deeds (pantbrev).',
     propertyDesignation: 'Property designation',
     flatDesignation: 'Association and flat number',
     wasNewAtPurchase: 'Newly built when bought',

@@ -36,7 +36,7 @@ export default {
     shareTotalInvalid: 'Andelarna blir %{total}. De ska bli 100 %.',
     forSale: 'Inför försäljningen',
     purchaseCosts: 'Utgifter vid köpet',
-    purchaseCostsHint: 'Lagfart, pantbrev och besiktning.',
+    purchaseCostsHint: 'Till exempel lagfart och pantbrev.',
     propertyDesignation: 'Fastighetsbeteckning',
     flatDesignation: 'Förening och lägenhetsnummer',
     wasNewAtPurchase: 'Nybyggd vid köpet',
