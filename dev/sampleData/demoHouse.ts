@@ -44,7 +44,7 @@ const RECORDS: RecordChange[] = [
   createPart('facade', 2004, 40),
   createPart('drainage', 1998, 25),
   { type: 'room', id: 'living-room', data: { name: 'Vardagsrum', importBatchId: null } },
-  { type: 'paintRecord', id: 'wall-paint', data: { roomId: 'living-room', entryId: 'paint', colourCode: 'NCS S 1502-Y', brand: 'Flügger', gloss: 7, surface: 'Väggar' } },
+  { type: 'paintRecord', id: 'wall-paint', data: { roomId: 'living-room', entryId: 'paint', colourCode: 'NCS S 3010-G10Y', brand: 'Flügger', gloss: 7, surface: 'Väggar' } },
   { type: 'paintRecord', id: 'trim-paint', data: { roomId: 'living-room', entryId: null, colourCode: 'NCS S 0502-Y', brand: 'Alcro', gloss: 40, surface: 'Snickerier' } },
   { type: 'saleScenario', id: SALE_SCENARIO_RECORD_ID, data: { ...EMPTY_SALE_SCENARIO, year: 2027, price: 5_400_000_00, sellingCosts: 90_000_00 } },
 ];

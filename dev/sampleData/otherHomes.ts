@@ -19,6 +19,7 @@ export const DEMO_COTTAGE: SampleHome = {
   ],
 };
 
+const LONG_ROOM_NAME = 'Stora salongen med burspråk mot innergården';
 const LONG_PROJECT_NAME =
   'Totalrenovering av kök, matsal och serveringsgång enligt antikvariens plan';
 
@@ -36,14 +37,19 @@ export const LONG_CONTENT_FLAT: SampleHome = {
       { id: 'karl', name: 'Karl-Johan Maximilian', sharePct: 33.3, deferredGain: 0 },
     ],
   },
-  records: [],
+  // prettier-ignore
+  records: [
+    { type: 'project', id: 'long-plan', data: { name: 'Stambyte och återställande av badrummets ursprungliga marmorinredning', state: 'planned', year: 2029, budget: 12_450_000_00, importBatchId: null } },
+    { type: 'room', id: 'long-room', data: { name: LONG_ROOM_NAME, importBatchId: null } },
+    { type: 'paintRecord', id: 'long-paint', data: { roomId: 'long-room', entryId: null, colourCode: 'Engelskt rött, specialbruten linoljefärg', brand: 'Mellansvenska Färgmakeriet', gloss: 30, surface: 'Spegeldörrar, foder och fönstersmygar' } },
+  ],
   entries: Array.from({ length: 16 }, (_, index) => ({
     date: `${2011 + index}-04-15`,
     amount: (index + 1) * 123_456_78,
     rotAmount: 100_000_00,
     company: 'Mellansvenska Byggnadsvårds- och Restaureringsentreprenader Aktiebolag',
     description: 'Varsam renovering av stuckatur, fiskbensparkett, kakelugnar och spegeldörrar',
-    room: 'Stora salongen med burspråk mot innergården',
+    room: LONG_ROOM_NAME,
     project: LONG_PROJECT_NAME,
     deductionClass: index % 2 === 0 ? 'improvement' : 'repair',
   })),

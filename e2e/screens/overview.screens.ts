@@ -10,6 +10,9 @@ test('overview, homes and menu', async ({ page }) => {
   await captureScreen(page, 'home-switcher');
   await pressButton(page, t('homes.editHome', { name: 'Björkvägen 12' }));
   await captureScreen(page, 'home-form');
+  await pressButton(page, t('homes.form.removeOwner', { number: 2 }));
+  await captureScreen(page, 'home-remove-owner');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, t('homes.delete.action'));
   await captureScreen(page, 'home-delete');
   await page
@@ -36,9 +39,17 @@ test('long content', async ({ page }) => {
   await captureScreen(page, 'overview-long');
 });
 
+test('1,500 entries', async ({ page }) => {
+  await openPreview(page, 'scenario=large');
+  await page.getByRole('radio', { name: t('overview.perProject') }).click();
+  await captureScreen(page, 'overview-large-per-project');
+});
+
 test('read-only home', async ({ page }) => {
   await openPreview(page, 'scenario=readOnly');
   await captureScreen(page, 'overview-read-only');
+  await openTab(page, t('navigation.Plans'));
+  await captureScreen(page, 'plans-read-only');
   await openTab(page, t('navigation.More'));
   await pressButton(page, t('more.homeAndOwners'));
   await captureScreen(page, 'home-form-read-only');
