@@ -61,7 +61,13 @@ export function ProjectFormScreen({ route }: ProjectFormScreenProps): ReactEleme
         }
       }
     >
-      <TextField control={control} name="name" label={t('projects.name')} autoFocus={!project} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('projects.name')}
+        placeholder={t('projects.namePlaceholder')}
+        autoFocus={!project}
+      />
       <FieldRow
         left={
           <TextField

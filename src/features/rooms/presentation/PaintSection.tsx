@@ -10,6 +10,7 @@ import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import type { PaintRecord } from '@/ledger/records';
 
+import { PaintSwatch } from './PaintSwatch';
 import type { RoomDetail } from '../data/rooms';
 
 function describePaint({ surface, brand, gloss }: Omit<PaintRecord, 'entryId'>): string {
@@ -28,7 +29,7 @@ export function PaintSection({ room }: { room: RoomDetail }): ReactElement | nul
         {room.paints.map(({ entryId, ...paint }) => (
           <ActionRow
             key={paint.id}
-            icon="palette-outline"
+            leading={<PaintSwatch colourCode={paint.colourCode} />}
             title={paint.colourCode}
             subtitle={describePaint(paint)}
             onPress={isReadOnly ? undefined : () => openForm(paint.id)}

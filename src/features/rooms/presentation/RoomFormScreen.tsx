@@ -37,7 +37,13 @@ export function RoomFormScreen({ route }: StaticScreenProps<{ roomId?: string }>
         }
       }
     >
-      <TextField control={form.control} name="name" label={t('rooms.name')} autoFocus={!room} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('rooms.name')}
+        placeholder={t('rooms.namePlaceholder')}
+        autoFocus={!room}
+      />
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ export default {
   add: 'Add project',
   formTitle: 'Project',
   name: 'Name',
+  namePlaceholder: 'Such as new bathroom',
   year: 'Year',
   budget: 'Budget',
   stateLabel: 'Status',

@@ -2,6 +2,7 @@ export default {
   add: 'Add room',
   formTitle: 'Room',
   name: 'Name',
+  namePlaceholder: 'Such as kitchen or deck',
   total: 'Spent on this room',
   noEntries: 'No work is recorded for this room yet.',
   delete: 'Delete room',

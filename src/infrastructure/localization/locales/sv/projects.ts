@@ -4,6 +4,7 @@ export default {
   add: 'Lägg till projekt',
   formTitle: 'Projekt',
   name: 'Namn',
+  namePlaceholder: 'Till exempel nytt badrum',
   year: 'År',
   budget: 'Budget',
   stateLabel: 'Status',

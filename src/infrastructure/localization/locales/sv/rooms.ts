@@ -4,6 +4,7 @@ export default {
   add: 'Lägg till rum',
   formTitle: 'Rum',
   name: 'Namn',
+  namePlaceholder: 'Till exempel kök eller altan',
   total: 'Lagt på rummet',
   noEntries: 'Inga arbeten är kopplade till rummet än.',
   delete: 'Radera rummet',
