@@ -4,6 +4,7 @@ import { type ReactElement, Suspense, use } from 'react';
 import { App } from '@/App';
 import type { Services } from '@/infrastructure/services/services';
 
+import { injectFault } from './faults';
 import { StandInPanel } from './panel/StandInPanel';
 import { loadScenario } from './scenarios';
 import { createCaptureStandIns } from './standIns/createCaptureStandIns';
@@ -15,9 +16,10 @@ import { DialogHost } from './standIns/DialogHost';
 import { openMemoryDatabase } from './standIns/openMemoryDatabase';
 import { reportFontScale } from './standIns/reportFontScale';
 
-/** iOS draws no focus ring around text inputs, and its switches have a white thumb. */
+/** On iOS a text input has no focus ring and grows with its lines, and a switch has a white thumb. */
 const IOS_LOOK_CSS = `
   input, textarea { outline: none }
+  textarea { field-sizing: content }
   div:has(> input[role=switch]) > div:nth-child(2) { background-color: white !important }
 `;
 
@@ -33,6 +35,7 @@ async function createPreviewServices(): Promise<Services & SyncStandIns & Sharin
     ...createSharingStandIns(core),
   };
   await loadScenario(scenarioName, services);
+  await injectFault(services);
   return services;
 }
 
