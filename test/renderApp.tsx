@@ -8,7 +8,7 @@ import { DATE_PICKER_LABEL } from '@dev/standIns/TextDatePicker';
 type TextMatch = string | RegExp;
 type Element = ReturnType<typeof screen.getByText>;
 
-/** React Navigation updates its state this long after a tab change. */
+/** React Navigation updates its state this long after a tab mounts or changes. */
 const TAB_TRANSITION_MS = 50;
 
 /** Lets pending promises, and the state updates that they cause, finish. */
@@ -26,6 +26,7 @@ export async function renderApp({ services }: { services: Services }): Promise<v
     </>,
   );
   await flushUpdates();
+  await flushUpdates(TAB_TRANSITION_MS);
 }
 
 async function pressElement(element: Element): Promise<void> {
