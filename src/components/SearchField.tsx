@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/infrastructure/localization/translate';
+import { spacing } from '@/infrastructure/theme/metrics';
 import { MAX_NAME_LENGTH } from '@/ledger/records';
 
 import { Input } from './form/Input';
@@ -16,12 +18,14 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps): ReactElement {
   const clearButton = (
-    <IconButton
-      icon="close-circle"
-      color="secondaryText"
-      label={t('common.clear')}
-      onPress={() => onChangeText('')}
-    />
+    <View style={styles.clearButton}>
+      <IconButton
+        icon="close-circle"
+        color="secondaryText"
+        label={t('common.clear')}
+        onPress={() => onChangeText('')}
+      />
+    </View>
   );
   return (
     <Input
@@ -38,3 +42,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
     />
   );
 }
+
+const styles = StyleSheet.create({
+  clearButton: { marginRight: -spacing.gap },
+});

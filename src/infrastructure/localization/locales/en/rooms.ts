@@ -20,7 +20,7 @@ export default {
     colourCodeMissing: 'Enter a colour code or name.',
     brand: 'Brand',
     gloss: 'Gloss',
-    glossValue: 'gloss %{gloss}',
+    glossValue: 'gloss\u00a0%{gloss}',
     surface: 'Surface',
     surfaceHint: 'Such as walls, ceiling or trim.',
     receipt: 'Receipt',

@@ -21,7 +21,7 @@ export default {
     colourCodeMissing: 'Skriv en färgkod eller ett namn.',
     brand: 'Märke',
     gloss: 'Glans',
-    glossValue: 'glans %{gloss}',
+    glossValue: 'glans\u00a0%{gloss}',
     surface: 'Yta',
     surfaceHint: 'Till exempel väggar, tak eller snickerier.',
     receipt: 'Kvitto',
