@@ -4,6 +4,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, test } from 'node:test';
 
+import { loadLicenceNotices } from '@/features/settings/data/loadLicenceNotices';
+
 import { runExpo } from './runExpo';
 
 const BUNDLE_DIRECTORY = 'dist/_expo/static/js/ios';
@@ -34,6 +36,19 @@ test('the bundle holds nothing from dev/, test/ or their packages', () => {
 
   assert.deepEqual(
     sourcePaths.filter((path) => devOnlyPattern.test(path)),
+    [],
+  );
+});
+
+test('About has a licence notice for every package in the bundle', () => {
+  const namesWithNotice = new Set(loadLicenceNotices().map((notice) => notice.id));
+  const bundledNames = new Set(
+    sourcePaths.flatMap((path) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(path)?.[1] ?? []),
+  );
+
+  assert.ok(bundledNames.has('react-native'));
+  assert.deepEqual(
+    [...bundledNames].filter((name) => !namesWithNotice.has(name)),
     [],
   );
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
@@ -13,9 +14,10 @@ interface ExplanationRowProps {
 }
 
 export function ExplanationRow({ icon, title, text }: ExplanationRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.row}>
-      <IconTile name={icon} />
+      {!isLargeText && <IconTile name={icon} />}
       <View style={styles.texts}>
         <Text variant="strong">{title}</Text>
         <Text variant="small" color="secondaryText">
