@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { SyncProvider } from '@/features/sync/presentation/SyncProvider';
 import type { Services } from '@/infrastructure/services/services';
 import { ServicesContext } from '@/infrastructure/services/useServices';
@@ -18,13 +17,12 @@ export function App({ services }: { services: Services }): ReactElement {
         <SafeAreaProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <ErrorBoundary>
-              <SessionGate>
-                <SyncProvider>
-                  <AppNavigation />
-                </SyncProvider>
-              </SessionGate>
-            </ErrorBoundary>
+
+            <SessionGate>
+              <SyncProvider>
+                <AppNavigation />
+              </SyncProvider>
+            </SessionGate>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { FailureScreen } from '@/components/FailureScreen';
 import { CurrentHomeProvider } from '@/features/homes/presentation/CurrentHomeProvider';
 import { t } from '@/infrastructure/localization/translate';
@@ -39,9 +40,14 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
       />
     );
   }
+  // Above this component, the boundary would discard the effect that hides the splash screen.
   return (
-    <LedgerContext value={result.session.ledger}>
-      <CurrentHomeProvider store={result.session.currentHomeStore}>{children}</CurrentHomeProvider>
-    </LedgerContext>
+    <ErrorBoundary>
+      <LedgerContext value={result.session.ledger}>
+        <CurrentHomeProvider store={result.session.currentHomeStore}>
+          {children}
+        </CurrentHomeProvider>
+      </LedgerContext>
+    </ErrorBoundary>
   );
 }
