@@ -21,6 +21,11 @@ const API_REASONS = {
   DiskSpace: ['E174.1'],
 };
 
+// Xcode sets CONFIGURATION when expo-constants evaluates this file during a build.
+if (process.env.CONFIGURATION === 'Release' && !process.env.EXPO_PUBLIC_SERVER_URL) {
+  throw new Error('A Release build requires EXPO_PUBLIC_SERVER_URL, the sharing server address');
+}
+
 const config: ExpoConfig = {
   name: 'Stomme',
   slug: 'stomme',

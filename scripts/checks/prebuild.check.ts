@@ -10,6 +10,7 @@ import { runExpo } from './runExpo';
 
 const APP_GROUP = 'group.se.stomme.app';
 const PERMISSION_KEYS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const API_CATEGORIES = ['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'];
 /** expo-dev-client adds this key, and a build phase that removes it from release builds. */
 const DEBUG_ONLY_KEY = 'NSLocalNetworkUsageDescription';
 
@@ -76,6 +77,17 @@ test("the privacy manifest declares a shared home's data, for app functionality 
   assert.deepEqual([...purposes], ['NSPrivacyCollectedDataTypePurposeAppFunctionality']);
 });
 
+test('the privacy manifest gives a reason for each API category that the app uses', () => {
+  const apiTypes: { NSPrivacyAccessedAPIType: string }[] = readPlist(
+    'Stomme/PrivacyInfo.xcprivacy',
+  ).NSPrivacyAccessedAPITypes;
+
+  assert.deepEqual(
+    apiTypes.map((type) => type.NSPrivacyAccessedAPIType).sort(),
+    API_CATEGORIES.map((category) => `NSPrivacyAccessedAPICategory${category}`),
+  );
+});
+
 test('the local Swift modules are linked', () => {
   const args = ['expo-modules-autolinking', 'resolve', '--platform', 'apple', '--json'];
 
@@ -83,4 +95,10 @@ test('the local Swift modules are linked', () => {
 
   assert.match(linkedModules, /TextRecognitionModule/);
   assert.match(linkedModules, /StorePurchaseModule/);
+});
+
+test('a release build without the server address fails', () => {
+  const env = { CONFIGURATION: 'Release', EXPO_PUBLIC_SERVER_URL: '', EXPO_NO_DOTENV: '1' };
+
+  assert.throws(() => runExpo(['config'], env), /requires EXPO_PUBLIC_SERVER_URL/);
 });
