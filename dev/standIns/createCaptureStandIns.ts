@@ -9,6 +9,7 @@ import { chooseBrowserFiles, listenForDroppedFiles } from './browserFiles';
 import { createDrawnCamera } from './createDrawnCamera';
 import { BLANK_PAGE, createEmbeddedTextRecognizer } from './createEmbeddedTextRecognizer';
 import { createMemoryShareInbox, writeIncomingFiles } from './createMemoryShareInbox';
+import { drawPdfThumbnail } from './drawPdfThumbnail';
 import { encodeJpeg } from './drawReceipt';
 import { embedText, findEmbeddedText } from './embeddedText';
 
@@ -72,5 +73,6 @@ export function createCaptureStandIns(core: CoreServices): CaptureServices {
     camera: createDrawnCamera(core, parameters.get('camera')),
     shareInbox,
     convertToJpeg: async (uri, getScale) => convertToJpeg(await files.readBytes(uri), getScale),
+    renderPdfThumbnail: drawPdfThumbnail,
   };
 }

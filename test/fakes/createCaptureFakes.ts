@@ -53,6 +53,7 @@ export function createCaptureFakes({ files }: Pick<CoreServices, 'files'>): Capt
       const bytes = await files.readBytes(uri);
       return findEmbeddedText(bytes) ? bytes : null;
     },
+    renderPdfThumbnail: async () => null,
     queuePhoto: (content) => void photoQueue.push(content),
     queuePickedFiles: (...contents) => void selectionQueue.push(contents),
   };

@@ -7,6 +7,7 @@ import {
   CloudStorageScope,
 } from 'react-native-cloud-storage';
 
+import { throwWriteError } from './throwWriteError';
 import type { CloudFiles } from '../services/syncServices';
 
 /** Outside the container's Documents directory, so the Files app neither shows nor edits the files. */
@@ -41,6 +42,8 @@ async function withTemporaryFile<Result>(
   const file = new File(Paths.cache, randomUUID());
   try {
     return await action(file, decodeURIComponent(new URL(file.uri).pathname));
+  } catch (error) {
+    return throwWriteError(error);
   } finally {
     if (file.exists) file.delete();
   }
@@ -73,8 +76,8 @@ export const cloudFiles: CloudFiles = {
     });
   },
   async writeText(path, text) {
-    await CloudStorage.mkdir(path.slice(0, path.lastIndexOf('/')), SCOPE);
-    await CloudStorage.writeFile(path, text, SCOPE);
+    await CloudStorage.mkdir(path.slice(0, path.lastIndexOf('/')), SCOPE).catch(throwWriteError);
+    await CloudStorage.writeFile(path, text, SCOPE).catch(throwWriteError);
   },
   writeBytes: (path, bytes) =>
     withTemporaryFile(async (file, filePath) => {

@@ -1,14 +1,14 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
-import { classifyWriteError } from './classifyWriteError';
+import { throwWriteError } from './throwWriteError';
 
 const JPEG_QUALITY = 0.75;
 
 async function encodeJpeg(image: ImageRef): Promise<Uint8Array> {
   const { uri } = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-    .catch((error: unknown) => Promise.reject(classifyWriteError(error)));
+    .catch(throwWriteError);
   const file = new File(uri);
   const bytes = await file.bytes();
   file.delete();

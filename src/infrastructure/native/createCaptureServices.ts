@@ -9,8 +9,9 @@ import { openSettings } from 'expo-linking';
 
 import { convertNativePage } from './convertNativePage';
 import { convertToJpeg } from './convertToJpeg';
+import { createShareInbox } from './createShareInbox';
 import { NativeCameraPreview } from './NativeCameraPreview';
-import { shareInbox } from './shareInbox';
+import { throwWriteError } from './throwWriteError';
 import { TextRecognition } from '../../../modules/text-recognition';
 import type { CaptureServices, Pickers, TextRecognizer } from '../services/captureServices';
 
@@ -18,6 +19,7 @@ import type { CaptureServices, Pickers, TextRecognizer } from '../services/captu
 const RECOGNITION_LANGUAGES = ['sv-SE', 'de-DE', 'en-US'];
 /** About 260 dots per inch on A4. */
 const PDF_PAGE_LONG_SIDE_PIXELS = 3000;
+const PDF_THUMBNAIL_LONG_SIDE_PIXELS = 300;
 
 const textRecognizer: TextRecognizer = {
   async recognizeImage(uri) {
@@ -46,17 +48,26 @@ const pickers: Pickers = {
       // These two copy each file undecoded, so that a damaged image does not fail the selection.
       quality: 1,
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-    });
+    }).catch(throwWriteError);
     return (assets ?? []).map(({ uri, fileName }) => ({
       uri,
       name: fileName ?? Paths.basename(uri),
     }));
   },
   async pickFiles({ mimeTypes, allowsMultiple }) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: allowsMultiple });
+    const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: allowsMultiple }).catch(
+      throwWriteError,
+    );
     return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
   },
 };
+
+function renderPdfThumbnail(uri: string): Promise<string | null> {
+  return TextRecognition.renderPdfPage(uri, 0, PDF_THUMBNAIL_LONG_SIDE_PIXELS).then(
+    (base64) => `data:image/jpeg;base64,${base64}`,
+    () => null,
+  );
+}
 
 export function createCaptureServices(): CaptureServices {
   return {
@@ -67,7 +78,8 @@ export function createCaptureServices(): CaptureServices {
       openSettings,
       Preview: NativeCameraPreview,
     },
-    shareInbox,
+    shareInbox: createShareInbox(),
     convertToJpeg,
+    renderPdfThumbnail,
   };
 }

@@ -28,6 +28,15 @@ test('an attachment outlasts a restart', async () => {
   expect(await files.readBytes(files.findAttachmentUri('kept.jpg')!)).toEqual(BYTES);
 });
 
+test('adding an attachment again replaces its truncated file', async () => {
+  const files = createFileStore();
+  await files.writeAttachment('truncated.jpg', BYTES.slice(0, 1));
+
+  await files.writeAttachment('truncated.jpg', BYTES);
+
+  expect(await files.readBytes(files.findAttachmentUri('truncated.jpg')!)).toEqual(BYTES);
+});
+
 test('writing an attachment leaves nothing in the temporary directory', async () => {
   await createFileStore().writeAttachment('moved.jpg', BYTES);
 

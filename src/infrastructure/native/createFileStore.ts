@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { classifyWriteError } from './classifyWriteError';
+import { throwWriteError } from './throwWriteError';
 import type { FileStore } from '../services/coreServices';
 
 /** In `Documents`, which iOS backs up and never clears. */
@@ -21,7 +21,7 @@ function createTemporaryFile(pathSegments: string[], bytes: Uint8Array): File {
     return file;
   } catch (error) {
     deleteIfPresent(file);
-    throw classifyWriteError(error);
+    return throwWriteError(error);
   }
 }
 
@@ -39,11 +39,11 @@ export function createFileStore(): FileStore {
     },
     async writeAttachment(localPath, bytes) {
       const destination = new File(attachmentDirectory, localPath);
-      // The name is the content's hash, so an existing file already holds these bytes.
-      if (destination.exists) return;
+      // The name is the content's hash, so an existing file holds these bytes unless it is truncated.
+      if (destination.exists && destination.size === bytes.length) return;
       const file = createTemporaryFile([randomUUID()], bytes);
       attachmentDirectory.create({ idempotent: true });
-      file.moveSync(destination);
+      file.moveSync(destination, { overwrite: true });
     },
     deleteAttachment: (localPath) => deleteIfPresent(new File(attachmentDirectory, localPath)),
     writeTemporaryFile: async (fileName, bytes) =>

@@ -2,7 +2,7 @@ import { Directory, File } from 'expo-file-system';
 
 import { advanceTask, type TaskControl, TaskCancelledError } from '@/lib/task';
 
-import { classifyWriteError } from './classifyWriteError';
+import { throwWriteError } from './throwWriteError';
 
 /** The picker starts security-scoped access to the directory and leaves it open. */
 function pickDirectory(): Promise<Directory> {
@@ -29,9 +29,7 @@ export async function saveInDirectory(
   try {
     for (const [index, uri] of uris.entries()) {
       await advanceTask(task, index / uris.length);
-      await new File(uri)
-        .copy(directory)
-        .catch((error: unknown) => Promise.reject(classifyWriteError(error)));
+      await new File(uri).copy(directory).catch(throwWriteError);
     }
     return directory.name;
   } catch (error) {

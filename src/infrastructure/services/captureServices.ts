@@ -71,4 +71,6 @@ export interface CaptureServices {
     uri: string,
     getScale: (width: number, height: number) => number,
   ) => Promise<Uint8Array | null>;
+  /** Resolves with the URI of a small image of the first page, or with null for a damaged PDF. */
+  renderPdfThumbnail: (uri: string) => Promise<string | null>;
 }

@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/infrastructure/theme/useTheme';
 import type { Attachment } from '@/ledger/records';
 
 import { useAttachmentUri } from './useAttachmentUri';
+import { usePdfThumbnail } from './usePdfThumbnail';
 
 export const THUMBNAIL_SIZE = { width: 60, height: 76 };
 
@@ -22,7 +23,10 @@ export function AttachmentThumbnail({
   size = THUMBNAIL_SIZE,
 }: AttachmentThumbnailProps): ReactElement {
   const styles = useStyles();
-  const uri = useAttachmentUri(attachment);
+  const fileUri = useAttachmentUri(attachment);
+  const isPdf = attachment.kind === 'pdf';
+  const pdfThumbnailUri = usePdfThumbnail(isPdf ? fileUri : null);
+  const uri = isPdf ? pdfThumbnailUri : fileUri;
   const [damagedUri, setDamagedUri] = useState<string | null>(null);
 
   function renderIcon(name: IconName): ReactElement {
@@ -30,14 +34,15 @@ export function AttachmentThumbnail({
   }
 
   function renderContent(): ReactElement {
-    if (uri === null) return renderIcon('cloud-download-outline');
-    if (attachment.kind === 'pdf') return renderIcon('file-pdf-box');
+    if (fileUri === null) return renderIcon('cloud-download-outline');
+    if (uri === null) return renderIcon('file-pdf-box');
     if (uri === damagedUri) return renderIcon('image-broken-variant');
     return (
       <Image
         source={{ uri }}
         alt=""
-        recyclingKey={uri}
+        recyclingKey={fileUri}
+        contentPosition="top"
         // Decodes straight to the view's size, so the full bitmap is never in memory.
         enforceEarlyResizing
         cachePolicy="memory"

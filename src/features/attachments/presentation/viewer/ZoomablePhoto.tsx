@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
 import { t } from '@/infrastructure/localization/translate';
 
 const MAX_ZOOM_SCALE = 10;
@@ -26,11 +27,13 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
 
   if (isDamaged) {
     return (
-      <EmptyState
-        icon="image-broken-variant"
-        title={t('attachments.damagedPhoto.title')}
-        message={t('attachments.damagedPhoto.message')}
-      />
+      <Screen>
+        <EmptyState
+          icon="image-broken-variant"
+          title={t('attachments.damagedPhoto.title')}
+          message={t('attachments.damagedPhoto.message')}
+        />
+      </Screen>
     );
   }
   return (

@@ -26,9 +26,9 @@ export default {
     deleteMessage: 'Den raderas på alla enheter och går inte att få tillbaka.',
   },
   notArrived: {
-    label: 'Har inte kommit fram än',
+    label: 'Filen finns inte här än',
     message:
-      'Den kommer när enheten som lade till den har synkat. Öppna Stomme där och kontrollera att båda är uppkopplade.',
+      'Den kommer när enheten där den lades till har synkat. Öppna Stomme där och kontrollera att båda enheterna är uppkopplade.',
     download: 'Hämta nu',
     stillMissing: 'Filen saknas fortfarande',
     stillMissingMessage:

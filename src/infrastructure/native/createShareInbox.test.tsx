@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { getLinkingURL } from 'expo-linking';
 import { ShareIntentModule } from 'expo-share-intent';
 
-import { shareInbox } from './shareInbox';
+import { createShareInbox } from './createShareInbox';
 
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
 jest.mock('expo-share-intent', () => ({
@@ -12,6 +12,7 @@ jest.mock('expo-share-intent', () => ({
 
 const SHARE_LINK = 'stomme://dataUrl=stommeShareKey?nonce=1#file';
 const shareIntentModule = jest.mocked(ShareIntentModule!);
+const shareInbox = createShareInbox();
 
 function fillContainer(...fileNames: string[]) {
   const files = fileNames.map((name) => new File(`file:///group/${name}`));
@@ -44,6 +45,31 @@ test('lists a slow file that the extension left out of its report', () => {
     'faktura.pdf',
     'Shared file.pdf',
   ]);
+});
+
+test('lists numbered pages in numeric order', () => {
+  const [firstFile, secondFile] = fillContainer(
+    '0B54E3F2-1C0A-4E0B-9D7B-333333333333.pdf',
+    '0B54E3F2-1C0A-4E0B-9D7B-444444444444.pdf',
+  );
+  const unsubscribe = shareInbox.subscribe(jest.fn());
+
+  sendReport(firstFile!, 'Sida 10.pdf');
+  sendReport(secondFile!, 'Sida 2.pdf');
+  unsubscribe();
+
+  expect(shareInbox.listFiles().map(({ name }) => name)).toEqual(['Sida 2.pdf', 'Sida 10.pdf']);
+});
+
+test('a launch removes the second copy of a shared screenshot and keeps the first', () => {
+  const deleteSpies = fillContainer(
+    '0B54E3F2-1C0A-4E0B-9D7B-555555555555.png',
+    'screenshot_0B54E3F2-1C0A-4E0B-9D7B-666666666666.png',
+  ).map((file) => jest.spyOn(file, 'delete').mockImplementation());
+
+  createShareInbox();
+
+  expect(deleteSpies.map((spy) => spy.mock.calls.length)).toEqual([0, 1]);
 });
 
 test('ignores the files that iOS keeps in the container', () => {
