@@ -59,6 +59,6 @@ export function ReadingStatus({ state }: { state: ReceiptReadingState }): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   texts: { flex: 1, gap: 2 },
 });

@@ -31,6 +31,7 @@ export function CameraStep({ session, isPermitted, onFailure }: CameraStepProps)
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasPhotos = session.attachments.length > 0;
+  const hint = session.mode === 'long' && hasPhotos ? 'continuation' : session.mode;
 
   function takePhoto(): void {
     if (camera.current === null) return;
@@ -54,7 +55,7 @@ export function CameraStep({ session, isPermitted, onFailure }: CameraStepProps)
   return (
     <View style={[styles.screen, { paddingBottom: Math.max(bottom, spacing.gap) }]}>
       <Viewfinder
-        hint={t(`capture.hint.${session.mode}`)}
+        hint={t(`capture.hint.${hint}`)}
         overlay={session.saving && <TaskProgress title={t('capture.saving')} {...session.saving} />}
         torchButton={
           <IconButton

@@ -51,8 +51,10 @@ export function SharedFilesScreen(): ReactElement {
         <ReceivingHome home={home} writableHomes={writableHomes} onChange={setChosenHomeId} />
       )}
       <SharedFileList files={files} />
+      {/* The share extension can end before a slow file has loaded, and does not report it. */}
+      <Note>{t('capture.shared.missingFiles')}</Note>
       {files.length > 1 && files.length > documents.length && (
-        <Note>{t('capture.shared.spreadsheetsLater')}</Note>
+        <Note icon="file-table-outline">{t('capture.shared.spreadsheetsLater')}</Note>
       )}
       <OtherUse shared={shared} />
     </Screen>

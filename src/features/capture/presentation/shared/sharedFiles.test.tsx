@@ -112,6 +112,26 @@ describe('a share from another app', () => {
     expect(listEntries()).toMatchObject([{ description: 'Nytt tak' }]);
   });
 
+  test('adds a file that is shared again to the open list', async () => {
+    await renderApp(device);
+    await shareFiles(INVOICE);
+
+    await shareFiles(createFakePdf([RECEIPT_TOP]));
+
+    expect(screen.getByText('2 files received')).toBeVisible();
+  });
+
+  test('stays in the list for another try when the disk is full', async () => {
+    device.services.files.writeAttachment = () => Promise.reject(new Error('No space left'));
+    await renderApp(device);
+    await shareFiles(INVOICE);
+
+    await pressButton('Save as a receipt');
+    await pressDialogButton('OK');
+
+    expect(screen.getByText('faktura.pdf')).toBeVisible();
+  });
+
   test('hands a spreadsheet to Import', async () => {
     await renderApp(device);
     await shareFiles(createTextFile('kvitton.csv', 'Datum;Belopp;Företag\n2024-03-05;1250;Jula'));

@@ -20,6 +20,7 @@ export default {
   hint: {
     single: 'Fit the whole receipt in the frame',
     long: 'Start at the top and let the photos overlap',
+    continuation: 'Continue downwards, or tap Done',
     batch: 'One photo for each receipt',
   },
   photoCount: { one: '1 photo saved', other: '%{count} photos saved' },
@@ -55,7 +56,8 @@ export default {
     importSpreadsheet: 'Import the spreadsheet',
     importDocument: 'Import as a list',
     importDocumentHint: 'The file is a table of several purchases',
-    otherUses: 'Or',
+    otherUses: 'Other options',
+    missingFiles: 'Is a file missing? Share it again and it is added here.',
     spreadsheetsLater: 'Spreadsheets are imported after the receipts, one at a time.',
     noWritableHome: 'There is no home to save in',
     noWritableHomeMessage: 'Your homes are read-only. Add a home of your own to keep the files.',

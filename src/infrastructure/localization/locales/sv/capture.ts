@@ -22,6 +22,7 @@ export default {
   hint: {
     single: 'Få med hela kvittot i rutan',
     long: 'Börja överst och låt fotona överlappa',
+    continuation: 'Fortsätt nedåt, eller tryck på Klar',
     batch: 'Ett foto för varje kvitto',
   },
   photoCount: { one: '1 foto sparat', other: '%{count} foton sparade' },
@@ -33,7 +34,7 @@ export default {
   },
   failed: {
     title: 'Kameran startade inte',
-    message: 'En annan app kanske använder den. Försök igen eller lägg till kvittot på annat sätt.',
+    message: 'En annan app använder den kanske. Försök igen eller lägg till kvittot på annat sätt.',
   },
   otherSources: 'Andra sätt att lägga till',
   status: {
@@ -57,7 +58,8 @@ export default {
     importSpreadsheet: 'Importera kalkylbladet',
     importDocument: 'Importera som lista',
     importDocumentHint: 'Filen är en tabell över flera köp',
-    otherUses: 'Eller',
+    otherUses: 'Fler alternativ',
+    missingFiles: 'Saknas någon fil? Dela den igen, så läggs den till här.',
     spreadsheetsLater: 'Kalkylblad importeras efter kvittona, ett i taget.',
     noWritableHome: 'Det finns ingen bostad att spara i',
     noWritableHomeMessage:
