@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { listHomes } from '@/features/homes/data/listHomes';
 import { markWorkStarted } from '@/features/interruptions/data/workMarker';
 import type { Services } from '@/infrastructure/services/services';
@@ -11,6 +13,12 @@ const SLOW_WRITE_DELAY_MS = 60_000;
 const FAULTS: Record<string, Fault> = {
   fullDisk({ files }) {
     files.writeAttachment = () => Promise.reject(new Error('No space left on device'));
+  },
+  async fullDatabase({ openDatabase }) {
+    (await openDatabase()).run(
+      sql`create trigger fullDatabase before insert on entries
+          begin select raise(abort, 'database or disk is full'); end`,
+    );
   },
   slowDisk({ files }) {
     const { writeAttachment } = files;
