@@ -81,11 +81,17 @@ function splitCost(cost: Cost): CostParts {
   if (numerator === 0) {
     return { repairAmount: 0, improvementDeduction: roundedMagnitude, repairDeduction: 0 };
   }
+  const conditionChange = Math.max(0, getConditionChange(cost.entry) ?? MAX_CONDITION);
+  // Only a cost with both parts multiplies two amounts, and needs the slower BigInt.
+  if (numerator === denominator) {
+    const kronor = Math.ceil((magnitude * conditionChange) / (MAX_CONDITION * ORE_PER_KRONA));
+    const repairDeduction = Math.min(kronor * ORE_PER_KRONA, roundedMagnitude);
+    return { repairAmount: magnitude, improvementDeduction: 0, repairDeduction };
+  }
   // Dividing either product by `kronaDivisor` gives that part in kronor.
   const repairProduct = BigInt(magnitude) * BigInt(numerator);
   const improvementProduct = BigInt(magnitude) * BigInt(denominator - numerator);
   const kronaDivisor = BigInt(denominator * ORE_PER_KRONA);
-  const conditionChange = Math.max(0, getConditionChange(cost.entry) ?? MAX_CONDITION);
   const improvementKronor = divideRoundingHalfUp(improvementProduct, kronaDivisor);
   const repairKronor = divideRoundingUp(
     repairProduct * BigInt(conditionChange),

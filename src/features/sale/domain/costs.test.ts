@@ -62,6 +62,15 @@ describe('a linked refund', () => {
     expect(costs).toMatchObject([{ netAmount: 6_000_00 }]);
   });
 
+  it.each([{ rotAmount: 600_00 }, { excludedAmount: 600_00 }])(
+    'does not raise the cost, and needs a fix, when %j exceeds its amount',
+    (overrides) => {
+      expect(listCosts([PURCHASE, buildRefund(-500_00, overrides)])).toMatchObject([
+        { netAmount: 7_000_00, needsFix: true },
+      ]);
+    },
+  );
+
   it('cannot make its purchase negative', () => {
     expect(listCosts([PURCHASE, buildRefund(-11_000_00)])).toMatchObject([
       { netAmount: 0, needsFix: true },

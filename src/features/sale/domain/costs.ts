@@ -28,7 +28,7 @@ export interface Cost<Source extends TaxEntry = TaxEntry> {
   eligibleAmount: number;
   /** `eligibleAmount` less ROT and other reductions. */
   netAmount: number;
-  /** True when the refunds, the excluded part and the reductions together exceed the amount. */
+  /** True when the parts and refunds exceed the amount, or a refund's parts exceed its own. */
   needsFix: boolean;
 }
 
@@ -42,18 +42,21 @@ function createCost<Source extends TaxEntry>(
 ): Cost<Source> {
   // Both are relative to the entry's own sign, so a negative value has crossed zero.
   let eligibleMagnitude = Math.abs(entry.amount ?? 0) - entry.excludedAmount;
-  let reduction = entry.rotAmount + entry.otherReductionAmount;
+  let netMagnitude = eligibleMagnitude - entry.rotAmount - entry.otherReductionAmount;
+  let hasInvalidRefund = false;
   for (const refund of refunds) {
-    eligibleMagnitude -= Math.max(0, Math.abs(refund.amount ?? 0) - refund.excludedAmount);
-    reduction -= refund.rotAmount + refund.otherReductionAmount;
+    const refundCost = createCost(refund, []);
+    eligibleMagnitude += refundCost.eligibleAmount;
+    netMagnitude += refundCost.netAmount;
+    hasInvalidRefund ||= refundCost.needsFix;
   }
-  const netMagnitude = eligibleMagnitude > 0 ? Math.max(0, eligibleMagnitude - reduction) : 0;
+  const hasCrossedZero = entry.amount !== null && Math.min(eligibleMagnitude, netMagnitude) < 0;
   return {
     entry,
     refunds,
     eligibleAmount: applySign(Math.max(0, eligibleMagnitude), entry.amount ?? 0),
-    netAmount: applySign(netMagnitude, entry.amount ?? 0),
-    needsFix: entry.amount !== null && eligibleMagnitude < Math.max(0, reduction),
+    netAmount: eligibleMagnitude > 0 ? applySign(Math.max(0, netMagnitude), entry.amount ?? 0) : 0,
+    needsFix: hasCrossedZero || hasInvalidRefund,
   };
 }
 
