@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {
   calculateSaleEstimate,
   type SaleEstimate,
@@ -5,7 +7,7 @@ import {
 } from '@/features/sale/domain/calculateSaleEstimate';
 import type { LabelledEntry } from '@/features/sale/domain/labelledEntry';
 import { EMPTY_SALE_SCENARIO } from '@/ledger/recordDefaults';
-import type { Entry, Home } from '@/ledger/records';
+import { DEDUCTION_CLASSES, type Entry, type Home } from '@/ledger/records';
 
 import { buildEntry, buildHome } from '../factories';
 
@@ -41,3 +43,24 @@ export function estimateSale(
 ): SaleEstimate<LabelledEntry> {
   return calculateSaleEstimate(buildSaleInput(entries, overrides));
 }
+
+const reduction = fc.oneof(fc.constant(0), fc.nat(5_000_00));
+const condition = fc.option(fc.nat(5));
+
+/** Up to 12 entries, with refunds that link to each other and dates around the repair window. */
+export const anyTaxEntries = fc
+  .array(
+    fc.record({
+      amount: fc.option(fc.integer({ min: -8_000_00, max: 30_000_00 })),
+      date: fc.constantFrom(null, '2009-03-01', '2021-12-31', '2022-01-01', '2027-05-01'),
+      deductionClass: fc.constantFrom(...DEDUCTION_CLASSES),
+      rotAmount: reduction,
+      excludedAmount: reduction,
+      replacementCost: fc.option(reduction),
+      conditionAtPurchase: condition,
+      conditionAtSale: condition,
+      refundOfEntryId: fc.option(fc.nat(12).map(String)),
+    }),
+    { maxLength: 12, size: 'max' },
+  )
+  .map((items) => items.map((item, index) => ({ ...item, id: String(index) })));

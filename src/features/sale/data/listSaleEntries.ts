@@ -1,3 +1,5 @@
+import { and, type SQL } from 'drizzle-orm';
+
 import { loadNamesById } from '@/features/entries/data/listReferenceOptions';
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
@@ -32,8 +34,8 @@ const LABELLED_COLUMNS = {
   projectId: entries.projectId,
 };
 
-export function listTaxEntries(database: Database, homeId: string): TaxEntry[] {
-  return selectRows(database, entries, TAX_COLUMNS, isLiveIn(entries, homeId));
+export function listTaxEntries(database: Database, homeId: string, condition?: SQL): TaxEntry[] {
+  return selectRows(database, entries, TAX_COLUMNS, and(isLiveIn(entries, homeId), condition));
 }
 
 function compareDates({ date: first }: TaxEntry, { date: second }: TaxEntry): number {
@@ -41,12 +43,16 @@ function compareDates({ date: first }: TaxEntry, { date: second }: TaxEntry): nu
   return (first ?? '') < (second ?? '') ? -1 : 1;
 }
 
-/** Lists the live entries, oldest first. */
-export function listLabelledEntries(database: Database, homeId: string): LabelledEntry[] {
+/** Lists the live entries that match `condition`, oldest first. */
+export function listLabelledEntries(
+  database: Database,
+  homeId: string,
+  condition?: SQL,
+): LabelledEntry[] {
   const companyNames = loadNamesById(database, homeId, 'company');
   const roomNames = loadNamesById(database, homeId, 'room');
   const projectNames = loadNamesById(database, homeId, 'project');
-  return selectRows(database, entries, LABELLED_COLUMNS, isLiveIn(entries, homeId))
+  return selectRows(database, entries, LABELLED_COLUMNS, and(isLiveIn(entries, homeId), condition))
     .sort(compareDates)
     .map((entry) =>
       Object.assign(entry, {

@@ -1,13 +1,14 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 
-import { listPossibleDuplicates } from '@/features/duplicates/data/listPossibleDuplicates';
+import { listDuplicateIds } from '@/features/duplicates/data/listDuplicateIds';
 import type { Database } from '@/ledger/database';
 import { isLiveIn } from '@/ledger/readRecords';
 import type { Home } from '@/ledger/records';
 import { attachments, entries } from '@/ledger/schema/entryTables';
 import { selectRows } from '@/ledger/selectRows';
 
-import { loadSaleEstimate } from './loadSaleEstimate';
+import { listTaxEntries } from './listSaleEntries';
+import { loadDeductibleEstimate } from './loadSaleEstimate';
 import { countOpenQuestions } from '../domain/reviewQuestions';
 
 export const ENTRY_CHECKS = ['incomplete', 'duplicate', 'noReceipt', 'noDescription'] as const;
@@ -22,9 +23,15 @@ export interface PdfCheck {
   hasPrices: boolean;
 }
 
-function listEntryIds(database: Database, homeId: string, condition: SQL): string[] {
-  const liveCondition = and(isLiveIn(entries, homeId), condition);
-  return selectRows(database, entries, { id: entries.id }, liveCondition).map(({ id }) => id);
+/** Lists the entries that are incomplete or have no description, in one pass over the home. */
+function listEntriesWithGaps(
+  database: Database,
+  homeId: string,
+): { id: string; status: string; description: string }[] {
+  const { id, status, description } = entries;
+  const hasGap = or(eq(status, 'incomplete'), sql`trim(${description}) = ''`);
+  const condition = and(isLiveIn(entries, homeId), hasGap);
+  return selectRows(database, entries, { id, status, description }, condition);
 }
 
 function listIdsWithReceipts(database: Database, homeId: string): (string | null)[] {
@@ -34,18 +41,19 @@ function listIdsWithReceipts(database: Database, homeId: string): (string | null
 }
 
 export function loadPdfCheck(database: Database, home: Home, saleYear: number): PdfCheck {
-  const estimate = loadSaleEstimate(database, home, saleYear);
+  const estimate = loadDeductibleEstimate(database, home, saleYear, listTaxEntries);
   const deductedIds = estimate.rows
     .filter((row) => row.exclusion === null)
     .map((row) => row.cost.entry.id);
   const idsWithReceipts = new Set(listIdsWithReceipts(database, home.id));
+  const gaps = listEntriesWithGaps(database, home.id);
   const undescribedIds = new Set(
-    listEntryIds(database, home.id, sql`trim(${entries.description}) = ''`),
+    gaps.filter(({ description }) => description.trim() === '').map(({ id }) => id),
   );
   return {
     entryIds: {
-      incomplete: listEntryIds(database, home.id, eq(entries.status, 'incomplete')),
-      duplicate: listPossibleDuplicates(database, home.id).map(({ entryId }) => entryId),
+      incomplete: gaps.filter(({ status }) => status === 'incomplete').map(({ id }) => id),
+      duplicate: listDuplicateIds(database, home.id),
       noReceipt: deductedIds.filter((id) => !idsWithReceipts.has(id)),
       noDescription: deductedIds.filter((id) => undescribedIds.has(id)),
     },

@@ -1,6 +1,9 @@
+import type { SQL } from 'drizzle-orm';
+
 import type { Database } from '@/ledger/database';
 import type { Home } from '@/ledger/records';
 
+import { matchDeductibleEntries, matchYearEntries } from './entryScopes';
 import { listLabelledEntries, listTaxEntries } from './listSaleEntries';
 import { getSaleScenario } from './saleScenario';
 import {
@@ -8,23 +11,38 @@ import {
   type SaleEstimate,
   type SaleInput,
 } from '../domain/calculateSaleEstimate';
-import { compareSaleYears, type SaleYearComparison } from '../domain/compareSaleYears';
+import {
+  compareSaleYears,
+  getFirstComparedYear,
+  type SaleYearComparison,
+} from '../domain/compareSaleYears';
 import type { TaxEntry } from '../domain/costs';
+import { type DeductionRules, getFirstRepairYear } from '../domain/exclusions';
 import type { LabelledEntry } from '../domain/labelledEntry';
+import { resolveTaxConstants } from '../domain/taxConstants';
+import type { YearDeduction } from '../domain/yearDeductions';
+
+type Sale = Omit<SaleInput, 'entries'>;
+
+export interface SaleYear {
+  rules: DeductionRules;
+  /** Null when the year has no entries. */
+  deduction: YearDeduction<LabelledEntry> | null;
+}
 
 /** The sale year is an argument because a read-only home cannot save the chosen one. */
-function loadSaleInput<Source extends TaxEntry>(
-  database: Database,
-  home: Home,
-  saleYear: number,
-  listEntries: (database: Database, homeId: string) => Source[],
-): SaleInput<Source> {
-  const saleScenario = { ...getSaleScenario(database, home.id), year: saleYear };
-  return { home, saleScenario, entries: listEntries(database, home.id) };
+function loadSale(database: Database, home: Home, saleYear: number): Sale {
+  return { home, saleScenario: { ...getSaleScenario(database, home.id), year: saleYear } };
+}
+
+function matchDeductibleIn(homeId: string, sale: Sale, saleYear: number): SQL | undefined {
+  const constants = resolveTaxConstants(sale.home, sale.saleScenario.taxOverrides);
+  return matchDeductibleEntries(homeId, getFirstRepairYear({ saleYear, constants }));
 }
 
 export function loadSaleEstimate(database: Database, home: Home, saleYear: number): SaleEstimate {
-  return calculateSaleEstimate(loadSaleInput(database, home, saleYear, listTaxEntries));
+  const entries = listTaxEntries(database, home.id);
+  return calculateSaleEstimate({ ...loadSale(database, home, saleYear), entries });
 }
 
 export function loadLabelledEstimate(
@@ -32,7 +50,35 @@ export function loadLabelledEstimate(
   home: Home,
   saleYear: number,
 ): SaleEstimate<LabelledEntry> {
-  return calculateSaleEstimate(loadSaleInput(database, home, saleYear, listLabelledEntries));
+  const entries = listLabelledEntries(database, home.id);
+  return calculateSaleEstimate({ ...loadSale(database, home, saleYear), entries });
+}
+
+/** Has the same figures as the whole estimate, but no rows for most entries that cannot deduct. */
+export function loadDeductibleEstimate<Source extends TaxEntry>(
+  database: Database,
+  home: Home,
+  saleYear: number,
+  listEntries: (database: Database, homeId: string, condition?: SQL) => Source[],
+): SaleEstimate<Source> {
+  const sale = loadSale(database, home, saleYear);
+  const entries = listEntries(database, home.id, matchDeductibleIn(home.id, sale, saleYear));
+  return calculateSaleEstimate({ ...sale, entries });
+}
+
+/** `year` is null for the undated entries. */
+export function loadSaleYear(
+  database: Database,
+  home: Home,
+  saleYear: number,
+  year: number | null,
+): SaleYear {
+  const entries = listLabelledEntries(database, home.id, matchYearEntries(home.id, year));
+  const { rules, years } = calculateSaleEstimate({
+    ...loadSale(database, home, saleYear),
+    entries,
+  });
+  return { rules, deduction: years.find((candidate) => candidate.year === year) ?? null };
 }
 
 export function loadSaleComparison(
@@ -41,5 +87,8 @@ export function loadSaleComparison(
   saleYear: number,
   currentYear: number,
 ): SaleYearComparison[] {
-  return compareSaleYears(loadSaleInput(database, home, saleYear, listTaxEntries), currentYear);
+  const sale = loadSale(database, home, saleYear);
+  const condition = matchDeductibleIn(home.id, sale, getFirstComparedYear(saleYear, currentYear));
+  const entries = listTaxEntries(database, home.id, condition);
+  return compareSaleYears({ ...sale, entries }, currentYear);
 }

@@ -3,7 +3,8 @@ import { patchRecords } from '@/ledger/editRecords';
 import type { Ledger } from '@/ledger/ledger';
 import type { Home } from '@/ledger/records';
 
-import { loadLabelledEstimate } from './loadSaleEstimate';
+import { listLabelledEntries } from './listSaleEntries';
+import { loadDeductibleEstimate } from './loadSaleEstimate';
 import { createAnswerPatch, type ReviewAnswer } from '../domain/reviewAnswer';
 import { listReviewQuestions, type ReviewQuestion } from '../domain/reviewQuestions';
 
@@ -12,7 +13,7 @@ export function loadReviewQuestions(
   home: Home,
   saleYear: number,
 ): ReviewQuestion[] {
-  return listReviewQuestions(loadLabelledEstimate(database, home, saleYear));
+  return listReviewQuestions(loadDeductibleEstimate(database, home, saleYear, listLabelledEntries));
 }
 
 export function saveReviewAnswer(

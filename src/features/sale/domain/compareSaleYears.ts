@@ -43,10 +43,14 @@ function describeChange(previous: SaleEstimate, current: SaleEstimate): SaleYear
   };
 }
 
-/** Estimates the same sale in consecutive years, from the year before the chosen one if possible. */
+/** The comparison starts a year before the chosen one, unless that year is in the past. */
+export function getFirstComparedYear(chosenYear: number, currentYear: number): number {
+  return chosenYear > currentYear ? chosenYear - 1 : chosenYear;
+}
+
+/** Estimates the same sale in consecutive years. */
 export function compareSaleYears(input: SaleInput, currentYear: number): SaleYearComparison[] {
-  const chosenYear = input.saleScenario.year;
-  const firstYear = chosenYear > currentYear ? chosenYear - 1 : chosenYear;
+  const firstYear = getFirstComparedYear(input.saleScenario.year, currentYear);
   const yearCosts = listYearCosts(input.entries);
   const estimates = Array.from({ length: COMPARED_YEAR_COUNT }, (_, offset) =>
     calculateEstimateFromCosts(

@@ -49,6 +49,7 @@ describe('"redone since"', () => {
   it.each<[string, EntryOverrides]>([
     ['in the same year', { date: '2023-11-01' }],
     ['in another room', { roomName: 'Hall' }],
+    ['no longer classed as one', { deductionClass: 'none', replacementCost: 500_00 }],
     ['after the sale', { date: '2028-01-01' }],
   ])('is not asked when the later repair is %s', (_, overrides) => {
     const repair = { ...ASSESSED, roomName: 'Kök' };

@@ -1,5 +1,3 @@
-import { getYear } from '@/lib/calendarDate';
-
 import type { SaleEstimate } from './calculateSaleEstimate';
 import type { CostDeduction } from './costDeduction';
 import { isRefund, type TaxEntry } from './costs';
@@ -20,58 +18,62 @@ export interface ReviewQuestion<Source extends TaxEntry = LabelledEntry> {
 const MIN_REPLACEMENT_AMOUNT = 1_000_000;
 
 function listRowQuestions<Source extends TaxEntry>(
-  row: CostDeduction<Source>,
+  rows: readonly CostDeduction<Source>[],
 ): ReviewQuestion<Source>[] {
-  const { entry, refunds } = row.cost;
   const questions: ReviewQuestion<Source>[] = [];
-  const isLargeImprovement =
-    entry.deductionClass === 'improvement' && (entry.amount ?? 0) >= MIN_REPLACEMENT_AMOUNT;
-  if (isLargeImprovement && (row.exclusion === null || entry.replacementCost !== null)) {
-    questions.push({ kind: 'replacement', entry, isAnswered: entry.replacementCost !== null });
+  for (const { cost, exclusion, repairExclusion, repairDeduction } of rows) {
+    const { entry, refunds } = cost;
+    const isLargeImprovement =
+      entry.deductionClass === 'improvement' && (entry.amount ?? 0) >= MIN_REPLACEMENT_AMOUNT;
+    if (isLargeImprovement && (exclusion === null || entry.replacementCost !== null)) {
+      questions.push({ kind: 'replacement', entry, isAnswered: entry.replacementCost !== null });
+    }
+    if (repairDeduction !== 0 || (exclusion ?? repairExclusion) === 'notImproved') {
+      questions.push({ kind: 'condition', entry, isAnswered: getConditionChange(entry) !== null });
+    }
+    if (isRefund(entry)) questions.push({ kind: 'refund', entry, isAnswered: false });
+    for (const refund of refunds) {
+      questions.push({ kind: 'refund', entry: refund, isAnswered: true });
+    }
   }
-  if (row.repairDeduction !== 0 || (row.exclusion ?? row.repairExclusion) === 'notImproved') {
-    questions.push({ kind: 'condition', entry, isAnswered: getConditionChange(entry) !== null });
-  }
-  if (isRefund(entry)) questions.push({ kind: 'refund', entry, isAnswered: false });
-  for (const refund of refunds) questions.push({ kind: 'refund', entry: refund, isAnswered: true });
   return questions;
 }
 
-function listLocationKeys(entry: LabelledEntry): string[] {
-  const keys = entry.partId === null ? [] : [`part:${entry.partId}`];
-  return entry.roomName === null ? keys : [...keys, `room:${entry.roomName}`];
+function hasRepairPart({ cost: { entry, netAmount } }: CostDeduction): boolean {
+  const isPartRepair = entry.deductionClass === 'improvement' && (entry.replacementCost ?? 0) > 0;
+  return netAmount > 0 && (entry.deductionClass === 'repair' || isPartRepair);
 }
 
 /** Lists the deductible repairs whose room or building part was repaired again in a later year. */
-function listRedoneQuestions({ rows, rules }: SaleEstimate<LabelledEntry>): ReviewQuestion[] {
-  const repairs = rows.flatMap((row) => {
-    const { entry, netAmount } = row.cost;
-    const isRepair = entry.deductionClass === 'repair' || (entry.replacementCost ?? 0) > 0;
-    if (!isRepair || netAmount <= 0 || entry.date === null) return [];
-    const year = getYear(entry.date);
-    const isInWindow = year >= getFirstRepairYear(rules) && year <= rules.saleYear;
-    return isInWindow ? [{ row, entry, year }] : [];
-  });
-  const latestYears = new Map<string, number>();
-  for (const { entry, year } of repairs) {
-    for (const key of listLocationKeys(entry)) {
-      latestYears.set(key, Math.max(year, latestYears.get(key) ?? year));
+function listRedoneQuestions({ years, rules }: SaleEstimate<LabelledEntry>): ReviewQuestion[] {
+  const questions: ReviewQuestion[] = [];
+  const latestYearByRoom = new Map<string | null, number>();
+  const latestYearByPart = new Map<string | null, number>();
+  // `years` are newest first, so the first year of a room or part is its latest.
+  for (const { year, rows } of years) {
+    if (year === null || year > rules.saleYear || year < getFirstRepairYear(rules)) continue;
+    for (const row of rows.filter(hasRepairPart)) {
+      const { entry } = row.cost;
+      const roomYear = latestYearByRoom.get(entry.roomName) ?? year;
+      const partYear = latestYearByPart.get(entry.partId) ?? year;
+      if (entry.roomName !== null) latestYearByRoom.set(entry.roomName, roomYear);
+      if (entry.partId !== null) latestYearByPart.set(entry.partId, partYear);
+      const laterYear = Math.max(roomYear, partYear);
+      const isAnswered = row.exclusion === 'superseded';
+      if (laterYear > year && (row.repairDeduction > 0 || isAnswered)) {
+        questions.push({ kind: 'redone', entry, isAnswered, laterYear });
+      }
     }
   }
-  return repairs.flatMap(({ row, entry, year }) => {
-    const laterYear = Math.max(...listLocationKeys(entry).map((key) => latestYears.get(key) ?? 0));
-    const isAnswered = row.exclusion === 'superseded';
-    const isRelevant = laterYear > year && (row.repairDeduction > 0 || isAnswered);
-    return isRelevant ? [{ kind: 'redone' as const, entry, isAnswered, laterYear }] : [];
-  });
+  return questions;
 }
 
 /** Lists the review's questions, with those already answered so that an answer can be changed. */
 export function listReviewQuestions(estimate: SaleEstimate<LabelledEntry>): ReviewQuestion[] {
-  return [...estimate.rows.flatMap(listRowQuestions), ...listRedoneQuestions(estimate)];
+  return [...listRowQuestions(estimate.rows), ...listRedoneQuestions(estimate)];
 }
 
 /** Counts the questions that await an answer. "Redone" is optional, since "no" is not stored. */
 export function countOpenQuestions(estimate: SaleEstimate): number {
-  return estimate.rows.flatMap(listRowQuestions).filter(({ isAnswered }) => !isAnswered).length;
+  return listRowQuestions(estimate.rows).filter(({ isAnswered }) => !isAnswered).length;
 }

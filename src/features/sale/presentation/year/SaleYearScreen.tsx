@@ -10,10 +10,11 @@ import { SummaryCard } from '@/components/SummaryCard';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
+import { groupBy } from '@/lib/groupBy';
 import { formatMoney } from '@/lib/money';
 
-import { loadLabelledEstimate } from '../../data/loadSaleEstimate';
-import { isUnassessed, sumDeductions } from '../../domain/costDeduction';
+import { loadSaleYear } from '../../data/loadSaleEstimate';
+import { type CostDeduction, isUnassessed, sumDeductions } from '../../domain/costDeduction';
 import { isBelowThreshold, type YearDeduction } from '../../domain/yearDeductions';
 import { listDeductionStatistics } from '../formatEstimate';
 import { DeductionRow } from './DeductionRow';
@@ -21,29 +22,37 @@ import { DeductionRow } from './DeductionRow';
 /** `year` is null for the undated entries. */
 type SaleYearScreenProps = StaticScreenProps<{ saleYear: number; year: number | null }>;
 
+/** What the user can complete comes first, since a year can have hundreds of entries. */
+const SECTION_NAMES = ['incomplete', 'deducted', 'leftOut'] as const;
+
+function getSectionName({ cost, exclusion }: CostDeduction): (typeof SECTION_NAMES)[number] {
+  const lacksField = exclusion === 'noAmount' || exclusion === 'noDate' || exclusion === 'noClass';
+  if (lacksField || cost.needsFix) return 'incomplete';
+  return exclusion === null ? 'deducted' : 'leftOut';
+}
+
 export function SaleYearScreen({ route }: SaleYearScreenProps): ReactElement {
   const home = useCurrentHome();
-  const { years, rules } = useLedgerQuery(loadLabelledEstimate, home, route.params.saleYear);
-  const { year: yearNumber } = route.params;
-  const title =
-    yearNumber === null ? t('common.noDate') : t('sale.year.title', { year: yearNumber });
+  const { saleYear, year } = route.params;
+  const { deduction, rules } = useLedgerQuery(loadSaleYear, home, saleYear, year);
+  const title = year === null ? t('common.noDate') : t('sale.year.title', { year });
   useScreenHeader(title, null);
 
-  const year = years.find((candidate) => candidate.year === yearNumber);
-  if (year === undefined) {
+  if (deduction === null) {
     return <EmptyState icon="check" title={title} message={t('sale.year.empty')} />;
   }
-  const sections = (['deducted', 'leftOut'] as const).map((key) => {
-    const rows = year.rows.filter((row) => (row.exclusion === null) === (key === 'deducted'));
+  const rowsBySection = groupBy(deduction.rows, getSectionName);
+  const sections = SECTION_NAMES.map((name) => {
+    const rows = rowsBySection.get(name) ?? [];
     return {
-      title: t(`sale.year.${key}`),
+      title: t(`sale.year.${name}`),
       value: t('common.entryCount', { count: rows.length }),
       items: rows.map((row) => ({ id: row.cost.entry.id, row })),
     };
   });
   return (
     <CardList
-      header={<YearHeader year={year} threshold={rules.constants.yearThreshold} />}
+      header={<YearHeader year={deduction} threshold={rules.constants.yearThreshold} />}
       sections={sections}
       renderRow={({ row }) => <DeductionRow row={row} rules={rules} />}
     />

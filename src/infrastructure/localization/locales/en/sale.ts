@@ -70,6 +70,7 @@ export default {
   },
   year: {
     title: 'Deductions %{year}',
+    incomplete: 'To complete',
     deducted: 'Deducted',
     leftOut: 'Not deducted',
     shortfall: '%{shortfall} short of %{threshold}',

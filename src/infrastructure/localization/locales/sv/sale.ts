@@ -72,6 +72,7 @@ export default {
   },
   year: {
     title: 'Avdrag %{year}',
+    incomplete: 'Att komplettera',
     deducted: 'Dras av',
     leftOut: 'Dras inte av',
     shortfall: 'Det fattas %{shortfall} till %{threshold}',
