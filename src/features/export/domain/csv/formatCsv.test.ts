@@ -37,9 +37,19 @@ test.each(['=1+1', '+46 8 123', '-5', '@SUM(A1)', ' =1', '\t1', '\n=1', '=A1\nB'
   },
 );
 
-test('keeps the leading zero of a phone number', () => {
-  expect(readBack('0701234567')).toBe("'0701234567");
-});
+test.each(['0701234567', '0502', '12E3', '1/2', '12:30', '01-02-03', '7310090123456'])(
+  'puts an apostrophe before %j, which would become a number or a date',
+  (text) => {
+    expect(readBack(text)).toBe(`'${text}`);
+  },
+);
+
+test.each(['2024-03-05', '2024-03', '2024', '070-174 06 05', '45x95'])(
+  'leaves %j as it is',
+  (text) => {
+    expect(readBack(text)).toBe(text);
+  },
+);
 
 test('any text stays in its cell and never starts like a formula', () => {
   const unit = fc.constantFrom(...'=+-@;,"\'\t\r\n aå1');

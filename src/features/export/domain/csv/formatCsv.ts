@@ -11,8 +11,8 @@ export type CsvColumn<Row> = [header: string, getCell: (row: Row) => CsvCell];
 const BYTE_ORDER_MARK = '\ufeff';
 /** What spreadsheets read as the start of a formula, the full-width forms included. */
 const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
-/** A spreadsheet would read it as a number and drop its zero. */
-const PHONE_NUMBER_PATTERN = /^0\d{6,}$/;
+/** Text that a spreadsheet would alter by reading it as a number: 0502, 12E3, 1/2 or 12 digits. */
+const NUMBER_LIKE_PATTERN = /^(?:0\d+|\d+e\d+|\d{1,2}(?:[-/:]\d{1,2}){1,2}|\d{12,})$/i;
 
 /** Formats öre as `-12500,50`, which Swedish spreadsheets read as a number. */
 export function formatCsvAmount(amount: number): string {
@@ -26,7 +26,7 @@ function formatCell(cell: CsvCell): string {
   if (cell === null) return '';
   if (typeof cell === 'number') return String(cell);
   if (typeof cell === 'object') return cell.amount === null ? '' : formatCsvAmount(cell.amount);
-  return FORMULA_PATTERN.test(cell) || PHONE_NUMBER_PATTERN.test(cell) ? `'${cell}` : cell;
+  return FORMULA_PATTERN.test(cell) || NUMBER_LIKE_PATTERN.test(cell) ? `'${cell}` : cell;
 }
 
 export function formatCsv<Row>(rows: readonly Row[], columns: readonly CsvColumn<Row>[]): string {
