@@ -7,12 +7,12 @@ import type { TaskControl } from '@/lib/task';
 
 import { type ExportSummary, summarizeContent } from './loadExportSummary';
 import { getBaseName, LEDGER_FILE_NAME } from '../domain/fileNames';
-import { listLiveEntities } from '../domain/homeContent';
 import { type LedgerFile, parseLedgerFile } from '../domain/ledgerFile';
+import { listLiveEntities } from '../domain/listLiveEntities';
 import { findMissingFiles, type MissingFiles } from '../domain/missingFiles';
 import { RestoreError } from '../domain/restoreError';
 
-export type RestoreServices = Pick<Services, 'files' | 'computeSha256'>;
+export type RestoreServices = Pick<Services, 'files' | 'keyValueStorage' | 'computeSha256'>;
 
 export interface InspectedZip extends IncomingFile {
   sha256ByPath: Map<string, string>;

@@ -20,15 +20,16 @@ async function openZip(files: FileStore, { uri, name }: IncomingFile): Promise<J
   return zip;
 }
 
-/** Expands the files of a zip one at a time, within the limits. Throws `RestoreError`. */
+/** Expands the selected files of a zip one at a time, within the limits. Throws `RestoreError`. */
 export async function readZip(
   files: FileStore,
   zipFile: IncomingFile,
   task: TaskControl,
   visitFile: (path: string, bytes: Uint8Array) => Promise<void>,
+  isSelected: (path: string) => boolean = () => true,
 ): Promise<void> {
   const zip = await openZip(files, zipFile);
-  const zipEntries = zip.filter((_, file) => !file.dir);
+  const zipEntries = zip.filter((path, file) => !file.dir && isSelected(path));
   let remainingByteCount = MAX_ZIP_BYTES;
   for (const [index, zipEntry] of zipEntries.entries()) {
     await advanceTask(task, index / zipEntries.length);

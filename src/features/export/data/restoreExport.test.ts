@@ -27,6 +27,8 @@ import {
 } from '@test/restore/roundTrip';
 import { createZip, unzip } from '@test/restore/zipFiles';
 
+import { cleanUpRestoredFiles } from './restoredFiles';
+
 let source: ExportDevice;
 let target: ExportDevice;
 let homeId: string;
@@ -243,11 +245,23 @@ describe('an interrupted restore', () => {
     expect(countFilesOn(target)).toBe(0);
   });
 
-  test('is finished by a repeated restore after the app was killed', async () => {
-    await new Promise<void>((reportKilled) => {
+  function killRestore(): Promise<void> {
+    return new Promise((reportKilled) => {
       replaceSecondWrite(() => new Promise(() => reportKilled()));
       void restoreZips(target, zips);
     });
+  }
+
+  test('leaves nothing behind at the launch after the app was killed', async () => {
+    await killRestore();
+
+    await cleanUpRestoredFiles(target.ledger.database, target.services);
+
+    expect(countFilesOn(target)).toBe(0);
+  });
+
+  test('is finished by a repeated restore after the app was killed', async () => {
+    await killRestore();
 
     await restoreZips(target, zips);
 

@@ -1,4 +1,4 @@
-import { getLocalPath, removeUnreferencedFiles } from '@/ledger/attachmentFiles';
+import { getLocalPath } from '@/ledger/attachmentFiles';
 import type { Ledger } from '@/ledger/ledger';
 import type { Attachment } from '@/ledger/records';
 import { mergeRecords } from '@/ledger/writeRecords';
@@ -8,7 +8,8 @@ import { advanceTask, type TaskControl } from '@/lib/task';
 
 import type { InspectedExport, InspectedZip, RestoreServices } from './inspectExport';
 import { resolveTargetHomeId } from './resolveTargetHomeId';
-import { listLiveEntities } from '../domain/homeContent';
+import { cleanUpRestoredFiles, noteRestoredFiles } from './restoredFiles';
+import { listLiveEntities } from '../domain/listLiveEntities';
 
 export interface RestoreResult {
   homeId: string;
@@ -27,12 +28,17 @@ async function writeAttachmentFiles(
   const { readZip } = await import('./readZip');
   const attachmentsBySha256 = groupBy(attachments, (attachment) => attachment.sha256);
   for (const [index, zip] of zips.entries()) {
-    const subtask = createSubtask(task, index / zips.length, (index + 1) / zips.length);
-    await readZip(files, zip, subtask, async (path, bytes) => {
-      for (const attachment of attachmentsBySha256.get(zip.sha256ByPath.get(path) ?? '') ?? []) {
+    const listAttachments = (path: string): Attachment[] =>
+      attachmentsBySha256.get(zip.sha256ByPath.get(path) ?? '') ?? [];
+    const isNeeded = (path: string): boolean => listAttachments(path).length > 0;
+    const writeFile = async (path: string, bytes: Uint8Array): Promise<void> => {
+      for (const attachment of listAttachments(path)) {
         await files.writeAttachment(getLocalPath(attachment), bytes);
       }
-    });
+    };
+    if (![...zip.sha256ByPath.keys()].some(isNeeded)) continue;
+    const subtask = createSubtask(task, index / zips.length, (index + 1) / zips.length);
+    await readZip(files, zip, subtask, writeFile, isNeeded);
   }
 }
 
@@ -52,6 +58,7 @@ export async function restoreExport(
   const absentAttachments = listLiveEntities(content.records, 'attachment').filter(
     (attachment) => !isOnDevice(attachment),
   );
+  await noteRestoredFiles(services, absentAttachments.map(getLocalPath));
   let homeId: string;
   let storedCount: number;
   try {
@@ -61,8 +68,8 @@ export async function restoreExport(
     homeId = await resolveTargetHomeId(ledger.database, computeSha256, content.homeId);
     storedCount = mergeRecords(ledger, homeId, content.records, 'local').length;
   } finally {
-    // These are all new files after a failure, and otherwise those of since deleted attachments.
-    removeUnreferencedFiles(ledger.database, files, absentAttachments.map(getLocalPath));
+    // Removes all new files after a failure, and otherwise those of since deleted attachments.
+    await cleanUpRestoredFiles(ledger.database, services);
   }
   return { homeId, hasChanges: storedCount > 0 || absentAttachments.some(isOnDevice) };
 }

@@ -4,7 +4,7 @@ import { parseRecord } from '@/ledger/parseRecord';
 import { type LedgerRecord, recordIdSchema, timestampSchema } from '@/ledger/records';
 
 import { LEDGER_FILE_NAME } from './fileNames';
-import { listLiveEntities } from './homeContent';
+import { listLiveEntities } from './listLiveEntities';
 import { RestoreError } from './restoreError';
 
 const FORMAT_NAME = 'stomme-export';
