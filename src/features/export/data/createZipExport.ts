@@ -1,7 +1,8 @@
 import type { Services } from '@/infrastructure/services/services';
 import { getLocalPath } from '@/ledger/attachmentFiles';
 import type { Ledger } from '@/ledger/ledger';
-import type { Attachment } from '@/ledger/records';
+import { listRecords } from '@/ledger/readRecords';
+import { type Attachment, RECORD_TYPES, type RecordType } from '@/ledger/records';
 import { getLocalDate, getYear } from '@/lib/calendarDate';
 import { createSubtask } from '@/lib/createSubtask';
 import { splitBySize } from '@/lib/splitBySize';
@@ -122,7 +123,11 @@ export async function createZipExport(
   await advanceTask(task, 0);
   const exportedAt = ledger.getTime();
   const content = loadHomeContent(ledger.database, homeId);
-  const attachments = nameAttachments(content.records);
+  // Only records are read, so device state such as a share's token cannot reach an export.
+  const records = RECORD_TYPES.flatMap((type) =>
+    listRecords<RecordType>(ledger.database, homeId, type),
+  );
+  const attachments = nameAttachments(content);
   await services.downloadAttachments(attachments, createSubtask(task, 0, PROGRESS.downloaded));
   const verification = createSubtask(task, PROGRESS.downloaded, PROGRESS.verified);
   const sourceFiles = await listIntactFiles(services, attachments, verification);
@@ -134,7 +139,7 @@ export async function createZipExport(
   const textByPath = {
     ...formatCsvFiles(content, attachments, missingPaths, getYear(today)),
     [LEDGER_FILE_NAME]: await formatLedgerFile(
-      { homeId, exportedAt, volumeCount: plannedVolumes.length, files, records: content.records },
+      { homeId, exportedAt, volumeCount: plannedVolumes.length, files, records },
       services.computeSha256,
     ),
   };

@@ -1,11 +1,11 @@
-import type { Attachment, AttachmentKind, Entry, LedgerRecord } from '@/ledger/records';
+import type { Attachment, AttachmentKind } from '@/ledger/records';
 import { truncateDate } from '@/lib/calendarDate';
 import { groupBy } from '@/lib/groupBy';
 import { ORE_PER_KRONA, roundToKronor } from '@/lib/money';
 import { foldText } from '@/lib/text';
 
 import { createNamePart, joinNameParts } from './fileNames';
-import { compareEntries, createNameLookup, listLiveEntities } from './homeContent';
+import { createNameLookup, type ExportedEntry, type HomeContent } from './homeContent';
 
 /** An attachment with its path in the zip. */
 export interface NamedAttachment extends Attachment {
@@ -17,7 +17,7 @@ const EXTENSIONS: Record<AttachmentKind, string> = { photo: 'jpg', pdf: 'pdf' };
 const COST_STEMS = { purchaseCosts: 'Utgifter vid köpet', sellingCosts: 'Försäljningsutgifter' };
 
 /** Returns `2024-03-05 Bauhaus 1299 kr`. */
-function createEntryStem(entry: Entry, companyName: string): string {
+function createEntryStem(entry: ExportedEntry, companyName: string): string {
   return joinNameParts([
     entry.date === null ? 'Utan datum' : truncateDate(entry.date, entry.datePrecision),
     createNamePart(companyName) || createNamePart(entry.description),
@@ -37,14 +37,14 @@ function createStemNumbering(): (stem: string) => string {
 }
 
 /** Gives each live attachment a unique, readable path, and lists them in the entries' order. */
-export function nameAttachments(records: readonly LedgerRecord[]): NamedAttachment[] {
-  const getCompanyName = createNameLookup(listLiveEntities(records, 'company'));
-  const attachments = listLiveEntities(records, 'attachment').sort(
+export function nameAttachments(content: HomeContent): NamedAttachment[] {
+  const getCompanyName = createNameLookup(content.companies);
+  const attachments = [...content.attachments].sort(
     (first, second) => first.sortIndex - second.sortIndex || first.createdAt - second.createdAt,
   );
   const attachmentsByKey = groupBy(attachments, ({ entryId, purpose }) => entryId ?? purpose);
   const stemByKey = new Map(Object.entries(COST_STEMS));
-  for (const entry of listLiveEntities(records, 'entry').sort(compareEntries)) {
+  for (const entry of content.entries) {
     if (!attachmentsByKey.has(entry.id)) continue;
     stemByKey.set(entry.id, createEntryStem(entry, getCompanyName(entry.companyId)));
   }

@@ -1,23 +1,42 @@
-import type { Entity, Entry, Home, LedgerRecord, RecordData, RecordType } from '@/ledger/records';
+import type { Entity, Entry } from '@/ledger/records';
 
-/** One home at one moment. */
+/** The fields of an entry that the CSV files and the attachments' names are made from. */
+export type ExportedEntry = Pick<
+  Entry,
+  | 'id'
+  | 'amount'
+  | 'date'
+  | 'datePrecision'
+  | 'companyId'
+  | 'rotAmount'
+  | 'otherReductionAmount'
+  | 'excludedAmount'
+  | 'description'
+  | 'roomId'
+  | 'projectId'
+  | 'partId'
+  | 'isMaintenanceOnly'
+  | 'deductionClass'
+  | 'refundOfEntryId'
+  | 'payments'
+  | 'createdAt'
+>;
+
+/** The live records of one home at one moment. */
 export interface HomeContent {
-  home: Home;
-  /** Every record, tombstones included. */
-  records: LedgerRecord[];
-}
-
-export function listLiveEntities<Type extends RecordType>(
-  records: readonly LedgerRecord[],
-  type: Type,
-): Entity<Type>[] {
-  return records
-    .filter((record) => record.type === type && record.deletedAt === null)
-    .map((record) => ({ ...(record.data as RecordData<Type>), id: record.id }));
+  home: Entity<'home'>;
+  /** In the order of `compareEntries`. */
+  entries: ExportedEntry[];
+  attachments: Entity<'attachment'>[];
+  companies: Entity<'company'>[];
+  rooms: Entity<'room'>[];
+  projects: Entity<'project'>[];
+  paintRecords: Entity<'paintRecord'>[];
+  buildingParts: Entity<'buildingPart'>[];
 }
 
 /** Orders entries by date, with the undated ones last. */
-export function compareEntries(first: Entry, second: Entry): number {
+export function compareEntries(first: ExportedEntry, second: ExportedEntry): number {
   if (first.date === second.date) return first.createdAt - second.createdAt;
   if (first.date === null) return 1;
   return second.date === null || first.date < second.date ? -1 : 1;

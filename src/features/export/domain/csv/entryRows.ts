@@ -1,20 +1,14 @@
-import type { Entry } from '@/ledger/records';
 import { truncateDate } from '@/lib/calendarDate';
 import { groupBy } from '@/lib/groupBy';
 
 import type { NamedAttachment } from '../attachmentNames';
-import {
-  compareEntries,
-  createNameLookup,
-  type HomeContent,
-  listLiveEntities,
-} from '../homeContent';
+import { createNameLookup, type ExportedEntry, type HomeContent } from '../homeContent';
 
 /** A live entry with its references resolved. */
 export interface EntryRow {
   /** Counts from 1. Other rows and files refer to the entry by it. */
   number: number;
-  entry: Entry;
+  entry: ExportedEntry;
   date: string | null;
   companyName: string;
   roomName: string;
@@ -26,17 +20,16 @@ export interface EntryRow {
 }
 
 export function listEntryRows(
-  { home, records }: HomeContent,
+  { home, entries, companies, rooms, projects }: HomeContent,
   attachments: readonly NamedAttachment[],
 ): EntryRow[] {
-  const entries = listLiveEntities(records, 'entry').sort(compareEntries);
   const numberById = new Map<string | null, number>(
     entries.map(({ id }, index) => [id, index + 1]),
   );
   const attachmentsByEntryId = groupBy(attachments, (attachment) => attachment.entryId);
-  const getCompanyName = createNameLookup(listLiveEntities(records, 'company'));
-  const getRoomName = createNameLookup(listLiveEntities(records, 'room'));
-  const getProjectName = createNameLookup(listLiveEntities(records, 'project'));
+  const getCompanyName = createNameLookup(companies);
+  const getRoomName = createNameLookup(rooms);
+  const getProjectName = createNameLookup(projects);
   const getOwnerName = createNameLookup(home.owners);
   return entries.map((entry, index) => ({
     number: index + 1,

@@ -1,13 +1,13 @@
 import { getAmountAfterRot } from '@/features/entries/domain/entryAmounts';
-import type { Entry } from '@/ledger/records';
 import { applySign } from '@/lib/money';
 
 import type { EntryRow } from './entryRows';
 import { type CsvCell, formatCsv, formatCsvAmount } from './formatCsv';
 import { CLASS_NAMES, PART_NAMES } from './wording';
+import type { ExportedEntry } from '../homeContent';
 
 /** A reduction has the sign of its amount, so that a column's sum is right with refunds too. */
-function createReductionCell(entry: Entry, reduction: number): CsvCell {
+function createReductionCell(entry: ExportedEntry, reduction: number): CsvCell {
   return { amount: reduction === 0 ? null : applySign(reduction, entry.amount ?? 0) };
 }
 

@@ -18,16 +18,15 @@ export function formatCsvFiles(
   missingPaths: readonly string[],
   currentYear: number,
 ): Record<string, string> {
-  const { records } = content;
   const rows = listEntryRows(content, attachments);
   return {
     'Utgifter.csv': formatEntriesCsv(rows),
     'Betalningar.csv': formatPaymentsCsv(rows),
-    'Rum.csv': formatRoomsCsv(records, rows),
-    'Färger.csv': formatPaintCsv(records, rows),
-    'Projekt.csv': formatProjectsCsv(records, rows),
-    'Företag.csv': formatCompaniesCsv(records, rows),
-    'Byggdelar.csv': formatBuildingPartsCsv(records, rows, currentYear),
+    'Rum.csv': formatRoomsCsv(content),
+    'Färger.csv': formatPaintCsv(content, rows),
+    'Projekt.csv': formatProjectsCsv(content),
+    'Företag.csv': formatCompaniesCsv(content),
+    'Byggdelar.csv': formatBuildingPartsCsv(content, currentYear),
     ...(missingPaths.length > 0 && {
       'Saknade bilagor.csv': formatCsv(missingPaths, [['Saknad bilaga', (path) => path]]),
     }),

@@ -1,22 +1,18 @@
 import { createBuildingPart } from '@/features/building-parts/domain/buildingPart';
 import { type EntryTotals, sumEntries } from '@/features/entries/domain/entryTotals';
-import { type LedgerRecord, PART_KINDS } from '@/ledger/records';
+import { PART_KINDS } from '@/ledger/records';
 import { groupBy } from '@/lib/groupBy';
 
 import type { EntryRow } from './entryRows';
 import { type CsvColumn, formatCsv } from './formatCsv';
 import { PART_NAMES, PROJECT_STATE_NAMES } from './wording';
-import { createNameLookup, listLiveEntities } from '../homeContent';
-
-type Records = readonly LedgerRecord[];
-type Rows = readonly EntryRow[];
+import { createNameLookup, type ExportedEntry, type HomeContent } from '../homeContent';
 
 /** The count and the sums of the entries whose `field` refers to a row. */
 function createTotalColumns(
-  rows: Rows,
+  entries: readonly ExportedEntry[],
   field: 'companyId' | 'roomId' | 'projectId',
 ): CsvColumn<{ id: string }>[] {
-  const entries = rows.map((row) => row.entry);
   const entriesById = groupBy(entries, (entry) => entry[field]);
   const getTotals = (id: string): EntryTotals => sumEntries(entriesById.get(id) ?? []);
   return [
@@ -26,31 +22,34 @@ function createTotalColumns(
   ];
 }
 
-function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   const collator = new Intl.Collator('sv');
-  return items.sort((first, second) => collator.compare(first.name, second.name));
+  return [...items].sort((first, second) => collator.compare(first.name, second.name));
 }
 
-export function formatCompaniesCsv(records: Records, rows: Rows): string {
-  return formatCsv(sortByName(listLiveEntities(records, 'company')), [
+export function formatCompaniesCsv({ companies, entries }: HomeContent): string {
+  return formatCsv(sortByName(companies), [
     ['Företag', (company) => company.name],
     ['Telefon', (company) => company.phone],
     ['Organisationsnummer', (company) => company.orgNumber],
-    ...createTotalColumns(rows, 'companyId'),
+    ...createTotalColumns(entries, 'companyId'),
   ]);
 }
 
-export function formatRoomsCsv(records: Records, rows: Rows): string {
-  return formatCsv(sortByName(listLiveEntities(records, 'room')), [
+export function formatRoomsCsv({ rooms, entries }: HomeContent): string {
+  return formatCsv(sortByName(rooms), [
     ['Rum', (room) => room.name],
-    ...createTotalColumns(rows, 'roomId'),
+    ...createTotalColumns(entries, 'roomId'),
   ]);
 }
 
-export function formatPaintCsv(records: Records, rows: Rows): string {
-  const getRoomName = createNameLookup(listLiveEntities(records, 'room'));
+export function formatPaintCsv(
+  { paintRecords, rooms }: HomeContent,
+  rows: readonly EntryRow[],
+): string {
+  const getRoomName = createNameLookup(rooms);
   const rowById = new Map<string | null, EntryRow>(rows.map((row) => [row.entry.id, row]));
-  return formatCsv(listLiveEntities(records, 'paintRecord'), [
+  return formatCsv(paintRecords, [
     ['Rum', (paint) => getRoomName(paint.roomId)],
     ['Yta', (paint) => paint.surface],
     ['Kulör', (paint) => paint.colourCode],
@@ -60,21 +59,23 @@ export function formatPaintCsv(records: Records, rows: Rows): string {
   ]);
 }
 
-export function formatProjectsCsv(records: Records, rows: Rows): string {
-  return formatCsv(sortByName(listLiveEntities(records, 'project')), [
+export function formatProjectsCsv({ projects, entries }: HomeContent): string {
+  return formatCsv(sortByName(projects), [
     ['Projekt', (project) => project.name],
     ['Status', (project) => PROJECT_STATE_NAMES[project.state]],
     ['År', (project) => project.year],
     ['Budget', (project) => ({ amount: project.budget })],
-    ...createTotalColumns(rows, 'projectId'),
+    ...createTotalColumns(entries, 'projectId'),
   ]);
 }
 
-export function formatBuildingPartsCsv(records: Records, rows: Rows, currentYear: number): string {
-  const storedParts = listLiveEntities(records, 'buildingPart');
+export function formatBuildingPartsCsv(
+  { buildingParts, entries }: HomeContent,
+  currentYear: number,
+): string {
   const parts = PART_KINDS.map((kind) => {
-    const storedPart = storedParts.find((part) => part.id === kind);
-    const linkedEntries = rows.map((row) => row.entry).filter((entry) => entry.partId === kind);
+    const storedPart = buildingParts.find((part) => part.id === kind);
+    const linkedEntries = entries.filter((entry) => entry.partId === kind);
     return createBuildingPart(kind, storedPart, linkedEntries, currentYear);
   });
   return formatCsv(parts, [
