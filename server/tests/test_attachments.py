@@ -64,6 +64,14 @@ def test_repeated_upload_restores_a_file_that_is_missing_on_disk(inviter, list_s
     assert inviter.download_file(CONTENT).content == CONTENT
 
 
+def test_file_without_a_row_is_not_found(inviter, execute_sql):
+    inviter.upload_file(CONTENT)
+
+    execute_sql("DELETE FROM files WHERE home_id = :id", id=inviter.home_id)
+
+    assert get_error(inviter.download_file(CONTENT)) == (404, "not_found")
+
+
 def test_file_past_the_size_limit_is_refused(inviter):
     response = inviter.upload_file(b"x" * (MAX_FILE_BYTES + 1))
 

@@ -63,8 +63,8 @@ async def upload_file(
     },
 )
 async def download_file(
-    sha256: Sha256Parameter, caller: Caller, storage: StorageDependency
+    sha256: Sha256Parameter, caller: Caller, session: SessionDependency, storage: StorageDependency
 ) -> FileResponse:
     """Returns a file of the token's home. A file arrives after its record, so retry on 404."""
-    path = await service.find_file(storage, caller.home_id, sha256)
+    path = await service.find_file(session, storage, caller.home_id, sha256)
     return FileResponse(path, media_type=FILE_MEDIA_TYPE, headers=FILE_HEADERS)

@@ -55,9 +55,16 @@ async def check_file_quota(session: AsyncSession, settings: Settings, home_id: U
         )
 
 
-async def find_file(storage: FileStorage, home_id: UUID, sha256: str) -> Path:
+async def find_file(
+    session: AsyncSession, storage: FileStorage, home_id: UUID, sha256: str
+) -> Path:
+    """A crash or a restore can leave a file without its row, which cleanup would never remove.
+
+    Such a file counts as missing, so the app uploads it again, and that adds the row.
+    """
     path = storage.get_path(home_id, sha256)
-    if not await aiofiles.os.path.isfile(path):
+    has_row = await session.get(StoredFile, (home_id, sha256)) is not None
+    if not has_row or not await aiofiles.os.path.isfile(path):
         raise ApiError(ErrorCode.NOT_FOUND, f"This home has no file with SHA-256 {sha256}.")
     return path
 
