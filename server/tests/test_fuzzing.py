@@ -18,7 +18,16 @@ CHECKS = [
     response_schema_conformance,
 ]
 
-schema = schemathesis.openapi.from_path(OPENAPI_PATH)
+# The coverage phase would send 1,500 pushes, one per boundary value of a record field.
+# test_record_format.py sends such values in batches instead.
+PUSH_OPTIONS = {
+    "include-name": "POST /homes/{id}/changes",
+    "phases": {"coverage": {"enabled": False}},
+}
+
+schema = schemathesis.openapi.from_path(
+    OPENAPI_PATH, config=schemathesis.Config.from_dict({"operations": [PUSH_OPTIONS]})
+)
 
 
 @pytest.fixture

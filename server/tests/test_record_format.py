@@ -42,6 +42,22 @@ INVALID_RECORDS = {
         "home", {"owners": [DATA_BY_TYPE["home"]["owners"][0] | {"sharePct": float("nan")}]}
     ),
 }
+BOUNDARY_VALUES = [
+    *(None, True, [], [None], {}),
+    *(0, -1, 1.5, 1e308, MAX_SAFE_INTEGER, 2**63, 2**64),
+    *("", "a", "\x00", "\ud83d", "x" * 201, "x" * 20_001),
+]
+
+
+def generate_mutations(value):
+    """Yields copies of `value` in which one field, at any depth, is missing or a boundary value."""
+    yield from BOUNDARY_VALUES
+    if isinstance(value, dict):
+        for key, field in value.items():
+            yield {name: other for name, other in value.items() if name != key}
+            yield from (value | {key: mutation} for mutation in generate_mutations(field))
+    elif isinstance(value, list) and value:
+        yield from ([mutation, *value[1:]] for mutation in generate_mutations(value[0]))
 
 
 @pytest.mark.parametrize("name", VALID_RECORDS)
@@ -54,6 +70,16 @@ def test_valid_record_is_returned_unchanged(inviter, name):
 @pytest.mark.parametrize("name", INVALID_RECORDS)
 def test_invalid_record_is_rejected(inviter, name):
     assert get_statuses(inviter.push_records([INVALID_RECORDS[name]])) == ["invalid_record"]
+
+
+@pytest.mark.parametrize("record_type", DATA_BY_TYPE)
+def test_boundary_value_in_any_field_gets_a_result_and_no_server_error(inviter, record_type):
+    records = list(generate_mutations(create_record(record_type)))
+
+    statuses = get_statuses(inviter.push_records(records))
+
+    assert len(statuses) == len(records)
+    assert {"applied", "invalid_record"} <= set(statuses)
 
 
 def test_rejection_names_the_field_but_not_its_value(inviter):
