@@ -83,7 +83,7 @@ function createPlan(rowCount: { minLength: number; maxLength: number }) {
   });
 }
 
-/** Generates craftsmen's invoices across layouts, labels and number formats. */
+/** Generates contractors' invoices across layouts, labels and number formats. */
 export function generateInvoice(minRowCount = 1, maxRowCount = 8): fc.Arbitrary<GeneratedInvoice> {
   return createPlan({ minLength: minRowCount, maxLength: maxRowCount }).map((plan) => {
     const { company, date, items, formatAmount, formatDate } = plan;

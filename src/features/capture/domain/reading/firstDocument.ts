@@ -2,7 +2,7 @@ import { findPrintedAmounts } from './amounts/findPrintedAmounts';
 import { isEqualWhenRounded, type PrintedAmount } from './amounts/printedAmount';
 import type { ReceiptLine } from './text/receiptLines';
 
-const DOCUMENT_TITLE = /^(?:faktura|kvitto|bilaga|invoice|receipt)(?: (?:nr\.? )?\d+)?$/;
+const DOCUMENT_TITLE = /^(?:faktura|kvitto|invoice|receipt)(?: (?:nr\.? )?\d+)?$|^bilaga\b/;
 
 export interface ReceiptDocument {
   lines: ReceiptLine[];
@@ -11,7 +11,7 @@ export interface ReceiptDocument {
   hasEnclosure: boolean;
 }
 
-/** Leaves out enclosed invoices, such as a craftsman's own from suppliers. */
+/** Excludes enclosed invoices, such as those from a contractor's suppliers. */
 export function selectFirstDocument(lines: ReceiptLine[]): ReceiptDocument {
   const amounts = findPrintedAmounts(lines);
   const [first, ...others] = amounts.filter(

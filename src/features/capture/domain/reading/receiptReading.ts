@@ -33,7 +33,7 @@ export interface ReceiptReading {
   rotAmount: number;
   /** RUT and grön teknik. */
   otherReductionAmount: number;
-  /** Fields whose value the user should compare with the paper. Never lists a null field. */
+  /** Fields whose value the user should compare with the document. Never lists a null field. */
   uncertainFields: ReadingField[];
   /** The other plausible values of each field, best first, at most four. */
   candidates: { amount: number[]; date: CalendarDate[]; company: string[]; rotAmount: number[] };

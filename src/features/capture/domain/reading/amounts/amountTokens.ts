@@ -2,6 +2,8 @@ import { combineAmountDigits, MAX_AMOUNT } from '@/lib/money';
 
 import { findMatches } from '../text/patterns';
 
+const { raw } = String;
+
 export interface AmountToken {
   /** Unsigned öre. */
   value: number;
@@ -15,6 +17,7 @@ export interface AmountToken {
 const NON_AMOUNT = new RegExp(
   [
     /(?<![\d.,])\d{1,4}([-/.])\d{1,2}\1\d{2,4}/, // dates
+    /\b(?:jan|feb|mar|apr|maj|jun|jul|aug|sep|okt|nov|dec)[a-z]{0,6}\.? 20\d\d(?![\d.,])/, // years
     /(?<![\d.,:])(?:[01]\d|2[0-3]):[0-5]\d(?::\d\d)?(?!\d| ?kr)/, // times
     /(?<![\d.,])0\d{1,3}-\d[\d ]{4,9}(?![\d.,])/, // phone numbers
     /(?<![\d.,])\d{2,8}-[\dx*]{1,8}(?![\d.,]| \d{3}[.,])/, // org.nr, personnummer, bankgiro
@@ -27,8 +30,14 @@ const NON_AMOUNT = new RegExp(
   'g',
 );
 
-const NUMBER =
-  /(?<!\d[.,]?|\d[a-z]|\b(?!kr)[a-z]{1,2})([1-9]\d{0,2}(?:[ .,']\d{3}|[.,] \d{3}(?= ?[.,]\d))+|\d{1,8})(?:(?: ?[.,]{1,2} ?|:)(\d ?\d)|[.,](\d))?(?!\d|[.,]\d)/g;
+/** Excludes digits inside a longer number or an article code, such as `45x70` and `s922`. */
+const NUMBER_START = raw`(?<!\d[.,]?|\d[a-z]|\b(?!kr)[a-z]{1,2})`;
+/** `12 500`, `12.500`, `12, 500,00` or `12500` */
+const KRONOR = raw`([1-9]\d{0,2}(?:[ .,']\d{3}|[.,] \d{3}(?= ?[.,]\d))+|\d{1,8})`;
+/** A space alone counts only after grouped kronor and at the end of a cell: `3 412 50`. */
+const DECIMAL_SEPARATOR = raw`(?: ?[.,]{1,2} ?|:|(?<=\d[ .]\d{3}) (?=\d\d(?: {2}|$)))`;
+const ORE = raw`(?:${DECIMAL_SEPARATOR}(\d ?\d)|[.,](\d))`;
+const NUMBER = new RegExp(raw`${NUMBER_START}${KRONOR}${ORE}?(?!\d|[.,]\d)`, 'g');
 const UNIT =
   /^(?: {0,2}(?:st|styck|varor|vara|art|artik[a-z]+|produkt[a-z]*|rader|kolli|items?|pcs|tim[a-z]*|dag[a-z]*|dgr|manader|poang)\b| ?(?:h|kg|m|m2|kvm|lpm|l|mm|cm|km|ar|p)\b|(?: ?kr)? ?\/ ?[a-z]|(?!kr|sek|eur)[a-z]{2})/;
 const CURRENCY_AFTER = /^ {0,2}(?:kr|sek|eur|usd|nok|dkk|gbp|€|[:,.]-)/;

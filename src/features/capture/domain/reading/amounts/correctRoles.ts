@@ -33,7 +33,9 @@ function isAdjustedLater(amounts: PrintedAmount[], index: number): boolean {
   const between = following.slice(0, endIndex);
   const sumRoles = (isIncluded: (amount: PrintedAmount) => boolean): number =>
     sumAmounts(between.filter(isIncluded).map(({ value }) => value));
-  const fees = sumRoles(({ role, isNegative }) => role === 'item' && !isNegative);
+  const fees = sumRoles(
+    ({ role, isNegative }) => (role === 'item' || role === 'subtotal') && !isNegative,
+  );
   const adjustment = fees - sumRoles(({ role }) => role === 'discount');
   const reduction = sumRoles(({ role }) => isReductionRole(role));
   const vat = sumRoles(({ role }) => role === 'vat');

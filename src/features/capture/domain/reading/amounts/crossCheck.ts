@@ -2,7 +2,7 @@ import { sumAmounts } from '@/lib/money';
 
 import { calculateTotals, type CalculatedTotals } from './calculatedTotals';
 import { isEqualWhenRounded, isVatOnNet, type PrintedAmount } from './printedAmount';
-import type { Reduction } from './reductions';
+import { sumReductions, type Reduction } from './reductions';
 import {
   findStatedAmounts,
   listStatements,
@@ -13,6 +13,8 @@ import {
 const VAT_WEIGHT = 3;
 const ITEM_SUM_WEIGHT = 2;
 const TENDER_WEIGHT = 2;
+/** The score margin over every other reading that makes a value certain: about one agreeing figure. */
+const MIN_CERTAIN_MARGIN = 2;
 
 export interface TotalCandidate {
   total: number;
@@ -23,15 +25,16 @@ export interface TotalCandidate {
   /** The number of calculations that give this total. */
   checkCount: number;
   matchesVat: boolean;
+  matchesItems: boolean;
   /** True when the figures agree on the kronor only, and rounding does not explain the öre. */
   hasDisputedOre: boolean;
 }
 
 /**
  * Chooses among totals that are less than a krona apart. A rounded total is what the buyer paid.
- * Otherwise the öre that most figures agree on win, and the strongest label settles a tie.
+ * Otherwise the öre that most figures agree on win, and the strongest label breaks a tie.
  */
-function settleOre(
+function resolveOre(
   approximateTotal: number,
   statements: Statement[],
   calculatedTotals: number[],
@@ -63,21 +66,23 @@ function scoreTotal(
     [total, ...statements.map((statement) => statement.total)].some((value) =>
       vats.some((vat) => isVatOnNet(vat, value - vat)),
     );
+  const matchesItems = itemSums.some(isTotal);
   const checkWeights = [
     matchesVat ? VAT_WEIGHT : 0,
-    itemSums.some(isTotal) ? ITEM_SUM_WEIGHT : 0,
-    tenders.some((paid) => isTotal(paid + reduction.rot + reduction.other)) ? TENDER_WEIGHT : 0,
+    matchesItems ? ITEM_SUM_WEIGHT : 0,
+    tenders.some((paid) => isTotal(paid + sumReductions(reduction))) ? TENDER_WEIGHT : 0,
   ].filter((weight) => weight > 0);
   const calculatedTotals = [vatTotals.find(isTotal), itemSums.find(isTotal)].filter(
     (value) => value !== undefined,
   );
   return {
-    ...settleOre(total, statements, calculatedTotals),
+    ...resolveOre(total, statements, calculatedTotals),
     reduction,
     score: sumStatementWeights(statements) + sumAmounts(checkWeights) + reduction.weight,
     sources: statements.map(({ source }) => source),
     checkCount: checkWeights.length,
     matchesVat,
+    matchesItems,
   };
 }
 
@@ -92,7 +97,7 @@ export function rankTotals(
   const stated = findStatedAmounts(amounts);
   const calculated = calculateTotals(amounts);
   const candidates = reductions.flatMap((reduction) => {
-    const reductionSum = reduction.rot + reduction.other;
+    const reductionSum = sumReductions(reduction);
     const statements = listStatements(stated, reductionSum);
     const totals = new Set([...statements.map(({ total }) => total), ...calculated.vatTotals]);
     return [...totals]
@@ -100,4 +105,26 @@ export function rankTotals(
       .map((total) => scoreTotal(total, statements, calculated, reduction));
   });
   return candidates.sort((a, b) => b.score - a.score || b.total - a.total);
+}
+
+/** Returns true when at least two figures or calculations give the total. */
+export function isConfirmed({ sources, checkCount }: TotalCandidate): boolean {
+  return sources.length + checkCount > 1;
+}
+
+/** Returns true when figures from both before and after the reduction agree on its size. */
+export function isReductionConfirmed(candidate: TotalCandidate): boolean {
+  const { total, sources, matchesVat, matchesItems } = candidate;
+  const beforeCount = sources.filter(({ value }) => isEqualWhenRounded(value, total)).length;
+  return (beforeCount > 0 || matchesVat || matchesItems) && beforeCount < sources.length;
+}
+
+/** Returns true when a candidate with another `getValue` scores nearly as high as the first. */
+export function hasCloseRunnerUp(
+  [best, ...others]: readonly TotalCandidate[],
+  getValue: (candidate: TotalCandidate) => number,
+): boolean {
+  if (!best) return false;
+  const runnerUp = others.find((other) => !isEqualWhenRounded(getValue(other), getValue(best)));
+  return runnerUp !== undefined && best.score - runnerUp.score < MIN_CERTAIN_MARGIN;
 }

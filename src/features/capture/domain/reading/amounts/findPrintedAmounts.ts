@@ -4,11 +4,10 @@ import { correctTotalRoles, correctVatTableRow } from './correctRoles';
 import { applyLabelsAbove, type AmountLine } from './labelsAbove';
 import { readAmountsWithLabels } from './labelsBeside';
 import type { PrintedAmount } from './printedAmount';
+import { isReminder } from '../reminder';
 import type { ReceiptLine } from '../text/receiptLines';
 
 const VAT_RATE_PREFIX = /^(?:25|12|6) (\d{3})[.,](\d\d)$/;
-const REMINDER_TITLE =
-  /^(?:(?:betalnings|faktura)?paminnelse(?:faktura)?|inkassokrav|(?:payment )?reminder)\b(?! ?avg)/;
 const LEADING_DIGITS = /(?<![\d.,:-])[1-9][\d ]{0,8} $/;
 
 /**
@@ -45,11 +44,9 @@ export function findPrintedAmounts(lines: readonly ReceiptLine[]): PrintedAmount
   applyLabelsAbove(rows);
   for (const row of rows) correctVatTableRow(row.amounts);
   // On any other document, a late fee is part of the terms.
-  const isReminder = lines.some(({ cells }) =>
-    cells.some(({ folded }) => REMINDER_TITLE.test(folded)),
-  );
+  const hasLateFees = isReminder(lines);
   const amounts = rows
     .flatMap(listRowAmounts)
-    .filter(({ role }) => isReminder || role !== 'lateFee');
+    .filter(({ role }) => hasLateFees || role !== 'lateFee');
   return correctTotalRoles(amounts);
 }

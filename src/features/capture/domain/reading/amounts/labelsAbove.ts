@@ -10,10 +10,10 @@ const ITEM_HEADER =
   /\b(?:antal|ant|pris|apris|benamning|beskrivning|artikel\w*|artnr|produkt|qty|quantity|description|price)\b/;
 /** One column title of a header row whose titles are only a space apart. Shorter words are noise. */
 const COLUMN_TITLE =
-  /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp )?att \w+|(?:rot|rut|hus) avdr\w*|\b(?!sek\b)\w{3,}/g;
+  /(?:(?:summa|totalt?|belopp) )?(?:ex|in)kl\w* moms|(?:summa |belopp |totalt? )?att \w+|(?:rot|rut|hus) avdr\w*|\b(?!sek\b)\w{3,}/g;
 
 const RATE_TITLE = /^(?:moms|vat) ?(?:%|sats)/;
-const MAX_LEAD_IN_LENGTH = 40;
+const MAX_SENTENCE_END_LENGTH = 40;
 
 export interface AmountLine {
   line: ReceiptLine;
@@ -78,23 +78,25 @@ function applyHeaderFromRight(header: ReceiptLine, { amounts }: AmountLine): voi
 
 function applyHeader(header: ReceiptLine, rows: AmountLine[]): void {
   if (ITEM_HEADER.test(normalizeLabel(header.folded))) return;
+  const columnCount = header.cells.length;
   for (const [index, row] of rows.entries()) {
-    const isSingleSpaced = header.cells.length === 1 || row.line.cells.length === 1;
-    if (index > 0 && !(isValueRow(row) && row.amounts.length > 1)) return;
-    if (isSingleSpaced && isValueRow(row) && row.amounts.length > 1) {
-      applyHeaderFromRight(header, row);
-    } else {
-      applyHeaderByCell(header, row);
-    }
+    const hasOnlyValues = isValueRow(row) && row.amounts.length > 1;
+    const hasSameColumns = columnCount > 2 && row.line.cells.length === columnCount;
+    if (index > 0 && !hasOnlyValues && !hasSameColumns) return;
+    const isSingleSpaced = columnCount === 1 || row.line.cells.length === 1;
+    if (isSingleSpaced && hasOnlyValues) applyHeaderFromRight(header, row);
+    else applyHeaderByCell(header, row);
   }
 }
 
 /** Continues a sentence such as `… en skattereduktion om` that wraps before its amount. */
 function applyWrappedSentence(previous: ReceiptLine, [amount]: PrintedAmount[]): void {
   if (amount?.role !== 'item' || amount.isBare || !REDUCTION_PATTERN.test(previous.folded)) return;
-  const label = normalizeLabel(`${previous.folded.slice(-MAX_LEAD_IN_LENGTH)} ${amount.label}`);
-  const isLeadIn = /\b(?:om|med|pa|till|ar)$/.test(label);
-  if (isLeadIn && isReductionRole(classifyLabel(label))) applyLabel(amount, label);
+  const label = normalizeLabel(
+    `${previous.folded.slice(-MAX_SENTENCE_END_LENGTH)} ${amount.label}`,
+  );
+  const isUnfinished = /\b(?:om|med|pa|till|ar)$/.test(label);
+  if (isUnfinished && isReductionRole(classifyLabel(label))) applyLabel(amount, label);
 }
 
 /** Reads `Summa  3 120  -1 560  1 560` at the foot of a table that has a column for the reduction. */

@@ -11,7 +11,7 @@ const LABEL_BOUNDARY = new RegExp(
   `${CELL_SEPARATOR}|(?<=[a-z]{5})(?<!red|prel|momspl|avr|utj|momsgr)\\. `,
 );
 const CREDIT_OFFER = /effektiv ranta|delbetal|kr ?\/ ?man\b/;
-/** Words between two amounts that leave the first one's label in force. */
+/** Words between two amounts that do not start a new label. */
 const CONNECTOR =
   /^(?:(?:kr|sek|eur|usd|st|av|pa|x|a|of|on|ger|tim|arbetskostnad\w*|inkl moms|[a-z])(?: |$))*$/;
 /** Labels that consist of connectors alone: `Inkl. moms`, `S:a` and `R.O.T.` */
@@ -19,8 +19,10 @@ const SHORT_LABEL = /^(?:inkl moms|s a|r o t)$/;
 const VAT_QUALIFIER =
   /^ ?(?:kr|sek|:-)?\.? {0,2}\(?((?:in|ex)[kc]?l?[a-z]*\.? (?:moms|vat))\)?(?:[.,]|$)/;
 /** As in `Totalt (inkl. 399 kr moms) 1 995 kr`, where it separates a label from its amount. */
-const VAT_ASIDE = /\((?:in[kc]l|varav)(?=[^()]{0,24}(?:moms|vat))[^()]{6,30}\)(?=:? {0,2}\d)/g;
-const VAT_LEAD_IN = /^(?:inkluderar|inklusive|varav|includes)$/;
+const VAT_NOTE = /\((?:in[kc]l|varav)(?=[^()]{0,24}(?:moms|vat))[^()]{6,30}\)(?=:? {0,2}\d)/g;
+/** As in `ROT-avdrag (max 50 000 kr per år) 12 000,00`. */
+const LIMIT_NOTE = /\((?:max|hogst|upp till)[^()]{0,50}\)(?=:? {0,2}-?\d)/g;
+const VAT_PREFIX = /^(?:inkluderar|inklusive|varav|includes)$/;
 const MIN_TRAILING_LENGTH = ' moms'.length;
 const TRAILING_LABEL = /^ ?(?:kr|sek|:-)?\.? (?:i|in|som|avser) ([a-z -]{3,30})/;
 
@@ -57,16 +59,23 @@ function addTrailingWords(label: string, textAfter: string): string {
   const qualifier = VAT_QUALIFIER.exec(textAfter)?.[1];
   const isQualifiedTotal = qualifier !== undefined && isTotalRole(classifyLabel(label));
   if (isQualifiedTotal) return `${label} ${normalizeLabel(qualifier)}`;
-  if (VAT_LEAD_IN.test(label) && /^\D{0,6}(?:moms|vat)/.test(textAfter)) return 'varav moms';
+  if (VAT_PREFIX.test(label) && /^\D{0,6}(?:moms|vat)/.test(textAfter)) return 'varav moms';
   const trailingLabel = normalizeLabel(TRAILING_LABEL.exec(textAfter)?.[1] ?? '');
   const trailingRole = classifyLabel(trailingLabel);
   return isReductionRole(trailingRole) || trailingRole === 'vat' ? trailingLabel : label;
 }
 
+/** Masks the figures in parentheses between a label and its amount. Keeps every offset. */
+function maskNotes(foldedLine: string): string {
+  return foldedLine
+    .replace(VAT_NOTE, (note) => ' inkl moms'.padEnd(note.length, '#'))
+    .replace(LIMIT_NOTE, (note) => '#'.repeat(note.length));
+}
+
 function groupByLabel(line: ReceiptLine): TokenRun[] {
   const runs: TokenRun[] = [];
   let labelStart = 0;
-  const text = line.folded.replace(VAT_ASIDE, (aside) => ' inkl moms'.padEnd(aside.length, '#'));
+  const text = maskNotes(line.folded);
   for (const token of findAmountTokens(text)) {
     const label = readLabel(text.slice(labelStart, token.start));
     const run = runs.at(-1);
@@ -91,9 +100,11 @@ function selectLabelledToken({ label, tokens }: TokenRun, text: string): AmountT
     );
     return share ?? tokens.at(-1);
   }
-  // In "Att betala 5 000 kr (4 000 kr + moms)" the last amount is an aside.
+  // In "Att betala 5 000 kr (4 000 kr + moms)" the last amount is a note.
   const mainTokens = moneyTokens.filter(({ start }) => text[start - 1] !== '(');
-  return mainTokens.at(-1) ?? moneyTokens.at(-1) ?? tokens.at(-1);
+  // In "Summa 2875 00" the öre have a column of their own, or the decimal comma was not read.
+  const kronorTokens = tokens.filter(({ start, end }) => end - start > 2);
+  return mainTokens.at(-1) ?? moneyTokens.at(-1) ?? kronorTokens.at(-1) ?? tokens.at(-1);
 }
 
 /** Finds a line's amounts and gives them the roles of the labels on that line. */

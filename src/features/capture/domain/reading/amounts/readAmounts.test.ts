@@ -12,6 +12,7 @@ describe('the total', () => {
     'l2 5OO,OO',
     '12 500 , 00',
     '12  500,00',
+    '12 500 00',
   ])('reads %s as 12 500 kr', (printed) => {
     expect(readPrintedText([`Totalt ${printed}`]).amount).toBe(1_250_000);
   });
@@ -24,7 +25,7 @@ describe('the total', () => {
     'Att betala till bankgiro 123-4567',
     'Momsreg.nr SE559900001401',
     'Delsumma 587,00',
-  ])('is empty when the paper has only "%s"', (line) => {
+  ])('is empty when the document has only "%s"', (line) => {
     expect(readPrintedText([line]).amount).toBeNull();
   });
 
@@ -40,8 +41,12 @@ describe('the total', () => {
     expect(reading).toMatchObject({ amount: 125_000, uncertainFields: ['amount'] });
   });
 
-  it('is read under its title across a printed rule', () => {
-    expect(readPrintedText(['Att betala', '----------', '1 250,00']).amount).toBe(125_000);
+  it.each(['----------', '| ;'])('is read under its title across the line "%s"', (line) => {
+    expect(readPrintedText(['Att betala', line, '1 250,00']).amount).toBe(125_000);
+  });
+
+  it('is not the year of a date below a heading', () => {
+    expect(readPrintedText(['Tack för ditt köp!', '12 januari 2026']).amount).toBeNull();
   });
 
   it('is marked when the VAT contradicts it', () => {
@@ -93,6 +98,25 @@ describe('the total', () => {
     expect(reading).toMatchObject({ amount: 100_000, uncertainFields: ['amount'] });
   });
 
+  it('is the kronor of a form with a column for öre', () => {
+    expect(readPrintedText(['Summa  2875  00']).amount).toBe(287_500);
+  });
+
+  it.each(['Kreditfaktura KF-1022', 'Kreditnota fakturanr 1022'])(
+    'is negative below the title "%s"',
+    (title) => {
+      const reading = readPrintedText([title, 'Totalt 229,00']);
+
+      expect(reading).toMatchObject({ amount: -22_900, uncertainFields: [] });
+    },
+  );
+
+  it('is negative, marked, when a longer heading names a credit note', () => {
+    const reading = readPrintedText(['Här kommer din kreditfaktura', 'Totalt 229,00']);
+
+    expect(reading).toMatchObject({ amount: -22_900, uncertainFields: ['amount'] });
+  });
+
   it('offers the other sign when only a heading suggests a return', () => {
     const reading = readPrintedText(['RETUR', 'Totalt 229,00']);
 
@@ -129,6 +153,58 @@ describe('the ROT amount', () => {
     ]);
 
     expect(reading).toMatchObject({ amount: 5_000_000, rotAmount: 1_200_000, uncertainFields: [] });
+  });
+
+  it('is the sum of a column with one row per buyer', () => {
+    const reading = readPrintedText([
+      'Fakturabelopp 50 000,00',
+      'Namn      Arbetskostnad   Skattereduktion',
+      'Ulf Ask       20 000,00          6 000,00',
+      'Eva Ask       20 000,00          6 000,00',
+      'Att betala 38 000,00',
+    ]);
+
+    expect(reading).toMatchObject({ rotAmount: 1_200_000, uncertainFields: [] });
+  });
+
+  it.each(['Husarbete', 'Preliminärskattereduktion', 'ROT-avdrag (max 50 000 kr per år)'])(
+    'is read beside "%s"',
+    (label) => {
+      const reading = readPrintedText([
+        'Totalt 12 500,00',
+        `${label}  -3 000,00`,
+        'Att betala 9 500,00',
+      ]);
+
+      expect(reading).toMatchObject({ rotAmount: 300_000, uncertainFields: [] });
+    },
+  );
+
+  it('is marked, with the amount, when only the figures after it agree', () => {
+    const reading = readPrintedText([
+      'Installation 12 500,00',
+      'ROT-avdrag -8 000,00',
+      'Totalt 9 500,00',
+      'Kort 9 500,00',
+    ]);
+
+    expect(reading.uncertainFields).toEqual(['amount', 'rotAmount']);
+  });
+
+  it('is marked when neither its figure nor the payable amount is readable', () => {
+    const reading = readPrintedText(['Totalt 12 500,00', 'Moms 2 500,00', 'Skattereduktion ???']);
+
+    expect(reading).toMatchObject({ rotAmount: 0, uncertainFields: ['rotAmount'] });
+  });
+
+  it('is the share that Skatteverket pays', () => {
+    const reading = readPrintedText([
+      'Totalt 25 000 kr',
+      'Betalas av Skatteverket (ROT) 3 600 kr',
+      'Betalas av kund 21 400 kr',
+    ]);
+
+    expect(reading).toMatchObject({ amount: 2_500_000, rotAmount: 360_000 });
   });
 
   it('is counted once when it is printed twice', () => {

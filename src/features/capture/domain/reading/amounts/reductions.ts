@@ -42,10 +42,14 @@ interface Option {
   weight: number;
 }
 
+export function sumReductions({ rot, other }: Reduction): number {
+  return rot + other;
+}
+
 function getWeight({ label, isNegative, isBare }: PrintedAmount): number {
   if (isNegative) return 2.5;
   if (isBare || CONDITIONAL.test(label)) return -2;
-  const isPlain = /avdrag|red|avgar|^(?:rot|rut|gron teknik)$/.test(label);
+  const isPlain = /avdrag|red|avgar|skatteverket|^(?:rot|rut|gron teknik)$/.test(label);
   if (!isPlain) return -1;
   return label.split(' ').length <= MAX_PLAIN_LABEL_WORD_COUNT ? 1.5 : 0.5;
 }
@@ -95,7 +99,7 @@ function listUnnamedDeductions(amounts: readonly PrintedAmount[], foldedText: st
   return listValues(deductions, 'item').map((value) => ({ value, weight: DEDUCTION_WEIGHT }));
 }
 
-/** Tells the kind of a plain "Skattereduktion" from the rest of the document. */
+/** Determines the kind of a plain "Skattereduktion" from the rest of the document. */
 function isOtherReductionDocument(foldedText: string): boolean {
   const isRot = ROT_PATTERN.test(foldedText);
   const isOther = /\brut(?:avdrag|arbete|\b)|gron ?teknik|gront avdrag|hushallsarbete/.test(

@@ -1,13 +1,24 @@
 import type { PrintedAmount } from './printedAmount';
-import type { ReceiptLine } from '../text/receiptLines';
+import { joinAlternatives } from '../text/patterns';
+import type { Cell, ReceiptLine } from '../text/receiptLines';
 import { normalizeLabel } from '../text/spelling';
 
+const { raw } = String;
+
 const MAX_TITLE_LENGTH = 48;
-/** Spares most cells the spelling correction, and still passes a title with one misread letter. */
+/** Prefilters the cells before spelling correction. Matches a title with one misread letter. */
 const TITLE_HINT = /[kc] ?r ?e|ed[il1]t|ret|tur|ater|kop|refund|godo/;
-const CREDIT_TITLE =
-  /^(?:kopia )?(?:kredit ?(?:faktura|nota)|kreditering|retur ?kvitto|kvitto (?:retur|aterkop)|aterkops?kvitto|credit (?:note|invoice|memo)|refund receipt)(?: (?:nr|no|nummer|kopia|sida|av|datum))*$|\b(?:ab|hb) kredit(?:faktura|nota)\b/;
-const RETURN_TITLE = /^(?:retur|aterbetalning|refund|returbekraftelse|tillgodo(?:kvitto|nota))$/;
+const PRICE_OR_SENTENCE = /\d[.,]\d\d\b| [a-z]{4,}\.$/;
+const CREDIT_DOCUMENT = joinAlternatives(`kredit ?(?:faktura|nota), kreditering, retur ?kvitto,
+  kvitto (?:retur|aterkop), aterkops?kvitto, credit (?:note|invoice|memo), refund receipt`);
+/** The words that may follow a title, including the letters of a number such as `KF-1022`. */
+const TITLE_SUFFIX = joinAlternatives(raw`\w*nr, \w*nummer, \w*datum, kopia, sida, [a-z]{1,2}\d*`);
+const CREDIT_TITLE = new RegExp(
+  raw`^(?:kopia )?${CREDIT_DOCUMENT}(?: ${TITLE_SUFFIX})*$|\b(?:ab|hb) kredit(?:faktura|nota)\b`,
+);
+/** Suggests a refund, and does not prove one. */
+const RETURN_TITLE =
+  /^(?:retur|aterbetalning|refund|returbekraftelse|tillgodo(?:kvitto|nota))$|^(?!avg|avdrag)\w.* kredit(?:faktura|nota)$/;
 const REFUND_LABEL =
   /aterfa|erhalla|aterbetal|tillgodo$|tillbaka|aterkop|refund|krediter|(?:summa|totalt?) (?:retur|kredit)/;
 
@@ -16,19 +27,16 @@ export interface RefundReading {
   isUncertain: boolean;
 }
 
+function mayBeTitle({ folded }: Cell): boolean {
+  return (
+    folded.length <= MAX_TITLE_LENGTH && TITLE_HINT.test(folded) && !PRICE_OR_SENTENCE.test(folded)
+  );
+}
+
 function listTitles(lines: readonly ReceiptLine[]): string[] {
-  const titles: string[] = [];
-  for (const { cells } of lines) {
-    for (const { folded } of cells) {
-      if (
-        folded.length <= MAX_TITLE_LENGTH &&
-        TITLE_HINT.test(folded) &&
-        !/\d[.,]\d\d\b/.test(folded)
-      )
-        titles.push(normalizeLabel(folded));
-    }
-  }
-  return titles;
+  return lines
+    .flatMap(({ cells }) => cells.filter(mayBeTitle))
+    .map(({ folded }) => normalizeLabel(folded));
 }
 
 /** Decides whether the total that `sources` state is money back, which is often printed unsigned. */

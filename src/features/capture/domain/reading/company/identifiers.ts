@@ -58,7 +58,7 @@ function findIdentifiers(
         const value = getValue(match, label);
         if (value === null || OTHER_NUMBER_LABEL.test(label)) continue;
         const party = getParty(lines, lineIndex, cell, match.index, MAX_BLOCK_HEIGHT);
-        if (party !== 'buyer' && party !== 'thirdParty') identifiers.push({ value, lineIndex });
+        if (party === 'seller' || party === 'unknown') identifiers.push({ value, lineIndex });
       }
     }
   });

@@ -1,6 +1,13 @@
-import { ADDRESS, findLegalName, findPlainName, HAS_LEGAL_FORM, isWrappedName } from './nameForms';
+import {
+  ADDRESS,
+  findLegalName,
+  findPlainName,
+  HAS_LEGAL_FORM,
+  isTradeName,
+  isWrappedName,
+} from './nameForms';
 import { getParty, type Party } from './parties';
-import { anyOf } from '../text/patterns';
+import { joinAlternatives } from '../text/patterns';
 import { findCellInColumn, type Cell, type ReceiptLine } from '../text/receiptLines';
 import { joinSpacedLetters } from '../text/spelling';
 
@@ -8,19 +15,22 @@ const HEADER_LINE_COUNT = 6;
 /** A name that starts later than this in its phrase is part of a sentence. */
 const MAX_NAME_OFFSET = 12;
 
-const PHRASE_SEPARATOR = / ?[·•|©,;] ?| - |: |\/(?=\p{Lu}{3})|(?<=\p{Ll}{3})\. /u;
-const INTRODUCTIONS = anyOf(`(?:varmt )?v[äåa]lkom(?:men|na) (?:åter )?till, s[åä]l(?:d|js) av,
+const PHRASE_SEPARATOR = / ?[·•|©,;] ?| - |: |\/(?=\p{Lu}{3})|(?<=\p{Ll}{3})\. (?![AHK]B$)/u;
+const INTRODUCTIONS =
+  joinAlternatives(`(?:varmt )?v[äåa]lkom(?:men|na) (?:åter )?till, s[åä]l(?:d|js) av,
   tack f[öo]r .{0,30}?(?:hos|p[åa]|fr[åa]n), på uppdrag av, sold by, thank you for .{0,20}?(?:at|with|from),
-  (?:ditt |din )?(?:kvitto|köp|faktura|order|orderbekräftelse|beställning) (?:hos|från),
+  (?:(?:faktura|kvitto) f[öo]r )?(?:ditt |din )?(?:kvitto|köp|faktura|order|orderbekräftelse|beställning) (?:hos|från),
   (?:your )?(?:receipt|invoice) from`);
 const SELLER_INTRODUCTION = new RegExp(`^${INTRODUCTIONS} (.+?)[!.]?$`, 'i');
 const TITLE = '(?:kredit|slut|del)?(?:faktura|kvitto|invoice|receipt)';
 const ADJOINING_TITLE = new RegExp(`^${TITLE} | ${TITLE}\\b.*$`, 'gi');
 const SELLER_DETAILS = /(?<!ert )(?:\borg|f-skatt|bankgiro|momsreg)/;
 const REFERENCE = /\b(?:er|var) ref/;
+const PAYMENT_CONFIRMATION =
+  /^(?:fran konto|swish(?:betalning)?$|betalning (?:skickad|genomford)|betalningsbekraftelse)/;
 const PRICE = /\d[.,]\d\d(?![.\d])|\d ?(?:kr\b|:-)/;
 
-/** Where on the paper a cell stands. */
+/** Where in the document a cell stands. */
 interface Placement {
   lineIndex: number;
   isAboveAddress: boolean;
@@ -35,6 +45,7 @@ export interface NameMention extends Placement {
   name: string;
   party: Party;
   hasLegalForm: boolean;
+  isTradeName: boolean;
   /** True when the name is part of a sentence or an item row. */
   isInRunningText: boolean;
 }
@@ -58,9 +69,10 @@ function getPlacement(lines: readonly ReceiptLine[], lineIndex: number, cell: Ce
 function selectPlainPhrase(text: string, cell: Cell, party: Party, placement: Placement): string {
   const [first = '', second = ''] = text.split(PHRASE_SEPARATOR);
   const hasLabel = text.startsWith(`${first}:`);
-  if (party === 'seller') return hasLabel ? second : first;
+  if (party === 'seller' || party === 'recipient') return hasLabel ? second : first;
   const { isInHeader, isAboveAddress, isAmongSellerDetails } = placement;
-  const isProminent = isInHeader || isAboveAddress || (cell.start === 0 && isAmongSellerDetails);
+  const isProminent =
+    isInHeader || isAboveAddress || isTradeName(cell) || (cell.start === 0 && isAmongSellerDetails);
   return isProminent && !hasLabel ? first : '';
 }
 
@@ -94,6 +106,7 @@ function findCellMentions(
       name,
       party: getPartyUpTo(cell.text.indexOf(name) + name.length),
       hasLegalForm: legalName !== null,
+      isTradeName: legalName === null && isTradeName(cell),
       isInRunningText: PRICE.test(lineText) || untitledPhrase.indexOf(name) > MAX_NAME_OFFSET,
     };
   });
@@ -108,7 +121,13 @@ function selectNameCells({ cells, folded }: ReceiptLine): Cell[] {
 
 /** Finds names with a legal form anywhere, and other names where a seller's name stands. */
 export function findNameMentions(lines: readonly ReceiptLine[]): NameMention[] {
-  return lines.flatMap((line, lineIndex) =>
-    selectNameCells(line).flatMap((cell) => findCellMentions(lines, lineIndex, cell)),
-  );
+  const isPaymentConfirmation = lines.some(({ folded }) => PAYMENT_CONFIRMATION.test(folded));
+  const recipientParty = isPaymentConfirmation ? 'seller' : 'buyer';
+  return lines
+    .flatMap((line, lineIndex) =>
+      selectNameCells(line).flatMap((cell) => findCellMentions(lines, lineIndex, cell)),
+    )
+    .map((mention) =>
+      mention.party === 'recipient' ? { ...mention, party: recipientParty } : mention,
+    );
 }

@@ -75,6 +75,51 @@ describe('the company', () => {
     expect(reading.company).toBe('JP Byggservice AB');
   });
 
+  it('has "El" where OCR read "EI"', () => {
+    expect(readPrintedText(['Provby EI AB']).company).toBe('Provby El AB');
+  });
+
+  it.each(['Avsändare', 'Brutto', 'Kvittens'])('is not the label "%s"', (label) => {
+    expect(readPrintedText([label]).company).toBeNull();
+  });
+
+  it("is a sole trader's signature that names a trade", () => {
+    const lines = ['Kvitto', 'Nr 34', '2016-05-14', 'För trappa', 'Summa 3 500 kr', 'Betalt'];
+
+    expect(readPrintedText([...lines, 'Provssons Snickeri']).company).toBe('Provssons Snickeri');
+  });
+
+  it("is the shop that a payment provider's title names", () => {
+    const reading = readPrintedText(['Klarna', 'Faktura för ditt köp hos Provbad.se', 'Erik Ek']);
+
+    expect(reading.company).toBe('Provbad.se');
+  });
+
+  it("is the recipient on a bank's payment confirmation", () => {
+    const reading = readPrintedText(['Mottagare  Provby El AB', 'Från konto  123 456']);
+
+    expect(reading.company).toBe('Provby El AB');
+  });
+
+  it('is not the recipient of an invoice', () => {
+    expect(readPrintedText(['Faktura', 'Mottagare  Kundbolaget AB']).company).toBeNull();
+  });
+
+  it('is the creditor, not the collection agency', () => {
+    expect(readPrintedText(['Intrum Sverige AB', 'Borgenär: Provby El AB']).company).toBe(
+      'Provby El AB',
+    );
+  });
+
+  it("is the name in the column beside the buyer's address block", () => {
+    const reading = readPrintedText([
+      'Leveransadress   Provby El AB',
+      'Tove Alm         Elvägen 2',
+    ]);
+
+    expect(reading.company).toBe('Provby El AB');
+  });
+
   it('is the whole of a name that wraps', () => {
     expect(readPrintedText(['Rör och Värme i', 'Provby AB']).company).toBe(
       'Rör och Värme i Provby AB',

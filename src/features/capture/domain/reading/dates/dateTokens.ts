@@ -36,7 +36,7 @@ const MONTH_PREFIXES = [
   'dec',
 ];
 const MONTH_PATTERNS = MONTH_PREFIXES.map((prefix) => new RegExp(`^${prefix}`));
-const MONTH = `((?:${MONTH_PREFIXES.join('|')})(?:r?uar[ily]|s|ch|[il][il1]|[iely]|ust[il]?|t|ober|t?e(?:m|rn)ber)?)\\b\\.?`;
+const MONTH = `((?:${MONTH_PREFIXES.join('|')})(?:r?uar[ily]|s|ch|[il][il1]|[iely]|ust[il]?|t|ober|t?e(?:m|rn)ber)?)(?![a-z])\\.?`;
 const DAY = '(\\d{1,2}|\\bll?)(?::?[ae]|st|nd|rd|th)?';
 const YEAR = '((?:19|20)\\d\\d)';
 const TIME = '(?:[01]?\\d|2[0-3])[:.][0-5]\\d';

@@ -1,5 +1,6 @@
 import { classifyDateLabel, type DateRole } from './dateRoles';
 import { findDateTokens, type DateToken } from './dateTokens';
+import { isReminder } from '../reminder';
 import { CELL_SEPARATOR, findHeaderCell, getCellAt, type ReceiptLine } from '../text/receiptLines';
 import { normalizeLabel } from '../text/spelling';
 
@@ -15,9 +16,15 @@ const DATE_TITLE = /\w*datum|forfallodag|forfaller|\w+ date/g;
 /** A date label with its own value, which may be too damaged to read as a date. */
 const LABELLED_NUMBER = /(?:datum|date):? {1,2}\d/;
 /** The end of a phrase that continues with a date on the next line. */
-const LEAD_IN = /(?:\bt\.?o\.?m|till och med|senast|till|den|datum|date|tid|:)\.?$/;
+const DATE_PREFIX = /(?:\bt\.?o\.?m|till och med|senast|till|den|datum|date|tid|:)\.?$/;
 /** "Datum" over a table of work days is not the invoice's date. */
 const WORK_TABLE_HEADER = /antal|timmar|beskrivning/;
+
+/** A reminder's own date is not the invoice's. */
+const ROLE_ON_REMINDER: Partial<Record<DateRole, DateRole>> = {
+  plain: 'secondary',
+  referenced: 'plain',
+};
 
 /** Returns the text of the cell above `token`, unless that labels a value on its own line. */
 function findTitleInColumn(header: ReceiptLine, line: ReceiptLine, token: DateToken): string {
@@ -30,7 +37,14 @@ function findTitleInColumn(header: ReceiptLine, line: ReceiptLine, token: DateTo
     );
   // A till's time stamp may follow any line, such as "Öppet köp mot kvitto".
   const mayBeUnrelated = token.hasTime || title.split(' ').length > MAX_HEADING_WORD_COUNT;
-  return hasOwnValue || (mayBeUnrelated && !LEAD_IN.test(title)) ? '' : title;
+  return hasOwnValue || (mayBeUnrelated && !DATE_PREFIX.test(title)) ? '' : title;
+}
+
+/** Returns the header's word at the index of `token`, if both lines have as many words. */
+function findTitleByWordIndex(header: ReceiptLine, line: ReceiptLine, token: DateToken): string {
+  const titles = header.folded.split(/ +/);
+  if (titles.length !== line.folded.split(/ +/).length) return '';
+  return titles[line.folded.slice(0, token.start).split(/ +/).length - 1] ?? '';
 }
 
 function getRoleFromAbove(
@@ -41,6 +55,8 @@ function getRoleFromAbove(
 ): DateRole {
   const hasOwnDate =
     LABELLED_NUMBER.test(header.folded) || findDateTokens(header.folded).length > 0;
+  const roleByWord = classifyDateLabel(hasOwnDate ? '' : findTitleByWordIndex(header, line, token));
+  if (token.needsContext && roleByWord !== 'unlabelled') return roleByWord;
   const titles = hasOwnDate ? [] : (normalizeLabel(header.folded).match(DATE_TITLE) ?? []);
   const dates = tokens.filter(({ needsContext }) => !needsContext);
   const roleByOrder = classifyDateLabel(titles[dates.indexOf(token)] ?? '');
@@ -82,5 +98,7 @@ function findLineDates(line: ReceiptLine, header: ReceiptLine | undefined): Prin
 }
 
 export function findPrintedDates(lines: readonly ReceiptLine[]): PrintedDate[] {
-  return lines.flatMap((line, index) => findLineDates(line, lines[index - 1]));
+  const dates = lines.flatMap((line, index) => findLineDates(line, lines[index - 1]));
+  if (!isReminder(lines)) return dates;
+  return dates.map((date) => ({ ...date, role: ROLE_ON_REMINDER[date.role] ?? date.role }));
 }

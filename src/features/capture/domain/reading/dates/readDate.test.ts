@@ -7,6 +7,7 @@ describe('the date', () => {
     '02.05.2026',
     '2/5 2026',
     '2 maj 2026',
+    '2 maj2026',
     'May 2nd, 2026',
     "2 May'26 11:34",
     '02052026 10:15',
@@ -22,16 +23,33 @@ describe('the date', () => {
   it.each([
     'Förfallodatum 2026-05-02',
     'Leveransdatum 2026-05-02',
+    'Byggstart 2026-05-02',
     'Öppet köp t.o.m. 2026-05-02',
     'Artikel 20260502',
     'Personnr 19800101-0000',
     '2026-02-30',
-  ])('is empty when the paper has only "%s"', (line) => {
+  ])('is empty when the document has only "%s"', (line) => {
     expect(readPrintedText([line]).date).toBeNull();
   });
 
   it('is a time stamp that follows the return policy', () => {
     expect(readPrintedText(['Öppet köp', '2026-05-02 10:15']).date).toBe('2026-05-02');
+  });
+
+  it('is six digits under their title in a single-spaced header', () => {
+    const reading = readPrintedText(['Fakturanr Fakturadatum Kundnr', '110203 260502 101112']);
+
+    expect(reading.date).toBe('2026-05-02');
+  });
+
+  it("is the original invoice's on a reminder", () => {
+    const reading = readPrintedText(['Påminnelse', 'Datum 2026-06-20', 'Avser faktura 2026-05-02']);
+
+    expect(reading.date).toBe('2026-05-02');
+  });
+
+  it('is marked when a reminder has only its own', () => {
+    expect(readPrintedText(['Påminnelse', 'Datum 2026-06-20']).uncertainFields).toEqual(['date']);
   });
 
   it('is marked when it is in the future', () => {
@@ -66,13 +84,13 @@ describe('a two-digit year', () => {
     });
   });
 
-  it("is settled by today's date", () => {
+  it("is resolved by today's date", () => {
     const reading = readPrintedText(['23 05 26 10:32'], { today: '2024-01-01' });
 
     expect(reading).toMatchObject({ date: '2023-05-26', uncertainFields: [] });
   });
 
-  it('is settled by a second date on the paper', () => {
+  it('is resolved by a second date in the document', () => {
     const reading = readPrintedText(['26-04-20 10:32', 'Öppet köp till 2020-05-26']);
 
     expect(reading).toMatchObject({ date: '2020-04-26', uncertainFields: [] });

@@ -12,6 +12,7 @@ const WEIGHT_BY_ROLE: Record<DateRole, number> = {
   unlabelled: 3,
   secondary: 2,
   due: 0,
+  referenced: 0,
   excluded: 0,
 };
 const TIME_WEIGHT = 2.5;
@@ -30,13 +31,13 @@ const MAX_COMPARED_DATE_COUNT = 20;
 
 interface DateCandidate {
   date: CalendarDate;
-  /** Readings in another order that nothing on the paper rules out. */
+  /** Readings in another order that nothing in the document rules out. */
   otherReadings: CalendarDate[];
   score: number;
 }
 
 /** Keeps the elements that satisfy `isPreferred`, or all of them if none does. */
-function prefer(
+function filterPreferred(
   dates: CalendarDate[],
   isPreferred: (date: CalendarDate) => boolean,
 ): CalendarDate[] {
@@ -65,7 +66,7 @@ function isContradicted(date: CalendarDate, printedDates: readonly PrintedDate[]
 
 function isRelated(date: CalendarDate, printed: PrintedDate, other: PrintedDate): boolean {
   const isAmbiguous = other.readings.length > 1;
-  // A paper prints all its dates in one order.
+  // A document prints all its dates in one order.
   const otherDate = other.readings[isAmbiguous ? printed.readings.indexOf(date) : 0] ?? date;
   const distance = getEpochDay(otherDate) - getEpochDay(date);
   if (!isAmbiguous) return Math.abs(distance) <= MAX_RELATED_DAY_COUNT;
@@ -73,7 +74,7 @@ function isRelated(date: CalendarDate, printed: PrintedDate, other: PrintedDate)
   return distance >= MIN_TERM_DAY_COUNT && distance <= MAX_TERM_DAY_COUNT;
 }
 
-/** Settles the order of day and year by today's date and by the paper's other dates. */
+/** Resolves the order of day and year by today's date and by the document's other dates. */
 function narrowReadings(
   printed: PrintedDate,
   otherDates: readonly PrintedDate[],
@@ -87,7 +88,7 @@ function narrowReadings(
     (date: CalendarDate) => others.some((other) => isRelated(date, printed, other)),
     (date: CalendarDate) => isRecent(date, latestDate),
   ];
-  return criteria.reduce(prefer, printed.readings);
+  return criteria.reduce(filterPreferred, printed.readings);
 }
 
 function scoreDate(date: CalendarDate, printed: PrintedDate, latestDate: CalendarDate): number {
@@ -130,7 +131,7 @@ export function readDate(
   const latestDate = addDays(today, 1);
   const printedDates = findPrintedDates(lines);
   const ranking = rankDates(printedDates, latestDate);
-  const [best, rival] = ranking;
+  const [best, runnerUp] = ranking;
   if (!best) return createFieldReading<CalendarDate>(null, false, []);
   const isUncertain =
     best.otherReadings.length > 0 ||
@@ -138,7 +139,7 @@ export function readDate(
     !isRecent(best.date, latestDate) ||
     isContradicted(best.date, printedDates) ||
     best.score < MIN_CERTAIN_SCORE ||
-    best.score - (rival?.score ?? 0) < MIN_CERTAIN_MARGIN;
+    best.score - (runnerUp?.score ?? 0) < MIN_CERTAIN_MARGIN;
   const dates = ranking.flatMap(({ date, otherReadings }) => [date, ...otherReadings]);
   return createFieldReading(best.date, isUncertain, dates);
 }

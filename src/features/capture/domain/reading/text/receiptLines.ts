@@ -12,8 +12,8 @@ const MAX_THOUSANDS_GAP = 2.5;
 const MIN_OVERLAP_LINE_COUNT = 2;
 const MAX_OVERLAP_LINE_COUNT = 60;
 
-/** A printed rule, which may stand between a title and its value. */
-const RULER = /^[-=_*.~ ]*$/;
+/** A line without these is a printed rule or OCR noise, which may separate a label from its value. */
+const CONTENT_CHARACTER = /[\p{L}\d]/u;
 
 export const CELL_SEPARATOR = '  ';
 
@@ -99,7 +99,7 @@ export function createReceiptLines(pages: readonly TextPage[]): ReceiptLine[] {
   const linesByPage = pages.map((page) =>
     groupBoxesIntoLines(page)
       .map((boxes) => createLine(mergeAdjacentBoxes(boxes)))
-      .filter(({ folded }) => !RULER.test(folded)),
+      .filter(({ text }) => CONTENT_CHARACTER.test(text)),
   );
   return linesByPage.flatMap((lines, index) => removeOverlap(linesByPage[index - 1] ?? [], lines));
 }

@@ -5,7 +5,8 @@ const NUMBER_LIKE_WORD = /(?<![\p{L}\d])[\dOoIlSB][\dOoIlSB.,:/-]{0,24}(?=kr|SEK
 const THOUSANDS_GROUP = /^ [\dOoIlSB]{3}(?![\p{L}\d])/u;
 const PRICE_WITH_VAT_CODE = /^\d+[.,]\d\d[SB]$/;
 const DIGITS_IN_WORD = /(?<=\p{L})[01]{1,2}(?=\p{L})|(?<!\S)0(?=\p{Ll}{4})/gu;
-const CAPITAL_I_IN_WORD = /(?<=\p{L})I(?=\p{Ll}{2})|(?<=\p{Ll}{2})I/gu;
+/** The last alternative is `EI` for `El`, as in `Norrby El AB`. */
+const CAPITAL_I_IN_WORD = /(?<=\p{L})I(?=\p{Ll}{2})|(?<=\p{Ll}{2})I|(?<=(?<!\S)E)I(?!\p{L})/gu;
 const SPACED_ISO_DATE = /(?<!\d)2 ?0 ?\d ?\d ?- ?\d ?\d ?- ?\d ?\d(?![\d:])/g;
 
 function isNumber(word: string, textBefore: string, textAfter: string): boolean {
