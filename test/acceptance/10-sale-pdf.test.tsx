@@ -74,7 +74,9 @@ describe('the sale PDF', () => {
   });
 
   it("has the form's two tables, whose rows refer to the appendices", () => {
-    expect(pages[1]).toMatch(/Altan 2020 1 40 000 Ekdala Bygg AB.*Summa till punkt 4 40 000/);
+    expect(pages[1]).toMatch(
+      /Altan 2020 1 40 000 2020-06-01 · Ekdala Bygg AB.*Summa till punkt 4 40 000/,
+    );
     expect(pages[1]).toMatch(/Takomläggning 2026 2 100 000 60 000.*Summa till punkt 5 60 000/);
   });
 

@@ -4,6 +4,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useTask } from '@/components/hooks/useTask';
+import { Note } from '@/components/Note';
 import { Screen } from '@/components/Screen';
 import { TaskProgress } from '@/components/TaskProgress';
 import { useWorkMarker } from '@/features/interruptions/presentation/useWorkMarker';
@@ -17,7 +18,8 @@ import { useTemporaryFiles } from './useTemporaryFiles';
 import { type InspectedExport, inspectExport } from '../data/inspectExport';
 
 type RestoreState =
-  | { status: 'idle' | 'inspecting' }
+  | { status: 'idle' }
+  | { status: 'inspecting' }
   | { status: 'refused'; message: string }
   | { status: 'inspected'; inspected: InspectedExport };
 
@@ -47,20 +49,25 @@ export function RestoreScreen(): ReactElement {
   if (state.status === 'inspected') {
     return <RestorePreview inspected={state.inspected} onPickAgain={inspection.run} />;
   }
-  const footer = (
-    <Button icon="folder-open-outline" label={t('export.restore.pick')} onPress={inspection.run} />
-  );
-  return (
-    <Screen footer={state.status !== 'inspecting' && footer}>
-      {state.status === 'refused' && (
-        <Banner tone="error" title={t('export.restore.refused')} message={state.message} />
-      )}
-      {state.status === 'inspecting' && (
+  if (state.status === 'inspecting') {
+    return (
+      <Screen>
         <TaskProgress
           title={t('export.restore.inspecting')}
           fraction={inspection.fraction}
           onCancel={inspection.cancel}
         />
+        <Note icon="shield-check-outline">{t('export.restore.inspectingNote')}</Note>
+      </Screen>
+    );
+  }
+  const footer = (
+    <Button icon="folder-open-outline" label={t('export.restore.pick')} onPress={inspection.run} />
+  );
+  return (
+    <Screen footer={footer}>
+      {state.status === 'refused' && (
+        <Banner tone="error" title={t('export.restore.refused')} message={state.message} />
       )}
       <EmptyState
         icon="backup-restore"

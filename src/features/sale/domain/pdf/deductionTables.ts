@@ -40,7 +40,7 @@ function describeRow({ cost, repairAmount }: DeductedRow, ...notes: string[]): C
   const repairPart = formatMoney(roundToKronor(repairAmount));
   return [
     describeWork(entry),
-    joinParts([entry.companyName, formatEntryDate(entry), netAmount < 0 && 'Återbetalning']),
+    joinParts([formatEntryDate(entry), entry.companyName, netAmount < 0 && 'Återbetalning']),
     ...describeReductions(cost),
     ...(isSplit ? [`Utbyte för ${formatMoney(netAmount)}, varav reparation ${repairPart}`] : []),
     ...notes,

@@ -3,13 +3,14 @@ import { formatAmount, roundToKronor } from '@/lib/money';
 
 import type { Appendix, FileProblem } from './appendices';
 import type { SaleReport } from './saleReport';
-import type { Row, Table } from './table';
+import type { Column, Row, Table } from './table';
 import {
   describeWork,
   formatEntryDate,
   formatNumberRange,
   joinParts,
   listExclusionTexts,
+  PROBLEM_TABLE_TITLE,
 } from './wording';
 
 export type ProblemsByAttachmentId = ReadonlyMap<string, FileProblem>;
@@ -20,6 +21,11 @@ const PROBLEM_TEXTS: Record<FileProblem, string> = {
   damaged: 'är skadad',
 };
 
+const APPENDIX_COLUMNS: Column[] = [
+  { title: 'Bilaga', width: 52 },
+  { title: 'Kvitto eller faktura' },
+];
+
 export function createExclusionTable({ estimate }: SaleReport): Table {
   const reasons = listExclusionTexts(estimate.rules);
   const rows = [...estimate.years].reverse().flatMap((year) =>
@@ -28,10 +34,10 @@ export function createExclusionTable({ estimate }: SaleReport): Table {
       if (reason === null) return [];
       const { entry } = cost;
       const isPartial = exclusion === null;
-      const details = joinParts([entry.companyName, isPartial && 'Endast reparationsdelen']);
+      const work = joinParts([describeWork(entry), entry.companyName]);
       const amount = roundToKronor(isPartial ? repairAmount : cost.netAmount);
       const cells = [
-        details === '' ? describeWork(entry) : [describeWork(entry), details],
+        isPartial ? [work, 'Endast reparationsdelen'] : work,
         formatEntryDate(entry) ?? '–',
         reasons[reason],
         entry.amount === null ? '–' : formatAmount(amount),
@@ -45,11 +51,15 @@ export function createExclusionTable({ estimate }: SaleReport): Table {
     columns: [
       { title: 'Åtgärd' },
       { title: 'Datum', width: 76 },
-      { title: 'Skäl', width: 190 },
+      { title: 'Skäl', width: 180 },
       { title: 'Belopp, kr', width: 90, isAmount: true },
     ],
     rows,
   };
+}
+
+function describeAppendix({ title, details }: Appendix): string {
+  return joinParts([title, details]);
 }
 
 function describeProblems(appendix: Appendix, problems: ProblemsByAttachmentId): string[] {
@@ -61,7 +71,20 @@ function describeProblems(appendix: Appendix, problems: ProblemsByAttachmentId):
   });
 }
 
-export function createAppendixTable(report: SaleReport, problems: ProblemsByAttachmentId): Table {
+/** Stands apart from the list of appendices, which can have a thousand rows. */
+export function createProblemTable(report: SaleReport, problems: ProblemsByAttachmentId): Table {
+  const rows = report.appendices
+    .filter(({ attachments }) => attachments.some(({ id }) => problems.has(id)))
+    .map((appendix) => ({
+      cells: [
+        String(appendix.number),
+        [describeAppendix(appendix), ...describeProblems(appendix, problems)],
+      ],
+    }));
+  return { title: PROBLEM_TABLE_TITLE, columns: APPENDIX_COLUMNS, rows };
+}
+
+export function createAppendixTable(report: SaleReport): Table {
   const hasVolumes = report.volumes.length > 1;
   const placements = groupBy(
     report.volumes.flatMap((files, index) =>
@@ -71,16 +94,12 @@ export function createAppendixTable(report: SaleReport, problems: ProblemsByAtta
   );
   const rows = [...placements].map(([appendix, appendixPlacements]): Row => {
     const volumeNumbers = appendixPlacements.map((placement) => placement.volumeNumber);
-    const cells = [
-      String(appendix.number),
-      [appendix.title, appendix.details, ...describeProblems(appendix, problems)],
-    ];
+    const cells = [String(appendix.number), describeAppendix(appendix)];
     return { cells: hasVolumes ? [...cells, formatNumberRange(volumeNumbers)] : cells };
   });
-  const columns = [{ title: 'Bilaga', width: 52 }, { title: 'Kvitto eller faktura' }];
   return {
     title: 'Bilagor',
-    columns: hasVolumes ? [...columns, { title: 'Del', width: 52 }] : columns,
+    columns: hasVolumes ? [...APPENDIX_COLUMNS, { title: 'Del', width: 52 }] : APPENDIX_COLUMNS,
     rows,
   };
 }

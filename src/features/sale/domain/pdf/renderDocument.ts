@@ -40,7 +40,7 @@ thead th { color: #1c2a4e; vertical-align: bottom; border-bottom: 1px solid #1c2
 .subtitle { font-size: 13px; line-height: 20px; color: #555; }
 .facts th { width: 190px; padding-left: 0; }
 .facts th, .facts td { border: 0; padding-top: 2px; padding-bottom: 2px; vertical-align: baseline; }
-.blank { display: inline-block; width: 240px; height: 24px; border-bottom: 1px solid #1a1a1a; }
+.blank { width: 240px; padding-top: 8px; border-bottom: 1px solid #1a1a1a; }
 .caption { padding-bottom: 6px; border-bottom: 1px solid #1c2a4e; }
 .caption > * { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 `;

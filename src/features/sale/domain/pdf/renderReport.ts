@@ -5,6 +5,7 @@ import { paginateTables } from './paginateTables';
 import {
   createAppendixTable,
   createExclusionTable,
+  createProblemTable,
   type ProblemsByAttachmentId,
 } from './referenceTables';
 import { renderDocument } from './renderDocument';
@@ -12,6 +13,7 @@ import { getVolumeName, type SaleReport } from './saleReport';
 import { listHomeFacts, renderHeader, renderOwnerPages, renderSummaryPage } from './summaryPages';
 import { renderTable, type Table } from './table';
 import { DOCUMENT_TITLE, formatNumberRange, joinParts } from './wording';
+import { createYearTable } from './yearTable';
 
 function renderTablePages(tables: readonly Table[]): Html[] {
   return paginateTables(tables).map((parts) => html`${parts.map(renderTable)}`);
@@ -21,9 +23,13 @@ function renderTablePages(tables: readonly Table[]): Html[] {
 export function renderReport(report: SaleReport, problems: ProblemsByAttachmentId): string {
   return renderDocument([
     renderSummaryPage(report, problems.size),
-    ...renderTablePages(createDeductionTables(report)),
+    ...renderTablePages([createYearTable(report), ...createDeductionTables(report)]),
     ...renderOwnerPages(report),
-    ...renderTablePages([createExclusionTable(report), createAppendixTable(report, problems)]),
+    ...renderTablePages([
+      createExclusionTable(report),
+      createProblemTable(report, problems),
+      createAppendixTable(report),
+    ]),
   ]);
 }
 

@@ -13,9 +13,13 @@ import {
   HOME_TYPE_NAMES,
   joinParts,
   NOT_GIVEN,
+  PROBLEM_TABLE_TITLE,
 } from './wording';
 
 type Fact = [name: string, value: string | Html];
+
+/** For handwriting. The space puts the line on the baseline of its label. */
+const BLANK_LINE = html`<div class="blank">&nbsp;</div>`;
 
 const POINT_COLUMNS: Column[] = [
   { title: 'Punkt', width: 50 },
@@ -44,7 +48,7 @@ export function listHomeFacts({ home, estimate }: SaleReport): Fact[] {
   const designationName = home.type === 'flat' ? 'Förening och lägenhet' : 'Fastighetsbeteckning';
   return [
     ['Bostad', home.name],
-    [designationName, home.propertyDesignation || html`<div class="blank"></div>`],
+    [designationName, home.propertyDesignation || BLANK_LINE],
     ['Försäljningsår', String(estimate.rules.saleYear)],
   ];
 }
@@ -72,12 +76,13 @@ function describeGainLine({ home, appendices, estimate }: SaleReport, line: Gain
 
 function listNotes({ estimate, volumes }: SaleReport, problemCount: number): string[] {
   const { constants } = estimate.rules;
+  const isLoss = (estimate.outcome?.gain ?? 0) < 0;
   const fraction = `${constants.taxableNumerator}/${constants.taxableDenominator}`;
   return [
     estimate.unassessedCount > 0 &&
-      `Skicket är inte bedömt för ${estimate.unassessedCount} av reparationerna. De är upptagna med hela utgiften, så punkt 5 är ett högsta belopp och vinsten kan vara större.`,
+      `Skicket är inte bedömt för ${estimate.unassessedCount} av reparationerna. De är upptagna med hela utgiften, så punkt 5 är ett högsta belopp och ${isLoss ? 'förlusten kan vara mindre' : 'vinsten kan vara större'}.`,
     problemCount > 0 &&
-      `${problemCount} av filerna kunde inte bifogas. Se förteckningen över bilagor.`,
+      `${problemCount} av filerna saknas bland bilagorna. Se ”${PROBLEM_TABLE_TITLE}”.`,
     volumes.length > 1 && `Bilagorna är fördelade på ${volumes.length} delar. Det här är del 1.`,
     `Ett års utgifter räknas om de sammanlagt är minst ${formatMoney(constants.yearThreshold)} för hela bostaden. Reparationer räknas för försäljningsåret och de ${constants.repairWindowYears} föregående åren. Skatten är beräknad som ${formatSwedishPercentage(constants.taxRatePct)} av ${fraction} av vinsten. Något nytt uppskov är inte beräknat.`,
     'Underlaget följer uppställningen i Skatteverkets hjälpblankett SKV 2197 men är inte blanketten. Det skickas inte in med deklarationen utan sparas och visas upp om Skatteverket frågar. Vinst och skatt är uppskattningar utifrån ägarnas egna uppgifter, inte skatterådgivning.',
@@ -163,7 +168,7 @@ export function renderOwnerPages(report: SaleReport): Html[] {
     const header = renderHeader(owner.name, `Ägare ${ownerIndex + 1} av ${home.owners.length}`, [
       ...listHomeFacts(report),
       ['Ägarandel', formatSwedishPercentage(owner.sharePct)],
-      ['Personnummer', html`<div class="blank"></div>`],
+      ['Personnummer', BLANK_LINE],
     ]);
     return html`${header}
     ${renderTable({

@@ -10,6 +10,7 @@ import { getFirstDeductibleYear } from '../taxConstants';
 // The PDF is for Skatteverket, so it is in Swedish whatever the app's language.
 
 export const DOCUMENT_TITLE = 'Underlag för vinstberäkning';
+export const PROBLEM_TABLE_TITLE = 'Filer som inte kunde bifogas';
 export const NOT_GIVEN = 'Ej angivet';
 
 export const HOME_TYPE_NAMES: Record<HomeType, string> = {

@@ -66,26 +66,33 @@ export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number
   const answered = questions.filter(({ kind, isAnswered }) => kind !== 'redone' && isAnswered);
   const pending = questions.filter(({ kind, isAnswered }) => kind === 'redone' || !isAnswered);
   const openCount = pending.filter(({ kind }) => kind !== 'redone').length;
-  const header = (
-    <>
-      <SegmentedControl
-        options={[
-          { value: false, label: t('sale.review.open', { number: openCount }) },
-          { value: true, label: t('sale.review.answered', { number: answered.length }) },
-        ]}
-        value={showsAnswered}
-        onChange={setShowsAnswered}
+  const header =
+    questions.length === 0 ? (
+      <EmptyState
+        icon="check"
+        title={t('sale.review.emptyTitle')}
+        message={t('sale.review.emptyMessage')}
       />
-      {showsAnswered && answered.length === 0 && <Note>{t('sale.review.noAnswers')}</Note>}
-      {!showsAnswered && pending.length === 0 && (
-        <EmptyState
-          icon="check"
-          title={t('sale.review.doneTitle')}
-          message={t('sale.review.doneMessage')}
+    ) : (
+      <>
+        <SegmentedControl
+          options={[
+            { value: false, label: t('sale.review.open', { number: openCount }) },
+            { value: true, label: t('sale.review.answered', { number: answered.length }) },
+          ]}
+          value={showsAnswered}
+          onChange={setShowsAnswered}
         />
-      )}
-    </>
-  );
+        {showsAnswered && answered.length === 0 && <Note>{t('sale.review.noAnswers')}</Note>}
+        {!showsAnswered && pending.length === 0 && (
+          <EmptyState
+            icon="check"
+            title={t('sale.review.doneTitle')}
+            message={t('sale.review.doneMessage')}
+          />
+        )}
+      </>
+    );
   return (
     <View style={styles.screen}>
       <CardList

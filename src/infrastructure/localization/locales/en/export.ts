@@ -41,6 +41,7 @@ export default {
     pick: 'Choose export',
     pickAgain: 'Choose other files',
     inspecting: 'Checking the export',
+    inspectingNote: 'Nothing changes on this phone until you have seen the content and confirmed.',
     exportedAt: 'Exported',
     note: 'Nothing is overwritten with older data. If the home is already on this phone, whatever you have added, changed or deleted since the export stays that way.',
     missingVolumes:

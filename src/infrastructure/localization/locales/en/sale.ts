@@ -126,7 +126,7 @@ export default {
   comparison: {
     title: 'Compare sale years',
     introduction:
-      'Repairs count only in the year of the sale and the %{years} years before. Each year below has the same prices and today’s entries.',
+      'Repairs count only in the year of the sale and the %{years} years before. Each year is compared with the one before, at the same prices and entries.',
     chosen: 'Chosen',
     deductions: 'Deductions: %{amount}',
     dropped: { one: '1 entry drops out', other: '%{count} entries drop out' },
@@ -181,6 +181,9 @@ export default {
     },
     doneTitle: 'All answered',
     doneMessage: 'The estimate rests on your answers, and you can change them at any time.',
+    emptyTitle: 'No questions',
+    emptyMessage:
+      'Questions about condition, replacements and refunds appear here when an entry needs them.',
     noAnswers: 'Your answers appear here.',
     noProject: 'No project',
     replaceTitle: 'Replace %{number} earlier answers?',
@@ -215,7 +218,8 @@ export default {
     },
     refund: {
       title: 'Which purchase was refunded?',
-      message: 'A linked refund reduces its purchase, even in another year.',
+      message:
+        'A linked refund reduces its purchase, even in another year. Without a link, it reduces the deduction of its own year.',
       answer: 'Linked to a purchase',
     },
     redone: {
@@ -259,6 +263,6 @@ export default {
       one: '1 attachment could not be included',
       other: '%{count} attachments could not be included',
     },
-    problemsMessage: 'The list of appendices in the PDF says which, and why.',
+    problemsMessage: 'The PDF says why, before its list of appendices.',
   },
 };

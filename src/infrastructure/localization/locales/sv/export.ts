@@ -43,6 +43,7 @@ export default {
     pick: 'Välj export',
     pickAgain: 'Välj andra filer',
     inspecting: 'Kontrollerar exporten',
+    inspectingNote: 'Inget ändras i telefonen förrän du har sett innehållet och bekräftat.',
     exportedAt: 'Exporterad',
     note: 'Inget skrivs över med äldre uppgifter. Finns bostaden redan i telefonen gäller fortfarande det du har lagt till, ändrat eller raderat efter exporten.',
     missingVolumes:

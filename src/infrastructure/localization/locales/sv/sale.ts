@@ -128,7 +128,7 @@ export default {
   comparison: {
     title: 'Jämför försäljningsår',
     introduction:
-      'Reparationer räknas bara för försäljningsåret och de %{years} åren före. Alla år nedan har samma priser och dagens utgifter.',
+      'Reparationer räknas bara för försäljningsåret och de %{years} åren före. Varje år jämförs med året innan, med samma priser och utgifter.',
     chosen: 'Valt',
     deductions: 'Avdrag: %{amount}',
     dropped: { one: '1 utgift faller bort', other: '%{count} utgifter faller bort' },
@@ -186,6 +186,9 @@ export default {
     },
     doneTitle: 'Allt är besvarat',
     doneMessage: 'Uppskattningen bygger på dina svar, och du kan ändra dem när du vill.',
+    emptyTitle: 'Inga frågor',
+    emptyMessage:
+      'Här får du frågor om skick, utbyten och återbetalningar när någon utgift behöver det.',
     noAnswers: 'Dina svar visas här.',
     noProject: 'Utan projekt',
     replaceTitle: 'Vill du ersätta %{number} tidigare svar?',
@@ -220,7 +223,8 @@ export default {
     },
     refund: {
       title: 'Vilket köp gäller återbetalningen?',
-      message: 'En kopplad återbetalning minskar sitt köp, även om det gjordes ett annat år.',
+      message:
+        'En kopplad återbetalning minskar sitt köp, även om det gjordes ett annat år. Utan koppling minskar den avdraget för sitt eget år.',
       answer: 'Kopplad till ett köp',
     },
     redone: {
@@ -264,6 +268,6 @@ export default {
       one: '1 bilaga kunde inte tas med',
       other: '%{count} bilagor kunde inte tas med',
     },
-    problemsMessage: 'Förteckningen över bilagor i PDF:en visar vilka och varför.',
+    problemsMessage: 'Se ”Filer som inte kunde bifogas” i PDF:en.',
   },
 } satisfies typeof en;
