@@ -6,7 +6,7 @@ export type Database = BaseSQLiteDatabase<'sync', unknown>;
 /** Stands for the `homeId` that a prepared query is run with. */
 export const HOME_ID = sql.placeholder('homeId');
 
-const UPSERT_BATCH_SIZE = 500;
+const UPSERT_BATCH_SIZE = 2_000;
 
 /**
  * `column IN (values)` with one bound parameter, so that the statement's text does not depend on

@@ -24,17 +24,21 @@ function updateEntryHistory(
   homeId: string,
   versions: readonly RecordVersion[],
 ): void {
+  const purgedIds = new Set(
+    versions.flatMap(({ record }) =>
+      record.type === 'entry' && record.data.isPurged ? record.id : [],
+    ),
+  );
   const historyRows = versions.flatMap(({ previous }) =>
-    previous?.type === 'entry' ? { ...previous, homeId, entryId: previous.id } : [],
+    previous?.type === 'entry' && !purgedIds.has(previous.id)
+      ? { ...previous, homeId, entryId: previous.id }
+      : [],
   );
   upsertRows(database, entryVersions, historyRows);
-  const purgedIds = versions.flatMap(({ record }) =>
-    record.type === 'entry' && record.data.isPurged ? record.id : [],
-  );
-  if (purgedIds.length === 0) return;
+  if (purgedIds.size === 0) return;
   database
     .delete(entryVersions)
-    .where(and(eq(entryVersions.homeId, homeId), isAnyOf(entryVersions.entryId, purgedIds)))
+    .where(and(eq(entryVersions.homeId, homeId), isAnyOf(entryVersions.entryId, [...purgedIds])))
     .run();
 }
 

@@ -65,33 +65,56 @@ function commitVersions<Input extends { type: RecordType; id: string }>(
   });
 }
 
-/**
- * Validates and writes local changes in one transaction. Each new version beats the one that it
- * was made on, whatever the clocks say. New records of one call share their `updatedAt`.
- */
+function assertHomeExists(ledger: Ledger, homeId: string): void {
+  // Sync can erase a home while a screen awaits something; its write must not vanish with it.
+  if (findEntity(ledger.database, homeId, 'home', HOME_RECORD_ID) === null) {
+    throw new Error(`Home ${homeId} does not exist`);
+  }
+}
+
+/** Validates `change` and returns a version that beats `previous`, whatever the clocks say. */
+export function createVersion(
+  ledger: Ledger,
+  change: RecordChange,
+  now: number,
+  previous?: LedgerRecord,
+): LedgerRecord {
+  const record = {
+    type: change.type,
+    id: recordIdSchema.parse(change.id),
+    updatedAt: Math.max(now, (previous?.updatedAt ?? 0) + 1),
+    changeId: ledger.createId(),
+    deletedAt: change.isDeleted ? (previous?.deletedAt ?? now) : null,
+    schemaVersion: SCHEMA_VERSION,
+    data: recordDataSchemas[change.type].parse(change.data),
+  };
+  return record as LedgerRecord;
+}
+
+/** Validates and writes local changes in one transaction. New records share their `updatedAt`. */
 export function writeRecords(
   ledger: Ledger,
   homeId: string,
   changes: readonly RecordChange[],
 ): void {
-  const hasHome =
-    changes.some((change) => change.type === 'home') ||
-    findEntity(ledger.database, homeId, 'home', HOME_RECORD_ID) !== null;
-  // Sync can erase a home while a screen awaits something; its write must not vanish with it.
-  if (!hasHome) throw new Error(`Home ${homeId} does not exist`);
+  if (!changes.some((change) => change.type === 'home')) assertHomeExists(ledger, homeId);
   const now = ledger.getTime();
-  commitVersions(ledger, homeId, changes, 'local', (change, previous) => {
-    const record = {
-      type: change.type,
-      id: recordIdSchema.parse(change.id),
-      updatedAt: Math.max(now, (previous?.updatedAt ?? 0) + 1),
-      changeId: ledger.createId(),
-      deletedAt: change.isDeleted ? (previous?.deletedAt ?? now) : null,
-      schemaVersion: SCHEMA_VERSION,
-      data: recordDataSchemas[change.type].parse(change.data),
-    };
-    return record as LedgerRecord;
-  });
+  commitVersions(ledger, homeId, changes, 'local', (change, previous) =>
+    createVersion(ledger, change, now, previous),
+  );
+}
+
+/**
+ * Writes new records from `createVersion` in one transaction. A caller with thousands of them
+ * validates them in cancellable steps first, which `writeRecords` cannot.
+ */
+export function writeNewRecords(
+  ledger: Ledger,
+  homeId: string,
+  records: readonly LedgerRecord[],
+): void {
+  assertHomeExists(ledger, homeId);
+  mergeRecords(ledger, homeId, records, 'local');
 }
 
 /**
