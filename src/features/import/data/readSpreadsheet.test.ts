@@ -85,8 +85,8 @@ describe('the same table in every spelling', () => {
   });
 });
 
-test('the guard before text that looks like a formula is removed', async () => {
-  expect(await readRows('Vad;Pris', "'=1+1;100")).toMatchObject([{ description: '=1+1' }]);
+test.each(['=1+1', '0502-Y'])('the apostrophe that guards the text %s is removed', async (text) => {
+  expect(await readRows('Vad;Pris', `'${text};100`)).toMatchObject([{ description: text }]);
 });
 
 test('an HTML table saved as .xls keeps its decimal commas', async () => {

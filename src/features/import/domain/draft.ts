@@ -5,7 +5,7 @@ import { foldText } from '@/lib/text';
 import { ImportError, MAX_ROW_COUNT } from './importError';
 import { type Column, listColumns } from './mapping/columns';
 import { type ImportContext, suggestMapping } from './mapping/suggestMapping';
-import type { ImportRow, RowValues } from './rows/importRow';
+import { hasDay, type ImportRow, type RowValues } from './rows/importRow';
 import { readTable, type TableReading, type TableSettings } from './rows/readTable';
 import { getTableTitle, type Table } from './tables/table';
 
@@ -66,7 +66,7 @@ function rankTable(draftTable: DraftTable): number {
   if (names.some((name) => SECONDARY_TABLE_PATTERN.test(foldText(name)))) return 1;
   const hasText = costs.some(({ values }) => values.company !== '' || values.description !== '');
   const hasDates = costs.some(({ values }) => values.date !== null);
-  const hasDays = hasDates && costs.some(({ values }) => values.datePrecision === 'day');
+  const hasDays = costs.some(({ values }) => hasDay(values));
   const isCostList = hasDates && (hasText || (hasDays && settings.mapping.includes('date')));
   return isCostList ? 3 : 2;
 }

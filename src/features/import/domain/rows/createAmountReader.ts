@@ -28,23 +28,54 @@ interface CellSum {
 
 const NO_ROT_PATTERN = /^(?:nej|no|ingen|inget|none|n\/a|false|falskt|0 ?%|ej rot)$/i;
 
-/** Returns a function that adds up a row's cells in `columns`, each in its column's format. */
-function createSumReader(table: Table, columns: readonly Column[]): (row: SheetRow) => CellSum {
-  const formats = columns.map(({ index, header }) => ({
+/** What people write to say that a row had ROT: 1 for yes, or the percentage. */
+const ROT_MARKS = [1, 30, 50].map((number) => number * ORE_PER_KRONA);
+const MIN_ROT_SHARE = 0.05;
+
+function isPossibleRot(rotAmount: number, cost: number): boolean {
+  const isMark = ROT_MARKS.includes(rotAmount) && rotAmount < MIN_ROT_SHARE * cost;
+  return rotAmount <= cost && !isMark;
+}
+
+/** Returns a function that reads a row's quantity, or null where it has none or it is unclear. */
+function createQuantityReader(columns: readonly Column[]): (row: SheetRow) => number | null {
+  const quantityColumns = filterByRole(columns, ['quantity']);
+  return (row) => {
+    const text = joinCells(row, quantityColumns, ' + ');
+    const [, number] =
+      /^(\d{1,6}(?:[.,]\d\d?)?)(?: ?(?:st|kvm|m[2²]?|lpm|h|tim))?$/i.exec(text) ?? [];
+    return number ? Number(number.replace(',', '.')) : null;
+  };
+}
+
+/**
+ * Returns a function that adds up a row's cells in `summedColumns`, each in its column's format.
+ * A unit price counts as many times as the row's quantity.
+ */
+function createSumReader(
+  table: Table,
+  columns: readonly Column[],
+  summedColumns: readonly Column[],
+): (row: SheetRow) => CellSum {
+  const readQuantity = createQuantityReader(columns);
+  const formats = summedColumns.map(({ index, header, role }) => ({
     index,
     numberFormat: detectNumberFormat(table.rows.map((row) => row.cells[index] ?? '')),
     unitExponent: /\b(?:tkr|ksek|tsek|tusen)/i.test(header) ? 3 : 0,
     isForeign: FOREIGN_CURRENCY_PATTERN.test(header),
+    isUnitPrice: role === 'unitPrice',
   }));
   return (row) => {
     const sum: CellSum = { amount: null, reason: null };
-    for (const { index, numberFormat, unitExponent, isForeign } of formats) {
+    for (const { index, numberFormat, unitExponent, isForeign, isUnitPrice } of formats) {
       const cell = row.cells[index];
       if (!cell) continue;
       const parsed = parseAmount(cell, numberFormat, unitExponent);
       if (!parsed) return { amount: null, reason: 'unreadable' };
-      sum.amount = (sum.amount ?? 0) + parsed.amount;
+      const quantity = isUnitPrice ? readQuantity(row) : 1;
+      sum.amount = (sum.amount ?? 0) + Math.round(parsed.amount * (quantity ?? 1));
       sum.reason ??= isForeign ? 'foreignCurrency' : parsed.doubt;
+      if (quantity === null) sum.reason ??= 'unitPrice';
     }
     return sum;
   };
@@ -59,7 +90,7 @@ function createCostCheck(
   const hasRole = (...roles: Column['role'][]): boolean =>
     filterByRole(costColumns, roles).length > 0;
   const excludesVat = hasRole('exclVat') && !hasRole('vat');
-  const quantityColumns = hasRole('unitPrice', 'price') ? filterByRole(columns, ['quantity']) : [];
+  const quantityColumns = hasRole('price') ? filterByRole(columns, ['quantity']) : [];
   const currencyColumns = filterByRole(columns, ['currency']);
   const fieldCount = table.isCommaSeparated ? table.headers?.length : undefined;
   return (row) => {
@@ -79,10 +110,10 @@ export function createAmountReader(
   const listMapped = (field: ImportField): Column[] => filterByField(columns, mapping, field);
   const [grossColumns, netColumns] = [listMapped('amount'), listMapped('amountAfterRot')];
   const [rotColumns, refundColumns] = [listMapped('rotAmount'), listMapped('refund')];
-  const readGross = createSumReader(table, grossColumns);
-  const readNet = createSumReader(table, netColumns);
-  const readRot = createSumReader(table, rotColumns);
-  const readRefund = createSumReader(table, refundColumns);
+  const readGross = createSumReader(table, columns, grossColumns);
+  const readNet = createSumReader(table, columns, netColumns);
+  const readRot = createSumReader(table, columns, rotColumns);
+  const readRefund = createSumReader(table, columns, refundColumns);
   const checkCost = createCostCheck(table, columns, grossColumns);
 
   return (row) => {
@@ -99,7 +130,8 @@ export function createAmountReader(
       if (rot.amount === null && difference >= 0) [rotAmount, rotReason] = [difference, net.reason];
       else if (Math.abs(difference - rotAmount) > ORE_PER_KRONA) rotReason = 'inconsistentRot';
     }
-    if (cost !== null && rotAmount > Math.abs(cost)) [rotAmount, rotReason] = [0, 'unreadable'];
+    if (cost !== null && !isPossibleRot(rotAmount, Math.abs(cost)))
+      [rotAmount, rotReason] = [0, 'unreadable'];
 
     let costReason = (usesNet ? net.reason : gross.reason) ?? refund.reason;
     if (cost !== null) costReason ??= checkCost(row);

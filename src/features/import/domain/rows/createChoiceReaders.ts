@@ -1,4 +1,6 @@
-import type { DeductionClass, Owner } from '@/ledger/records';
+import type { DeductionClass, Owner, Payment } from '@/ledger/records';
+import { groupBy } from '@/lib/groupBy';
+import { sumAmounts } from '@/lib/money';
 
 import { joinCells } from './importRow';
 import { cacheByText } from '../cacheByText';
@@ -6,7 +8,7 @@ import { type Column, filterByField, type Mapping } from '../mapping/columns';
 import type { SheetRow } from '../tables/sheet';
 import { parseAmount } from '../values/parseAmount';
 import { parseClassHeader, parseDeductionClass } from '../values/parseDeductionClass';
-import { findOwner, parsePayer, type Payer } from '../values/parsePayer';
+import { findHeaderOwner, parsePayer, type Payer } from '../values/parsePayer';
 
 /** `value` is null when `text` names no choice. */
 type ChoiceReader<Value> = (row: SheetRow) => { value: Value | null; text: string };
@@ -38,18 +40,21 @@ export function createPayerReader(
 ): ChoiceReader<Payer> {
   // A sole owner paid everything, whatever name the file uses.
   const payerColumns = owners.length > 1 ? filterByField(columns, mapping, 'payer') : [];
-  const ownerColumns = filterByField(columns, mapping, 'amount').flatMap(({ index, header }) => {
-    const owner = findOwner(header, owners);
-    return owner ? { index, ownerId: owner.id } : [];
-  });
+  const amountField = mapping.includes('amount') ? 'amount' : 'amountAfterRot';
+  const columnsByOwner = groupBy(filterByField(columns, mapping, amountField), ({ header }) =>
+    findHeaderOwner(header, owners),
+  );
   const parseText = cacheByText((text) => parsePayer(text, owners));
   return (row) => {
     const text = joinCells(row, payerColumns, ' + ');
     if (text !== '') return { value: parseText(text), text };
-    const payments = ownerColumns.flatMap(({ index, ownerId }) => {
-      const amount = parseAmount(row.cells[index] ?? '')?.amount;
-      return amount ? { ownerId, amount } : [];
-    });
+    const payments: Payment[] = [];
+    for (const [owner, ownerColumns] of columnsByOwner) {
+      if (!owner) continue;
+      const cells = ownerColumns.map(({ index }) => row.cells[index] ?? '');
+      const amount = sumAmounts(cells.map((cell) => parseAmount(cell)?.amount ?? 0));
+      if (amount !== 0) payments.push({ ownerId: owner.id, amount });
+    }
     return { value: payments.length > 0 ? payments : null, text };
   };
 }

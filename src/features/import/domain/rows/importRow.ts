@@ -39,13 +39,17 @@ export interface Doubt {
 }
 
 /** Why a row is not an entry. The user can still tick it. */
-export type Omission = 'title' | 'header' | 'total' | 'note';
+export type Omission = 'title' | 'header' | 'total' | 'note' | 'planned';
 
 export interface ImportRow {
   source: SheetRow;
   values: RowValues;
   doubts: Doubt[];
   omission: Omission | null;
+}
+
+export function hasDay({ date, datePrecision }: RowValues): boolean {
+  return date !== null && datePrecision === 'day';
 }
 
 /** Joins the filled cells of `row` in `columns`. */

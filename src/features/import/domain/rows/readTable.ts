@@ -15,6 +15,7 @@ import type { ImportContext } from '../mapping/suggestMapping';
 import type { SheetRow } from '../tables/sheet';
 import type { Table } from '../tables/table';
 import type { DateOrder } from '../values/parseDate';
+
 /** What the user can change about a table. Null leaves the choice to the values. */
 export interface TableSettings {
   mapping: Mapping;

@@ -26,8 +26,10 @@ const ROLE_PATTERNS = {
   exclVat: /\b(?:exkl\w*|ex|excl\w*|utan|fore|before) (?:\d+ )?(?:moms|vat|tax)|^(?:netto|net)\b/,
   inclVat: /\b(?:inkl?\w*|inc\w*|med) (?:\d+ )?(?:moms|vat|tax)|^(?:brutto|gross)/,
   vat: /moms|\b(?:vat|tax)\b/,
-  unitPrice: /^a ?pris|styck ?pris|enhetspris|timpris|unit (?:price|cost)|\b(?:per|st|each|kvm)$/,
-  quantity: /^(?:antal|mangd|qty|quantity|timmar|hours)\b/,
+  quantity: /^(?:antal|mangd|qty|quantity|timmar|hours)\b|^(?:st|kvm|m2|lpm|tim)$/,
+  unitPrice:
+    /^a ?pris|styck ?pris|enhetspris|timpris|unit (?:price|cost)|hourly rate|(?:pris|kr|sek|kostnad|price|cost) (?:per )?(?:st|styck|enhet|kvm|m2?|h|tim\w*|each|unit|hour)$/,
+  discount: /^(?:rabatt|discount)$/,
   share: /andel|procent|\bshare\b|percent|\bkurs\b|\brate\b/,
   refund:
     /^(?:insattning\w*|insatt|inbetal\w+|in|in pa konto\w*|kredit|credit|deposits?|(?:paid|money) in|inflow|inkomst\w*|income|aterbetal\w+|retur\w*|refunds?)(?: amount| belopp)?$/,
@@ -35,7 +37,8 @@ const ROLE_PATTERNS = {
     /kategori|category|^(?:typ|type|slag)$|^(?:typ av|type of) |(?:kostnads|utgifts|transaktions)(?:typ|slag)/,
   deductionClass: /avdrags(?:typ|gill|slag)|klass|\bclass|deductible|deduction type|forbattring/,
   total: /total|summa|\bsum\b/,
-  part: /^(?:varav )?(?:material|arbets?|arbete|frakt|rese|resor|ovrigt|labou?r|shipping|delivery)(?:s| ?kostnad\w*| costs?)?$|^(?:kostnad|cost) (?:material|arbete|labou?r)/,
+  shipping: /^(?:frakt|leverans|shipping|delivery)(?: ?kostnad| costs?)?$/,
+  part: /^(?:varav )?(?:material|arbets?|arbete|rese|resor|ovrigt|labou?r)(?:s| ?kostnad\w*| costs?)?$|^varav frakt|^(?:kostnad|cost) (?:for )?(?:material|arbete|hantverkare|labou?r)|^(?:(?:del|slut)betalning|handpenning|forskott)(?: \d)?$/,
   amount:
     /belopp|kostnad|kostade|amount|\bcosts?\b|^(?:utgift(?:er)?|utlagg|utfall|uttag|ut|debet|debit|withdraw\w+|(?:paid|money) out|outflow|spent|expenses?|actual|kr|sek|kronor|tkr|varde|value)$/,
   price: /pris\b|\bprice\b/,

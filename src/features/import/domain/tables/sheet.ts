@@ -21,7 +21,7 @@ const INVISIBLE_PATTERN = /[\0\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]
 /** A dash stands for no value, and accounting formats print zero as `- kr`. */
 const PLACEHOLDER_PATTERN = /^(?:kr ?)?[-–—−_]+(?: ?kr)?$/i;
 
-/** Normalizes white space and accents, and removes the guards that keep text from being a formula. */
+/** Normalizes white space and accents, and removes the guards that keep text from being a formula or number. */
 export function cleanCell(text: string): string {
   const cell = UNTIDY_PATTERN.test(text)
     ? text
@@ -29,7 +29,7 @@ export function cleanCell(text: string): string {
         .replace(INVISIBLE_PATTERN, '')
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim()
-        .replace(/^'(?= ?[=+\-@]) ?|^="(.*)"$/, '$1')
+        .replace(/^'(?= ?[=+\-@\d]) ?|^="(.*)"$/, '$1')
     : text;
   return PLACEHOLDER_PATTERN.test(cell) ? '' : cell;
 }

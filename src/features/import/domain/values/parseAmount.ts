@@ -23,6 +23,8 @@ interface AmountText {
 }
 
 const MAX_TEXT_LENGTH = 80;
+/** Most cells are like this, and need no normalization. */
+const PLAIN_NUMBER_PATTERN = /^\d(?:[\d., ]*\d)?$/;
 const AMOUNT_PATTERN = /^(\D*)(\d(?:[\d.,:' ]*\d)?)(?:e([+-]?\d{1,2}))?(\D*)$/;
 const DIGITS_PATTERN = /^(\d+|\d{1,3}([ '.,])\d{3}(?:\2\d{3})*)(?:([.,]|:(?=\d\d$))(\d+))?$/;
 /** `12.500` is twelve and a half in one convention and twelve thousand five hundred in the other. */
@@ -33,6 +35,7 @@ export const FOREIGN_CURRENCY_PATTERN = /[€$£¥]|\b(?:eur|euro|usd|gbp|nok|dk
 
 function splitAmountText(text: string): AmountText | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
+  if (PLAIN_NUMBER_PATTERN.test(text)) return { prefix: '', digits: text, exponent: 0, suffix: '' };
   const normalizedText = text
     .normalize('NFKC')
     .toLowerCase()

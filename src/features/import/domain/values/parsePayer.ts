@@ -11,7 +11,7 @@ const SHARED_PATTERN =
   /^(?:bada|alla|vi|gemensam\w*|delat|delad|lika|both|all|we|joint|shared|split|50 ?\/ ?50)\b/;
 
 /** Finds the one owner whose full name, first name or initial is `name`. */
-export function findOwner(name: string, owners: readonly Owner[]): Owner | null {
+function findOwner(name: string, owners: readonly Owner[]): Owner | null {
   const key = foldText(name);
   const keyFirstName = key.split(' ')[0];
   const matchers = [
@@ -24,6 +24,12 @@ export function findOwner(name: string, owners: readonly Owner[]): Owner | null 
     if (owner) return others.length === 0 ? owner : null;
   }
   return null;
+}
+
+/** Finds the owner in a header such as `Anna` or `Betalt Anna`. */
+export function findHeaderOwner(header: string, owners: readonly Owner[]): Owner | null {
+  const [, lastWord = ''] = / \(?(\p{L}{2,})\)?$/u.exec(header) ?? [];
+  return findOwner(header, owners) ?? (lastWord === '' ? null : findOwner(lastWord, owners));
 }
 
 function parsePayment(text: string, owners: readonly Owner[]): Payment | null {

@@ -105,8 +105,14 @@ export default {
   row: 'Row %{number}',
   include: 'Import row %{number}',
   check: 'Check %{fields}',
-  similarTo: 'Similar to saved: %{entry}',
-  omission: { title: 'Title', header: 'Header', total: 'Total', note: 'Heading or note' },
+  similarTo: 'Similar to a saved entry: %{entry}',
+  omission: {
+    title: 'Title',
+    header: 'Header',
+    total: 'Total',
+    note: 'Heading or note',
+    planned: 'Planned, not paid',
+  },
   doubt: {
     unreadable: 'Could not be read. The text is kept with the entry.',
     interpreted: 'Read as %{value}',
@@ -127,6 +133,7 @@ export default {
   confirm: { one: 'Import 1 entry', other: 'Import %{count} entries' },
   nothingNew: 'Nothing new to import',
   undoWindow: '24 hours to undo',
+  saving: 'Saving the entries',
   saveFailed: 'Nothing was imported, and your choices are still here.',
   result: {
     title: 'Import finished',

@@ -36,7 +36,7 @@ export default {
     unreadableNumbers:
       'Numbers-dokumentet har innehåll som Stomme inte kan läsa. Välj Exportera i Numbers, sedan CSV eller Excel, och importera den filen.',
     unbalancedQuote:
-      'Ett citattecken på rad %{row} avslutas aldrig, så raderna efter det går inte att skilja åt. Ta bort det eller spara om filen som CSV.',
+      'Ett citattecken på rad %{row} avslutas aldrig, så raderna efter går inte att skilja åt. Ta bort det eller spara om filen som CSV.',
     link: 'Det här är bara en länk till Google Kalkylark. Ladda ned arket som Excel eller CSV och importera den filen.',
     unsupported:
       'Det här är inte ett kalkylblad, en PDF eller en bild. Exportera tabellen som Excel eller CSV och försök igen.',
@@ -107,12 +107,13 @@ export default {
   row: 'Rad %{number}',
   include: 'Importera rad %{number}',
   check: 'Kontrollera %{fields}',
-  similarTo: 'Liknar sparad: %{entry}',
+  similarTo: 'Liknar en sparad utgift: %{entry}',
   omission: {
     title: 'Titel',
     header: 'Rubrikrad',
     total: 'Summarad',
     note: 'Rubrik eller anteckning',
+    planned: 'Planerad, inte betald',
   },
   doubt: {
     unreadable: 'Gick inte att tolka. Texten sparas med utgiften.',
@@ -135,6 +136,7 @@ export default {
   confirm: { one: 'Importera 1 utgift', other: 'Importera %{count} utgifter' },
   nothingNew: 'Inget nytt att importera',
   undoWindow: 'kan ångras i 24 timmar',
+  saving: 'Sparar utgifterna',
   saveFailed: 'Inget importerades, och dina val finns kvar.',
   result: {
     title: 'Importen är klar',
@@ -148,7 +150,7 @@ export default {
   },
   undo: {
     action: 'Ångra importen',
-    until: 'Kan ångras till %{time}.',
+    until: 'Kan ångras fram till %{time}.',
     expired: 'En import kan ångras i 24 timmar. Du kan fortfarande radera utgifterna i listan.',
     confirmTitle: 'Vill du ångra importen?',
     confirmMessage:
