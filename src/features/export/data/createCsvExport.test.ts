@@ -1,5 +1,6 @@
 import { commitImport } from '@/features/import/data/commitImport';
 import type { Entry } from '@/ledger/records';
+import { BACKGROUND_TASK } from '@/lib/task';
 import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { listRows, readDraft } from '@test/import/readDraft';
 import { addFullHome } from '@test/restore/addFullHome';
@@ -126,7 +127,8 @@ describe('importing the file', () => {
     const companyId = addCompany(device.ledger, homeId, 'Bauhaus');
     for (const entry of entries) addEntry(device.ledger, homeId, { companyId, ...entry });
 
-    const result = commitImport(device.ledger, homeId, await exportAndRead(homeId));
+    const draft = await exportAndRead(homeId);
+    const result = await commitImport(device.ledger, homeId, draft, BACKGROUND_TASK);
 
     expect(result).toMatchObject({ addedCount: 0, skippedCount: entries.length });
   });

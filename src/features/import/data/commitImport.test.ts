@@ -1,51 +1,17 @@
 import fc from 'fast-check';
 
-import { patchRecords } from '@/ledger/editRecords';
-import { listEntities, listRecords } from '@/ledger/readRecords';
-import type { Entry, Home } from '@/ledger/records';
-import { mergeRecords } from '@/ledger/writeRecords';
-import { createStorageServices, createTestClock, createTestLedger } from '@test/createTestLedger';
-import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
+import { eraseHomeRows } from '@/ledger/homeState';
+import { TaskCancelledError, type TaskControl } from '@/lib/task';
+import { addCompany, addEntry, ANNA, ERIK } from '@test/factories';
 import { readDraft } from '@test/import/readDraft';
+import { IKEA, JULA, setUpImport } from '@test/import/setUpImport';
 
-import { commitImport } from './commitImport';
-import { listImports } from './listImports';
-import { UndoExpiredError, undoImport } from './undoImport';
-import { editRow, type ImportDraft } from '../domain/draft';
-
-const HOUR = 3_600_000;
-const HEADER = 'Datum;Företag;Belopp;Beskrivning;Rum';
-const JULA = '2024-03-05;Jula;100;Skruv;Hall';
-const IKEA = '2024-04-05;IKEA;200;Luckor;Kök';
-
-async function setUp(home: Partial<Home> = {}) {
-  const clock = createTestClock();
-  const ledger = await createTestLedger(clock);
-  const homeId = addHome(ledger, home);
-  const read = (...lines: string[]) => readDraft([HEADER, ...lines].join('\n'), home.owners);
-  const commit = (draft: ImportDraft) => commitImport(ledger, homeId, draft);
-  const listEntries = () => listEntities(ledger.database, homeId, 'entry');
-  const findEntry = (description: string) =>
-    listEntries().find((entry) => entry.description === description)!;
-  return {
-    clock,
-    ledger,
-    homeId,
-    read,
-    commit,
-    listEntries,
-    findEntry,
-    importLines: async (...lines: string[]) => commit(await read(...lines)),
-    editEntry: (description: string, patch: Partial<Entry>) =>
-      patchRecords(ledger, homeId, 'entry', [findEntry(description).id], () => patch),
-    listNames: (type: 'company' | 'room') =>
-      listEntities(ledger.database, homeId, type).map(({ name }) => name),
-  };
-}
+import { STEP_ROW_COUNT } from './commitImport';
+import { editRow } from '../domain/draft';
 
 describe('commitImport', () => {
   test('an unreadable cell leaves the field empty and keeps its text', async () => {
-    const { importLines, listEntries } = await setUp();
+    const { importLines, listEntries } = await setUpImport();
 
     await importLines('2024-02-30;Jula;100');
 
@@ -55,22 +21,22 @@ describe('commitImport', () => {
   });
 
   test('an unticked row is not saved', async () => {
-    const { read, commit, listEntries } = await setUp();
+    const { read, commit, listEntries } = await setUpImport();
     const draft = editRow(
       await read(JULA, IKEA),
       { tableIndex: 0, rowIndex: 0 },
       { isSelected: false },
     );
 
-    commit(draft);
+    await commit(draft);
 
     expect(listEntries()).toMatchObject([{ description: 'Luckor' }]);
   });
 
   test('the chosen payer pays the rows that name none', async () => {
-    const { read, commit, listEntries } = await setUp({ owners: [ANNA, ERIK] });
+    const { read, commit, listEntries } = await setUpImport({ owners: [ANNA, ERIK] });
 
-    commit({ ...(await read(JULA)), defaultPayer: { ownerId: ERIK.id } });
+    await commit({ ...(await read(JULA)), defaultPayer: { ownerId: ERIK.id } });
 
     expect(listEntries()[0]?.payments).toEqual([{ ownerId: ERIK.id, amount: 10_000 }]);
   });
@@ -109,16 +75,16 @@ describe('commitImport', () => {
         fc.array(header, { minLength: 3, maxLength: 3 }),
         rows,
         async (headers, cells) => {
-          const { commit } = await setUp({ owners: [ANNA, ERIK] });
+          const { commit } = await setUpImport({ owners: [ANNA, ERIK] });
           const lines = [['Datum', 'Belopp', ...headers], ['2024-03-05', '1'], ...cells];
           const draft = await readDraft(lines.map((line) => line.join(';')).join('\n'), [
             ANNA,
             ERIK,
           ]);
 
-          const { addedCount } = commit(draft);
+          const { addedCount } = await commit(draft);
 
-          expect(commit(draft)).toMatchObject({ addedCount: 0, skippedCount: addedCount });
+          expect(await commit(draft)).toMatchObject({ addedCount: 0, skippedCount: addedCount });
         },
       ),
       { numRuns: 30 },
@@ -126,35 +92,79 @@ describe('commitImport', () => {
   });
 
   test('a failure on the last row saves nothing', async () => {
-    const { read, commit, listEntries, listNames } = await setUp();
+    const { read, commit, listEntries, listNames } = await setUpImport();
     const draft = editRow(
       await read(JULA, IKEA),
       { tableIndex: 0, rowIndex: 1 },
       { values: { amount: 0.5 } },
     );
 
-    expect(() => commit(draft)).toThrow();
+    await expect(commit(draft)).rejects.toThrow();
 
     expect([...listEntries(), ...listNames('company')]).toEqual([]);
   });
 });
 
+describe('while the rows are being prepared', () => {
+  const LINES = [JULA, ...Array<string>(STEP_ROW_COUNT).fill(IKEA)];
+
+  /** Calls `action` once, after the first rows have been prepared. */
+  function createInterruptedTask(action: (controller: AbortController) => void): TaskControl {
+    const controller = new AbortController();
+    let hasRun = false;
+    function reportProgress(fraction: number): void {
+      if (fraction === 0 || hasRun) return;
+      hasRun = true;
+      action(controller);
+    }
+    return { signal: controller.signal, reportProgress };
+  }
+
+  test('cancelling saves nothing', async () => {
+    const { read, commit, listEntries, listNames } = await setUpImport();
+    const task = createInterruptedTask((controller) => controller.abort());
+
+    await expect(commit(await read(...LINES), task)).rejects.toThrow(TaskCancelledError);
+
+    expect([...listEntries(), ...listNames('company')]).toEqual([]);
+  });
+
+  test('an equal entry that arrives is not added again', async () => {
+    const { ledger, homeId, read, commit } = await setUpImport();
+    const task = createInterruptedTask(() => {
+      const companyId = addCompany(ledger, homeId, 'Jula');
+      addEntry(ledger, homeId, { date: '2024-03-05', amount: 10_000, companyId });
+    });
+
+    const result = await commit(await read(...LINES), task);
+
+    expect(result).toMatchObject({ addedCount: STEP_ROW_COUNT, skippedCount: 1 });
+  });
+
+  test('erasing the home fails the import', async () => {
+    const { ledger, homeId, read, commit } = await setUpImport();
+    const task = createInterruptedTask(() => eraseHomeRows(ledger, homeId));
+
+    await expect(commit(await read(...LINES), task)).rejects.toThrow('does not exist');
+  });
+});
+
 describe('duplicates', () => {
   test('two identical purchases in one file are both added', async () => {
-    const { importLines } = await setUp();
+    const { importLines } = await setUpImport();
 
     expect(await importLines(JULA, JULA)).toMatchObject({ addedCount: 2, flaggedCount: 0 });
   });
 
   test('each saved entry skips one row', async () => {
-    const { importLines } = await setUp();
+    const { importLines } = await setUpImport();
     await importLines(JULA, JULA);
 
     expect(await importLines(JULA, JULA, JULA)).toMatchObject({ addedCount: 1, skippedCount: 2 });
   });
 
   test('a company matches whatever its case and legal form', async () => {
-    const { ledger, homeId, importLines } = await setUp();
+    const { ledger, homeId, importLines } = await setUpImport();
     addEntry(ledger, homeId, {
       date: '2024-03-05',
       amount: 10_000,
@@ -165,7 +175,7 @@ describe('duplicates', () => {
   });
 
   test('a row with missing fields is skipped after the user has completed its entry', async () => {
-    const { importLines, editEntry } = await setUp();
+    const { importLines, editEntry } = await setUpImport();
     await importLines('i fjol;;500;Färg');
     editEntry('Färg', { date: '2023-06-01', description: 'Väggfärg' });
 
@@ -173,8 +183,8 @@ describe('duplicates', () => {
   });
 
   test('a row that was corrected in the preview is skipped the next time', async () => {
-    const { read, commit, importLines } = await setUp();
-    commit(
+    const { read, commit, importLines } = await setUpImport();
+    await commit(
       editRow(await read(JULA), { tableIndex: 0, rowIndex: 0 }, { values: { amount: 15_000 } }),
     );
 
@@ -182,7 +192,7 @@ describe('duplicates', () => {
   });
 
   test('undated rows with the same amount and other descriptions are different purchases', async () => {
-    const { importLines } = await setUp();
+    const { importLines } = await setUpImport();
     await importLines(';Jula;500;Färg');
 
     expect(await importLines(';Jula;500;Tapet')).toMatchObject({ addedCount: 1 });
@@ -193,72 +203,9 @@ describe('duplicates', () => {
     ['the same amount 4 days later', '2024-03-09;Banken;12500', 0],
     ['the amount after ROT 60 days later', '2024-05-04;Banken;9500', 1],
   ])('a row with %s gives %i flags', async (_, line, flaggedCount) => {
-    const { ledger, homeId, importLines } = await setUp();
+    const { ledger, homeId, importLines } = await setUpImport();
     addEntry(ledger, homeId, { date: '2024-03-05', amount: 1_250_000, rotAmount: 300_000 });
 
     expect(await importLines(line)).toMatchObject({ addedCount: 1, flaggedCount });
-  });
-});
-
-describe('undoImport', () => {
-  test('removes the entries and what only they created', async () => {
-    const { ledger, homeId, importLines, listEntries, listNames } = await setUp();
-    addCompany(ledger, homeId, 'Jula');
-    const { batchId } = await importLines(JULA, IKEA);
-
-    undoImport(ledger, homeId, batchId!);
-
-    expect([listEntries(), listNames('company'), listNames('room')]).toEqual([[], ['Jula'], []]);
-  });
-
-  test('keeps an edited entry with its company and room', async () => {
-    const { ledger, homeId, importLines, editEntry, listNames } = await setUp();
-    const { batchId } = await importLines(JULA, IKEA);
-    editEntry('Luckor', { deductionClass: 'improvement' });
-
-    undoImport(ledger, homeId, batchId!);
-
-    expect(listImports(ledger.database, homeId)).toMatchObject([{ entryCount: 1 }]);
-    expect([listNames('company'), listNames('room')]).toEqual([['IKEA'], ['Kök']]);
-  });
-
-  test('loses to an earlier edit from another device that arrives afterwards', async () => {
-    const { clock, ledger, homeId, importLines, listEntries } = await setUp();
-    const { batchId } = await importLines(JULA);
-    const [imported] = listRecords(ledger.database, homeId, 'entry');
-    const edited = { ...imported!, updatedAt: imported!.updatedAt + HOUR, changeId: 'edit' };
-    clock.advance(2 * HOUR);
-
-    undoImport(ledger, homeId, batchId!);
-    mergeRecords(ledger, homeId, [edited], 'server');
-
-    expect(listEntries()).toMatchObject([{ description: 'Skruv' }]);
-  });
-
-  test('keeps an entry that has gained an attachment', async () => {
-    const { ledger, homeId, importLines, findEntry, listEntries } = await setUp();
-    const { batchId } = await importLines(JULA, IKEA);
-    await addAttachment(ledger, createStorageServices(), homeId, Uint8Array.of(1), {
-      entryId: findEntry('Skruv').id,
-    });
-
-    undoImport(ledger, homeId, batchId!);
-
-    expect(listEntries()).toMatchObject([{ description: 'Skruv' }]);
-  });
-
-  test('lets the file be imported again', async () => {
-    const { ledger, homeId, importLines } = await setUp();
-    undoImport(ledger, homeId, (await importLines(JULA)).batchId!);
-
-    expect(await importLines(JULA)).toMatchObject({ addedCount: 1 });
-  });
-
-  test('is refused after 24 hours', async () => {
-    const { clock, ledger, homeId, importLines } = await setUp();
-    const { batchId } = await importLines(JULA);
-    clock.advance(24 * HOUR + 1);
-
-    expect(() => undoImport(ledger, homeId, batchId!)).toThrow(UndoExpiredError);
   });
 });

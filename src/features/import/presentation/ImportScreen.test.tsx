@@ -164,6 +164,18 @@ test('a full disk is reported, and the import can be repeated from the preview',
   expect(await waitForEntries()).toHaveLength(100);
 });
 
+test('a long save can be cancelled, and the preview stays', async () => {
+  const { device, homeId, pickFile } = await setUp();
+  const rows = Array.from({ length: 600 }, (_, index) => ['2024-03-05', 'Jula', `${100 + index}`]);
+  await pickFile(createCsv(HEADERS, ...rows));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Import 600 entries' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+  expect(await screen.findByRole('button', { name: 'Import 600 entries' })).toBeOnTheScreen();
+  expect(listEntities(device.ledger.database, homeId, 'entry')).toEqual([]);
+});
+
 test('closing the preview after a change asks first', async () => {
   const { pickFile } = await setUp();
   await pickFile(createCsv(HEADERS, JULA, IKEA));

@@ -3,29 +3,26 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Footer, FooterCaption } from '@/components/Footer';
 import { useSheet } from '@/components/hooks/useSheet';
+import type { Task } from '@/components/hooks/useTask';
 import { OptionSheet } from '@/components/OptionSheet';
+import { TaskProgress } from '@/components/TaskProgress';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
 import { listPayerOptions } from './describeRows';
+import { STEP_ROW_COUNT } from '../../data/commitImport';
 import type { ImportDraft } from '../../domain/draft';
 import type { ImportPlan } from '../../domain/planImport';
 
 interface PreviewFooterProps {
   draft: ImportDraft;
   plan: ImportPlan;
-  isBusy: boolean;
-  onConfirm: (draft: ImportDraft) => void;
+  commit: Task<[ImportDraft]>;
 }
 
-/** The import button. It first asks who paid, if that is needed and still unanswered. */
-export function PreviewFooter({
-  draft,
-  plan,
-  isBusy,
-  onConfirm,
-}: PreviewFooterProps): ReactElement {
+/** The import button, or the save's progress. It first asks who paid, if that is needed and still unanswered. */
+export function PreviewFooter({ draft, plan, commit }: PreviewFooterProps): ReactElement {
   const { isReadOnly } = useCurrentHome();
   const payerSheet = useSheet();
   const { skippedCount, flaggedCount } = plan;
@@ -45,17 +42,29 @@ export function PreviewFooter({
 
   function confirmWithPayer(value: string): void {
     const defaultPayer = payerOptions.find((option) => option.value === value)?.payer ?? null;
-    onConfirm({ ...draft, defaultPayer });
+    commit.run({ ...draft, defaultPayer });
   }
 
+  // A save of one step is over before a progress bar could be read.
+  if (commit.isBusy && count > STEP_ROW_COUNT) {
+    return (
+      <Footer>
+        <TaskProgress
+          title={t('import.saving')}
+          fraction={commit.fraction}
+          onCancel={commit.cancel}
+        />
+      </Footer>
+    );
+  }
   return (
     <Footer>
       {caption !== '' && <FooterCaption>{caption}</FooterCaption>}
       <Button
         label={count === 0 ? t('import.nothingNew') : t('import.confirm', { count })}
-        isBusy={isBusy}
+        isBusy={commit.isBusy}
         isDisabled={count === 0 || isReadOnly}
-        onPress={needsPayer ? payerSheet.open : () => onConfirm(draft)}
+        onPress={needsPayer ? payerSheet.open : () => commit.run(draft)}
       />
       <OptionSheet
         controller={payerSheet}

@@ -11,8 +11,7 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { useWorkMarker } from '@/features/interruptions/presentation/useWorkMarker';
 import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
-import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
-import { advanceTask } from '@/lib/task';
+import { useLedger } from '@/ledger/useLedger';
 
 import { formatRowPosition } from './describeRows';
 import { PreviewFooter } from './PreviewFooter';
@@ -37,7 +36,8 @@ export function PreviewStep({ initialDraft, onImported }: PreviewStepProps): Rea
   const [draft, setDraft] = useState(initialDraft);
   const [expandedSections, setExpandedSections] = useState<PreviewSection[]>([]);
   const [opened, setOpened] = useState<{ row: PlannedRow; openCount: number } | null>(null);
-  const savedEntries = useLedgerQuery(listSavedEntries, home.id);
+  // Read once: the save compares again, and its own write must not make the rows look saved.
+  const [savedEntries] = useState(() => listSavedEntries(ledger.database, home.id));
   const plan = planImport(draft, savedEntries);
   const items = listPreviewItems(plan, expandedSections);
   useDiscardGuard(draft !== initialDraft);
@@ -45,9 +45,7 @@ export function PreviewStep({ initialDraft, onImported }: PreviewStepProps): Rea
 
   const commit = useTask(
     async (task, confirmedDraft: ImportDraft) => {
-      // The write is one synchronous transaction, so the busy state must be drawn first.
-      await advanceTask(task, 0);
-      onImported(commitImport(ledger, home.id, confirmedDraft));
+      onImported(await commitImport(ledger, home.id, confirmedDraft, task));
       void notificationAsync();
     },
     (error) => `${t('import.saveFailed')} ${describeError(error)}`,
@@ -60,26 +58,28 @@ export function PreviewStep({ initialDraft, onImported }: PreviewStepProps): Rea
 
   return (
     <View style={styles.screen}>
-      <FlashList
-        data={items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={<PreviewHeader draft={draft} plan={plan} onChange={setDraft} />}
-        renderItem={({ item }) => (
-          <PreviewListItem
-            item={item}
-            draft={draft}
-            onOpen={openRow}
-            onToggle={(row) =>
-              setDraft(editRow(draft, row, { isSelected: row.outcome !== 'added' }))
-            }
-            onExpand={(section) => setExpandedSections([...expandedSections, section])}
-          />
-        )}
-      />
-      <PreviewFooter draft={draft} plan={plan} isBusy={commit.isBusy} onConfirm={commit.run} />
+      <View style={[styles.screen, commit.isBusy && styles.locked]} aria-hidden={commit.isBusy}>
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={<PreviewHeader draft={draft} plan={plan} onChange={setDraft} />}
+          renderItem={({ item }) => (
+            <PreviewListItem
+              item={item}
+              draft={draft}
+              onOpen={openRow}
+              onToggle={(row) =>
+                setDraft(editRow(draft, row, { isSelected: row.outcome !== 'added' }))
+              }
+              onExpand={(section) => setExpandedSections([...expandedSections, section])}
+            />
+          )}
+        />
+      </View>
+      <PreviewFooter draft={draft} plan={plan} commit={commit} />
       {opened && (
         <RowSheet
           key={opened.openCount}
@@ -95,6 +95,7 @@ export function PreviewStep({ initialDraft, onImported }: PreviewStepProps): Rea
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  locked: { pointerEvents: 'none', opacity: 0.4 },
   content: {
     paddingTop: spacing.small,
     paddingHorizontal: spacing.margin,

@@ -24,9 +24,10 @@ interface RowFieldsProps {
 }
 
 const CLASS_CHOICES = ['improvement', 'repair', 'none'] as const;
+const REFERENCE_FIELDS = ['room', 'project'] as const;
 const AS_EDIT = { shouldDirty: true };
 
-/** The row's values, amber where in doubt. Class and payer show only when they are in doubt. */
+/** The row's values, amber where in doubt. Class, payer, room and project show only then. */
 export function RowFields({ row, control, setValue }: RowFieldsProps): ReactElement {
   const { owners } = useCurrentHome();
   const [date, datePrecision, deductionClass, payer] = useWatch({
@@ -133,6 +134,15 @@ export function RowFields({ row, control, setValue }: RowFieldsProps): ReactElem
         warning={getWarning('description')}
         maxLength={MAX_DESCRIPTION_LENGTH}
       />
+      {REFERENCE_FIELDS.filter(getWarning).map((field) => (
+        <TextField
+          key={field}
+          control={control}
+          name={field}
+          label={t(`import.field.${field}`)}
+          warning={getWarning(field)}
+        />
+      ))}
     </>
   );
 }

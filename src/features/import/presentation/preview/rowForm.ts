@@ -23,6 +23,8 @@ export const rowFormSchema = z
     rotAmount: amountOrZeroSchema,
     company: z.string().trim(),
     description: z.string().trim(),
+    room: z.string().trim(),
+    project: z.string().trim(),
     deductionClass: z.enum(DEDUCTION_CLASSES),
     payer: z.custom<Payer | null>(),
   })
