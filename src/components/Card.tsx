@@ -28,8 +28,9 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 }
 
 /** A card whose children are rows with separators between them. */
-export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+export function RowGroup({ children }: { children: ReactNode }): ReactElement | null {
   const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
   return (
     <View>
       {Children.map(rows, (row, index) => (

@@ -78,6 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
+    // In the dark theme, the backdrop alone does not set the panel apart.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: {
     flexDirection: 'row',

@@ -2,10 +2,11 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Card, RowGroup } from '@/components/Card';
 import { DeletedRecordScreen } from '@/components/DeletedRecordScreen';
 import { useAction } from '@/components/hooks/useAction';
 import { useScreenHeader } from '@/components/hooks/useScreenHeader';
+import { ListRow } from '@/components/ListRow';
 import { SummaryCard } from '@/components/SummaryCard';
 import { Text } from '@/components/Text';
 import { EntryList } from '@/features/entries/presentation/list/EntryList';
@@ -48,10 +49,21 @@ export function ProjectScreen({ route }: StaticScreenProps<{ projectId: string }
           { label: t('projects.year'), value: String(project.year ?? '–') },
         ]}
       />
-      <Card>
-        <Text variant="strong">{t('projects.budgetTitle')}</Text>
-        <BudgetBar project={project} />
-      </Card>
+      {project.budget === null ? (
+        <RowGroup>
+          <ListRow
+            icon="wallet-outline"
+            title={t(editAction ? 'projects.setBudget' : 'projects.noBudget')}
+            titleVariant="body"
+            onPress={editAction?.onPress}
+          />
+        </RowGroup>
+      ) : (
+        <Card>
+          <Text variant="strong">{t('projects.budgetTitle')}</Text>
+          <BudgetBar project={project} />
+        </Card>
+      )}
       {editAction && <ProjectStateControl value={project.state} onChange={changeState.run} />}
       {editAction && project.state === 'ongoing' && (
         <Button

@@ -20,6 +20,7 @@ export default {
   beforeRot: 'Before ROT',
   budgetTitle: 'Budget used, after ROT',
   listNote: 'Amounts and bars show what was paid after ROT.',
+  setBudget: 'Set a budget',
   noBudget: 'No budget',
   remainingOfBudget: '%{amount} left of %{budget}',
   overBudget: '%{amount} over the budget of %{budget}',

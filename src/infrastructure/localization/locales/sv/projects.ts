@@ -22,6 +22,7 @@ export default {
   beforeRot: 'Före ROT',
   budgetTitle: 'Använt av budgeten, efter ROT',
   listNote: 'Belopp och staplar visar det som är betalt efter ROT.',
+  setBudget: 'Sätt en budget',
   noBudget: 'Ingen budget',
   remainingOfBudget: '%{amount} kvar av %{budget}',
   overBudget: '%{amount} över budgeten på %{budget}',
