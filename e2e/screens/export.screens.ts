@@ -9,7 +9,8 @@ import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { createStorageServices } from '@test/createTestLedger';
 import { createZip, unzip } from '@test/restore/zipFiles';
 
-import { openPreview, openTab, pressButton, test } from '../preview';
+import { openPreview, pressButton, test } from '../preview';
+import { openMoreItem, pickZips, startRestore } from '../restore';
 import { captureScreen } from './captureScreen';
 
 const SAMPLE_ZIP = {
@@ -17,7 +18,7 @@ const SAMPLE_ZIP = {
   bytes: readFileSync('test/fixtures/formats/export-v1.zip'),
 };
 
-/** The sample export without its attachments, except for two that need a volume each. */
+/** The sample export as the first of two volumes, with two attachments that need one each. */
 async function createLargeIncompleteZip(): Promise<FileContent> {
   const { computeSha256 } = createStorageServices();
   const sampleFiles = await unzip(SAMPLE_ZIP);
@@ -27,6 +28,8 @@ async function createLargeIncompleteZip(): Promise<FileContent> {
   const bytes = new Uint8Array(13_000_000);
   const largeFile = { sha256: await computeSha256(bytes), byteCount: bytes.length };
   for (const { data } of attachments.slice(0, 2)) Object.assign(data, largeFile);
+  content.volumeCount = 2;
+  for (const file of content.files) file.volumeNumber = 2;
   return createZip({ 'ledger.json': await formatLedgerFile(content, computeSha256), large: bytes });
 }
 
@@ -40,21 +43,18 @@ async function holdDigests(page: Page): Promise<() => Promise<void>> {
   return () => page.evaluate(() => void window.dispatchEvent(new Event('releaseDigest')));
 }
 
-async function openFromMore(page: Page, scenario: string, label: string): Promise<void> {
-  await openPreview(page, `scenario=${scenario}`);
-  await openTab(page, t('navigation.More'));
-  await pressButton(page, new RegExp(`^${label}$`));
+/** Makes the file store's stand-in, which gives each file an object URL, fail like a full disk. */
+async function fillDisk(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('No space left on device');
+    };
+  });
 }
 
-async function pickZips(page: Page, label: string, zips: FileContent[]): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, label);
-  const payloads = zips.map(({ name, bytes }) => ({
-    name,
-    mimeType: 'application/zip',
-    buffer: Buffer.from(bytes),
-  }));
-  await (await fileChooser).setFiles(payloads);
+async function openFromMore(page: Page, scenario: string, label: string): Promise<void> {
+  await openPreview(page, `scenario=${scenario}`);
+  await openMoreItem(page, label);
 }
 
 test('export', async ({ page }) => {
@@ -62,11 +62,13 @@ test('export', async ({ page }) => {
   await captureScreen(page, 'export');
   const releaseDigests = await holdDigests(page);
   await pressButton(page, t('export.zip.title'));
+  await page.getByRole('progressbar', { name: t('export.zip.creating') }).waitFor();
   await captureScreen(page, 'export-progress');
   await releaseDigests();
   await page.getByText(t('export.result.title')).waitFor({ timeout: 60_000 });
   await captureScreen(page, 'export-ready');
   await pressButton(page, t('export.result.save'));
+  await page.getByText(t('export.result.saveAgain')).waitFor();
   await captureScreen(page, 'export-saved');
 });
 
@@ -78,6 +80,10 @@ test('export of a fresh install', async ({ page }) => {
 test('export with long content', async ({ page }) => {
   await openFromMore(page, 'long', t('more.export'));
   await captureScreen(page, 'export-long');
+  await fillDisk(page);
+  await pressButton(page, t('export.zip.title'));
+  await page.getByText(t('common.error.storageFull')).waitFor();
+  await captureScreen(page, 'export-disk-full');
 });
 
 test('restore', async ({ page }) => {
@@ -96,7 +102,8 @@ test('restore', async ({ page }) => {
   await page.getByText(t('export.restore.exportedAt')).waitFor();
   await captureScreen(page, 'restore-preview');
 
-  await pickZips(page, t('export.restore.pickAgain'), [await createLargeIncompleteZip()]);
+  const incompleteZip = await createLargeIncompleteZip();
+  await pickZips(page, t('export.restore.pickAgain'), [incompleteZip]);
   await page.getByText(t('export.missingCount', { count: 2 })).waitFor();
   await captureScreen(page, 'restore-missing');
 
@@ -105,9 +112,23 @@ test('restore', async ({ page }) => {
   await captureScreen(page, 'restore-done');
 
   await pressButton(page, t('export.restore.showHome'));
-  await openTab(page, t('navigation.More'));
-  await pressButton(page, new RegExp(`^${t('more.export')}$`));
+  await startRestore(page, [incompleteZip]);
+  await page.getByText(t('export.restore.unchanged.title')).waitFor();
+  await captureScreen(page, 'restore-unchanged');
+
+  await pressButton(page, t('export.restore.showHome'));
+  await openMoreItem(page, t('more.export'));
   await pressButton(page, t('export.zip.title'));
   await page.getByText(t('export.result.title')).waitFor({ timeout: 60_000 });
   await captureScreen(page, 'export-volumes-and-missing');
+  await pressButton(page, t('export.saveAll.label'));
+  await page.getByText(t('export.saveAll.saved')).waitFor();
+  await captureScreen(page, 'export-volumes-saved');
+});
+
+test('restore in progress', async ({ page }) => {
+  await openPreview(page, 'scenario=empty&fault=slowDisk');
+  await startRestore(page, [SAMPLE_ZIP]);
+  await page.getByRole('progressbar', { name: t('export.restore.restoring') }).waitFor();
+  await captureScreen(page, 'restore-progress');
 });

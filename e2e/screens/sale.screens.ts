@@ -1,12 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { t, type TranslationKey } from '@/infrastructure/localization/translate';
+import { exportFaultyHome } from '@test/sale/exportFaultyHome';
 
 import { goBack, openPreview, openTab, pressButton, test } from '../preview';
+import { startRestore } from '../restore';
 import { captureScreen, waitForPdfViewer } from './captureScreen';
 
 async function openSale(page: Page, scenario: string): Promise<void> {
   await openPreview(page, `scenario=${scenario}`);
+  await openSaleFromTab(page);
+}
+
+async function openSaleFromTab(page: Page): Promise<void> {
   await openTab(page, t('navigation.More'));
   await pressButton(page, new RegExp(`^${t('sale.title')}`));
 }
@@ -37,6 +43,9 @@ async function holdPrinter(page: Page): Promise<() => Promise<void>> {
 test('sale', async ({ page }) => {
   await openSale(page, 'demo');
   await captureScreen(page, 'sale');
+  await page.getByText(t('sale.table.title')).evaluate((title) => title.scrollIntoView());
+  await captureScreen(page, 'sale-deductions');
+  await visitScreen(page, new RegExp(`^${t('common.noDate')}:`), 'sale-year-undated');
   await visitScreen(page, /^2024:/, 'sale-year');
   await visitScreen(page, /^2019:/, 'sale-year-left-out');
   await visitScreen(page, 'sale.gain.title', 'sale-gain');
@@ -45,6 +54,7 @@ test('sale', async ({ page }) => {
   await pressButton(page, t('sale.constants.title'));
   await page.getByLabel(t('sale.constants.taxRatePct')).fill('130');
   await pressButton(page, t('common.save'));
+  await page.getByText(t('sale.constants.percentageInvalid')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'sale-constants');
 });
 
@@ -52,7 +62,9 @@ test('review and PDF', async ({ page }) => {
   await openSale(page, 'demo');
   await pressButton(page, t('sale.createPdf'));
   await captureScreen(page, 'sale-review');
-  await visitScreen(page, /Fönsterbyte/, 'sale-review-replacement');
+  await pressButton(page, /Fönsterbyte/);
+  await captureScreen(page, 'sale-review-replacement');
+  await visitScreen(page, 'sale.review.replacement.upgrade', 'sale-review-replacement-cost');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await visitScreen(page, 'sale.review.applyToAll', 'sale-review-condition');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
@@ -62,6 +74,7 @@ test('review and PDF', async ({ page }) => {
   await captureScreen(page, 'sale-pdf-check');
   const releasePrinter = await holdPrinter(page);
   await pressButton(page, t('sale.createPdf'));
+  await page.getByRole('progressbar', { name: t('sale.pdf.creating') }).waitFor();
   await captureScreen(page, 'sale-pdf-progress');
   await releasePrinter();
   await waitForPdfViewer(page);
@@ -71,9 +84,14 @@ test('review and PDF', async ({ page }) => {
 test('sale of a fresh install', async ({ page }) => {
   await openSale(page, 'empty');
   await captureScreen(page, 'sale-no-year');
-  await pressButton(page, '2027');
+  await pressButton(page, t('sale.yearChoice.otherLabel'));
+  await captureScreen(page, 'sale-year-sheet');
+  await page.getByRole('radio', { name: '2027' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen(page, 'sale-empty');
-  await visitScreen(page, 'sale.review.title', 'sale-review-done');
+  await visitScreen(page, 'sale.gain.title', 'sale-gain-no-prices');
+  await visitScreen(page, 'sale.review.title', 'sale-review-empty');
+  await visitScreen(page, 'sale.createPdf', 'sale-pdf-no-prices');
 });
 
 test('sale of a flat with long content', async ({ page }) => {
@@ -85,11 +103,34 @@ test('sale of a flat with long content', async ({ page }) => {
   await pressButton(page, t('common.save'));
   await captureScreen(page, 'sale-long');
   await visitScreen(page, 'sale.gain.title', 'sale-gain-long');
-  await visitScreen(page, 'sale.review.title', 'sale-review-long');
+  await pressButton(page, t('sale.review.title'));
+  await captureScreen(page, 'sale-review-long');
 });
 
 test('sale of a read-only home', async ({ page }) => {
   await openSale(page, 'readOnly');
   await captureScreen(page, 'sale-read-only');
   await visitScreen(page, 'sale.details.link', 'sale-details-read-only');
+});
+
+test('sale at a loss, with faults', async ({ page }) => {
+  await openPreview(page, 'scenario=empty');
+  await startRestore(page, [await exportFaultyHome()]);
+  await pressButton(page, t('export.restore.showHome'));
+  await openSaleFromTab(page);
+  await captureScreen(page, 'sale-loss-and-faults');
+  await visitScreen(page, /^2025:/, 'sale-year-below-threshold');
+  await visitScreen(page, 'sale.gain.title', 'sale-gain-loss');
+  await pressButton(page, t('sale.createPdf'));
+  await captureScreen(page, 'sale-review-refund-and-redone');
+  await pressButton(page, t('sale.review.continue'));
+  await pressButton(page, t('sale.createPdf'));
+  await waitForPdfViewer(page);
+  await captureScreen(page, 'sale-pdf-volumes');
+});
+
+test('sale with 1,500 entries', async ({ page }) => {
+  await openSale(page, 'large');
+  await captureScreen(page, 'sale-large');
+  await visitScreen(page, 'sale.review.title', 'sale-review-large');
 });

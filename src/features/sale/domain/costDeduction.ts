@@ -43,6 +43,13 @@ export function isUnassessed(row: CostDeduction): boolean {
   return row.repairDeduction !== 0 && getConditionChange(row.cost.entry) === null;
 }
 
+/** True when the entry lacks a field that its deduction depends on, or has amounts to fix. */
+export function isIncomplete({ cost, exclusion }: CostDeduction): boolean {
+  return (
+    cost.needsFix || exclusion === 'noAmount' || exclusion === 'noDate' || exclusion === 'noClass'
+  );
+}
+
 /** Returns a row that deducts nothing. */
 export function excludeCost<Source extends TaxEntry>(
   cost: Cost<Source>,

@@ -8,7 +8,7 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { t } from '@/infrastructure/localization/translate';
 import { formatMoney } from '@/lib/money';
 
-import { type CostDeduction, sumDeductions } from '../../domain/costDeduction';
+import { type CostDeduction, isIncomplete, sumDeductions } from '../../domain/costDeduction';
 import type { DeductionRules } from '../../domain/exclusions';
 import type { LabelledEntry } from '../../domain/labelledEntry';
 import { getEntrySubtitle, getEntryTitle } from '../formatEstimate';
@@ -40,7 +40,7 @@ export function DeductionRow({ row, rules }: DeductionRowProps): ReactElement {
       {lines.length > 0 && (
         <View>
           {lines.map((line) => (
-            <Text key={line} variant="caption" color={isDeducted ? 'text' : 'warning'}>
+            <Text key={line} variant="caption" color={isIncomplete(row) ? 'warning' : 'text'}>
               {line}
             </Text>
           ))}

@@ -14,7 +14,12 @@ import { groupBy } from '@/lib/groupBy';
 import { formatMoney } from '@/lib/money';
 
 import { loadSaleYear } from '../../data/loadSaleEstimate';
-import { type CostDeduction, isUnassessed, sumDeductions } from '../../domain/costDeduction';
+import {
+  type CostDeduction,
+  isIncomplete,
+  isUnassessed,
+  sumDeductions,
+} from '../../domain/costDeduction';
 import { isBelowThreshold, type YearDeduction } from '../../domain/yearDeductions';
 import { listDeductionStatistics } from '../formatEstimate';
 import { DeductionRow } from './DeductionRow';
@@ -25,10 +30,9 @@ type SaleYearScreenProps = StaticScreenProps<{ saleYear: number; year: number | 
 /** What the user can complete comes first, since a year can have hundreds of entries. */
 const SECTION_NAMES = ['incomplete', 'deducted', 'leftOut'] as const;
 
-function getSectionName({ cost, exclusion }: CostDeduction): (typeof SECTION_NAMES)[number] {
-  const lacksField = exclusion === 'noAmount' || exclusion === 'noDate' || exclusion === 'noClass';
-  if (lacksField || cost.needsFix) return 'incomplete';
-  return exclusion === null ? 'deducted' : 'leftOut';
+function getSectionName(row: CostDeduction): (typeof SECTION_NAMES)[number] {
+  if (isIncomplete(row)) return 'incomplete';
+  return row.exclusion === null ? 'deducted' : 'leftOut';
 }
 
 export function SaleYearScreen({ route }: SaleYearScreenProps): ReactElement {

@@ -189,7 +189,7 @@ export default {
     replaceTitle: 'Replace %{number} earlier answers?',
     replace: 'Replace',
     applyToAll: 'Apply to all',
-    applyToKind: 'One answer for all %{number}',
+    applyToKind: 'One answer for all\u00a0%{number}',
     condition: {
       title: 'How did the condition change?',
       message:

@@ -194,7 +194,7 @@ export default {
     replaceTitle: 'Vill du ersätta %{number} tidigare svar?',
     replace: 'Ersätt',
     applyToAll: 'Svara för alla',
-    applyToKind: 'Samma svar för alla %{number}',
+    applyToKind: 'Samma svar för alla\u00a0%{number}',
     condition: {
       title: 'Hur har skicket ändrats?',
       message:
