@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '@/infrastructure/theme/metrics';
 import { useColors } from '@/infrastructure/theme/useTheme';
 
+import { useIsLargeText } from './hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type Tone, toneColors } from './tones';
@@ -13,6 +14,7 @@ interface BannerProps {
   title: string;
   message?: string;
   tone?: Tone;
+  /** Left out with large text, which needs the width. */
   icon?: IconName;
   /** Makes the whole banner a button. Use either this or `children`. */
   onPress?: () => void;
@@ -36,11 +38,12 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = toneColors[tone];
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon name={icon} color={foreground} />
+      {!isLargeText && <Icon name={icon} color={foreground} />}
       <View style={styles.texts}>
         <Text variant="strong" color={foreground}>
           {title}

@@ -107,7 +107,7 @@ function BarColumn({ bar, fraction, isNarrow }: BarColumnProps): ReactElement {
   const accessibilityLabel = `${bar.year}: ${formatMoney(bar.amount)}`;
   const content = (
     <>
-      <Text variant="tiny" color="secondaryText" align="center" isNumeric>
+      <Text variant="tiny" color="secondaryText" align="center" isNumeric style={styles.amount}>
         {bar.amount === 0 ? ' ' : formatThousands(bar.amount)}
       </Text>
       <Svg width="100%" height={height}>
@@ -150,5 +150,7 @@ const styles = StyleSheet.create({
   },
   pager: { flexDirection: 'row', margin: -spacing.gap, marginLeft: 0 },
   columns: { minHeight: MAX_BAR_HEIGHT + 36, flexDirection: 'row', justifyContent: 'center' },
+  // Millions are wider than the narrowest column, and must not wrap.
+  amount: { marginHorizontal: -spacing.small },
   column: { flex: 1, maxWidth: 80, justifyContent: 'flex-end', gap: spacing.tiny },
 });
