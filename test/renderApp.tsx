@@ -14,6 +14,8 @@ const TAB_TRANSITION_MS = 50;
 /** Lets pending promises, and the state updates that they cause, finish. */
 export async function flushUpdates(delayMs = 0): Promise<void> {
   await act(() => new Promise<void>((resolve) => setTimeout(resolve, delayMs)));
+  // A FlashList that has just mounted updates once more on the next frame.
+  await act(() => new Promise<void>((resolve) => setTimeout(resolve)));
 }
 
 /** Starts the real app on `services` and waits for its first screen. */
