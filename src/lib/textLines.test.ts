@@ -1,5 +1,5 @@
 import { createTextPage } from '@test/receipts/createTextPage';
-import { rotatePage } from '@test/receipts/damage';
+import { rotatePage, tiltPage } from '@test/receipts/damage';
 
 import type { TextBox } from './textBox';
 import { deskewBoxes, groupBoxesIntoLines, mergeAdjacentBoxes } from './textLines';
@@ -29,6 +29,18 @@ describe('groupBoxesIntoLines', () => {
     'pairs each name with its price at a skew of %d degrees',
     (degrees) => {
       expect(listTexts(groupBoxesIntoLines(rotatePage(PAGE, degrees)))).toEqual(ROWS);
+    },
+  );
+
+  it.each([-5, -3, 3, 5])(
+    'keeps the rows of a wide page in a perspective of %d degrees',
+    (degrees) => {
+      const rows = [...ROWS, ...ROWS, ...ROWS];
+      const lines = rows.map(([name, price]) => name!.padEnd(70) + price!.padStart(10));
+
+      const page = tiltPage(createTextPage(lines.join('\n')), degrees);
+
+      expect(listTexts(groupBoxesIntoLines(page))).toEqual(rows);
     },
   );
 

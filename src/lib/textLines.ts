@@ -16,12 +16,13 @@ function getCenterY(box: TextBox): number {
 export function deskewBoxes(page: TextPage): TextBox[] {
   const { aspectRatio } = page;
   const boxes = page.boxes.filter((box) => box.text.trim() !== '');
-  const slope = estimateSkew({ boxes, aspectRatio });
+  const { slope, slopeChange } = estimateSkew({ boxes, aspectRatio });
   const textHeight = estimateTextHeight(boxes);
   return boxes.map((box) => {
     const centerY = getCenterY(box);
-    const rise = (box.x + box.width / 2 - 0.5) * aspectRatio * slope;
-    const inflation = box.width * aspectRatio * Math.abs(slope);
+    const lineSlope = slope + slopeChange * (centerY - 0.5);
+    const rise = (box.x + box.width / 2 - 0.5) * aspectRatio * lineSlope;
+    const inflation = box.width * aspectRatio * Math.abs(lineSlope);
     const height = Math.max(box.height - inflation, Math.min(box.height, textHeight));
     const x = box.x + ((centerY - 0.5) * slope) / aspectRatio;
     return { text: box.text, x, y: centerY - rise - height / 2, width: box.width, height };

@@ -1,16 +1,12 @@
+import {
+  countAlignmentVotes,
+  getSlopeAtIndex,
+  listSegmentPairs,
+  MAX_SLOPE,
+  type SegmentPair,
+} from './alignmentVotes';
 import type { TextBox, TextPage } from './textBox';
 
-/** About 14 degrees. */
-const MAX_SLOPE = 0.25;
-const SLOPE_STEP = 0.002;
-const ZERO_SLOPE_INDEX = MAX_SLOPE / SLOPE_STEP;
-const SLOPE_COUNT = 2 * ZERO_SLOPE_INDEX + 1;
-/** Bounds the number of pairs, so that the estimate is linear in the number of boxes. */
-const MAX_ANCHOR_COUNT = 32;
-/** In steps. Close neighbors are aligned at almost any slope, and do not vote. */
-const MAX_VOTE_RADIUS = 60;
-/** The vote of a steeper pair cannot reach `MAX_SLOPE`. */
-const MAX_VOTING_SLOPE = MAX_SLOPE + MAX_VOTE_RADIUS * SLOPE_STEP;
 /** Exceeds the rounding error of the sums, so that a page without pairs is taken as straight. */
 const MIN_SCORE = 0.01;
 /** The share by which the margin, and the boxes' heights, each raise a slope's score. */
@@ -19,48 +15,18 @@ const SUPPORT_WEIGHT = 0.25;
 const INFLATION_TOLERANCE = 0.025;
 /** The votes that an unsupported slope loses at `MAX_SLOPE`, so that one chance pair is not enough. */
 const MAX_SLOPE_PENALTY = 4;
+/** Up to about 11 degrees between the top and the bottom of a page, the smallest first. */
+const SLOPE_CHANGES = [0.02, 0.04, 0.06, 0.08, 0.1, 0.12, 0.14, 0.16, 0.18, 0.2].flatMap(
+  (change) => [change, -change],
+);
+/** How many more votes perspective must get than no perspective: a share and a count. */
+const MIN_PERSPECTIVE_GAIN = { share: 0.05, count: 2 };
 
-/** A box projected on an axis: its extent along the axis and its offset across it. */
-interface Segment {
-  start: number;
-  end: number;
-  offset: number;
-}
-
-function addAt(values: Float64Array, index: number, addend: number): void {
-  values[index] = (values[index] ?? 0) + addend;
-}
-
-/**
- * Each pair of disjoint segments votes for the slopes that align it to within `tolerance`. A vote
- * is a triangle around the pair's own slope, recorded as three second differences.
- */
-function countAlignmentVotes(segments: Segment[], tolerance: number): Float64Array {
-  const padding = 2 * MAX_VOTE_RADIUS;
-  const differences = new Float64Array(SLOPE_COUNT + 2 * padding);
-  const stride = Math.ceil(segments.length / MAX_ANCHOR_COUNT);
-  for (const anchor of segments.filter((_, index) => index % stride === 0)) {
-    for (const other of segments) {
-      if (other.start < anchor.end && anchor.start < other.end) continue;
-      const distance = (other.start + other.end - anchor.start - anchor.end) / 2;
-      const slope = (other.offset - anchor.offset) / distance;
-      if (slope > MAX_VOTING_SLOPE || slope < -MAX_VOTING_SLOPE) continue;
-      const radius = Math.ceil(tolerance / Math.abs(distance) / SLOPE_STEP);
-      if (!(radius > 0 && radius < MAX_VOTE_RADIUS)) continue;
-      const peakIndex = padding + ZERO_SLOPE_INDEX + Math.round(slope / SLOPE_STEP) + 1;
-      addAt(differences, peakIndex - radius, 1 / radius);
-      addAt(differences, peakIndex, -2 / radius);
-      addAt(differences, peakIndex + radius, 1 / radius);
-    }
-  }
-  let gradient = 0;
-  let voteCount = 0;
-  const votes = differences.map((difference) => {
-    gradient += difference;
-    voteCount += gradient;
-    return voteCount;
-  });
-  return votes.subarray(padding, padding + SLOPE_COUNT);
+export interface Skew {
+  /** The tangent of the clockwise rotation at the page's center. */
+  slope: number;
+  /** How much the slope grows from top to bottom, as when the phone is tilted sideways. */
+  slopeChange: number;
 }
 
 /** Returns the lower quartile of the heights, since skew inflates the height of wide boxes. */
@@ -83,14 +49,27 @@ function estimateInflation({ boxes, aspectRatio }: TextPage): number {
   return Math.max(0, getDifference('height') / (getDifference('width') * aspectRatio) || 0);
 }
 
+/** Returns the slope change that aligns the most pairs, or 0 unless it aligns clearly more. */
+function estimateSlopeChange(rowPairs: readonly SegmentPair[]): number {
+  const countPeakVotes = (slopeChange: number): number =>
+    countAlignmentVotes(rowPairs, slopeChange).reduce((a, b) => Math.max(a, b));
+  const { share, count } = MIN_PERSPECTIVE_GAIN;
+  let best = { slopeChange: 0, voteCount: countPeakVotes(0) * (1 + share) + count };
+  for (const slopeChange of SLOPE_CHANGES) {
+    const voteCount = countPeakVotes(slopeChange);
+    if (voteCount > best.voteCount) best = { slopeChange, voteCount };
+  }
+  return best.slopeChange;
+}
+
 /**
- * Returns the tangent of the page's clockwise rotation. Evenly spaced rows also align when one
- * column is shifted by a row, so the left margin and the boxes' heights settle near ties.
+ * Estimates the page's rotation and perspective. Evenly spaced rows also align when one column is
+ * shifted by a row, so the left margin and the boxes' heights break near ties.
  */
-export function estimateSkew({ boxes, aspectRatio }: TextPage): number {
+export function estimateSkew({ boxes, aspectRatio }: TextPage): Skew {
   const tolerance = estimateTextHeight(boxes) * 0.4;
   const sortedBoxes = [...boxes].sort((a, b) => a.y - b.y || a.x - b.x);
-  const rowVotes = countAlignmentVotes(
+  const rowPairs = listSegmentPairs(
     sortedBoxes.map(({ x, y, width, height }) => ({
       start: x * aspectRatio,
       end: (x + width) * aspectRatio,
@@ -98,7 +77,7 @@ export function estimateSkew({ boxes, aspectRatio }: TextPage): number {
     })),
     tolerance,
   );
-  const marginVotes = countAlignmentVotes(
+  const marginPairs = listSegmentPairs(
     sortedBoxes.map(({ x, y, height }) => ({
       start: y,
       end: y + height,
@@ -106,21 +85,25 @@ export function estimateSkew({ boxes, aspectRatio }: TextPage): number {
     })),
     tolerance * 2,
   );
+  const slopeChange = estimateSlopeChange(rowPairs);
+  const rowVotes = countAlignmentVotes(rowPairs, slopeChange);
+  const marginVotes = countAlignmentVotes(marginPairs);
   const maxMarginVotes = Math.max(1, ...marginVotes);
   const inflation = estimateInflation({ boxes, aspectRatio });
   let best = { slope: 0, score: MIN_SCORE };
   rowVotes.forEach((voteCount, index) => {
-    const slope = (index - ZERO_SLOPE_INDEX) * SLOPE_STEP;
+    const slope = getSlopeAtIndex(index);
     const marginSupport = (marginVotes[index] ?? 0) / maxMarginVotes;
     const heightSupport = Math.max(
       0,
       1 - Math.abs(Math.abs(slope) - inflation) / INFLATION_TOLERANCE,
     );
-    const doubt = (1 - Math.max(marginSupport, heightSupport)) * (Math.abs(slope) / MAX_SLOPE);
+    const penaltyShare =
+      (1 - Math.max(marginSupport, heightSupport)) * (Math.abs(slope) / MAX_SLOPE);
     const score =
-      (voteCount - MAX_SLOPE_PENALTY * doubt) *
+      (voteCount - MAX_SLOPE_PENALTY * penaltyShare) *
       (1 + SUPPORT_WEIGHT * (marginSupport + heightSupport));
     if (score > best.score) best = { slope, score };
   });
-  return best.slope;
+  return { slope: best.slope, slopeChange };
 }

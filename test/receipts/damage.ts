@@ -14,9 +14,8 @@ const LOOK_ALIKE_BY_CHARACTER: Record<string, string> = {
 };
 
 /** Generates functions that misread about one in five look-alike characters of a text. */
-export const misreading = fc
-  .array(fc.integer({ min: 0, max: 4 }), { minLength: 97, maxLength: 97 })
-  .map(
+export function generateMisreader(): fc.Arbitrary<(text: string) => string> {
+  return fc.array(fc.integer({ min: 0, max: 4 }), { minLength: 97, maxLength: 97 }).map(
     (draws) =>
       (text: string): string =>
         text.replace(/[01åäöol,]/g, (character: string, index: number) =>
@@ -25,6 +24,7 @@ export const misreading = fc
             : character,
         ),
   );
+}
 
 /** Rotates a page clockwise and returns the axis-aligned boxes that OCR reports, in reverse order. */
 export function rotatePage({ boxes, aspectRatio }: TextPage, degrees: number): TextPage {
@@ -44,4 +44,17 @@ export function rotatePage({ boxes, aspectRatio }: TextPage, degrees: number): T
     };
   });
   return { boxes: rotatedBoxes.reverse(), aspectRatio };
+}
+
+/** Applies the perspective of a phone tilted sideways: lines slope from `-degrees` to `degrees`. */
+export function tiltPage({ boxes, aspectRatio }: TextPage, degrees: number): TextPage {
+  const bottomSlope = Math.tan((degrees * Math.PI) / 180);
+  const tiltedBoxes = boxes.map((box) => {
+    const centerY = box.y + box.height / 2;
+    const slope = bottomSlope * (2 * centerY - 1);
+    const rise = (box.x + box.width / 2 - 0.5) * aspectRatio * slope;
+    const height = box.height + box.width * aspectRatio * Math.abs(slope);
+    return { ...box, y: centerY + rise - height / 2, height };
+  });
+  return { boxes: tiltedBoxes, aspectRatio };
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MAX_RECOGNIZED_TEXT_LENGTH } from '@/ledger/records';
 import { normalizeCompanyName } from '@/lib/text';
 import { createTextPage } from '@test/receipts/createTextPage';
-import { misreading, rotatePage } from '@test/receipts/damage';
+import { generateMisreader, rotatePage } from '@test/receipts/damage';
 import { generateInvoice } from '@test/receipts/generateInvoice';
 import { loadReceiptCases } from '@test/receipts/loadReceiptCases';
 import { READING_CONTEXT, readPrintedText } from '@test/receipts/readPrintedText';
@@ -58,7 +58,7 @@ describe('generated invoices', () => {
 
   it('reads the amounts and the date despite misread characters', () => {
     fc.assert(
-      fc.property(generateInvoice(), misreading, ({ text, expected }, misread) => {
+      fc.property(generateInvoice(), generateMisreader(), ({ text, expected }, misread) => {
         const reading = parseReceipt([createTextPage(misread(text))], READING_CONTEXT);
 
         expect(reading).toMatchObject({ ...expected, company: expect.any(String) });
