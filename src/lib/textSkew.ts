@@ -39,6 +39,13 @@ function getMedian(values: number[]): number {
   return values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
 }
 
+function getMaximum(votes: Float64Array): number {
+  let maximum = 0;
+  for (let index = 0; index < votes.length; index += 1)
+    maximum = Math.max(maximum, votes[index] ?? 0);
+  return maximum;
+}
+
 /** Returns the unsigned slope at which wide boxes would be as much taller than narrow ones as they are. */
 function estimateInflation({ boxes, aspectRatio }: TextPage): number {
   const boxesByWidth = [...boxes].sort((a, b) => a.width - b.width);
@@ -51,12 +58,13 @@ function estimateInflation({ boxes, aspectRatio }: TextPage): number {
 
 /** Returns the slope change that aligns the most pairs, or 0 unless it aligns clearly more. */
 function estimateSlopeChange(rowPairs: readonly SegmentPair[]): number {
-  const countPeakVotes = (slopeChange: number): number =>
-    countAlignmentVotes(rowPairs, slopeChange).reduce((a, b) => Math.max(a, b));
   const { share, count } = MIN_PERSPECTIVE_GAIN;
-  let best = { slopeChange: 0, voteCount: countPeakVotes(0) * (1 + share) + count };
+  let best = {
+    slopeChange: 0,
+    voteCount: getMaximum(countAlignmentVotes(rowPairs)) * (1 + share) + count,
+  };
   for (const slopeChange of SLOPE_CHANGES) {
-    const voteCount = countPeakVotes(slopeChange);
+    const voteCount = getMaximum(countAlignmentVotes(rowPairs, slopeChange));
     if (voteCount > best.voteCount) best = { slopeChange, voteCount };
   }
   return best.slopeChange;
@@ -88,7 +96,7 @@ export function estimateSkew({ boxes, aspectRatio }: TextPage): Skew {
   const slopeChange = estimateSlopeChange(rowPairs);
   const rowVotes = countAlignmentVotes(rowPairs, slopeChange);
   const marginVotes = countAlignmentVotes(marginPairs);
-  const maxMarginVotes = Math.max(1, ...marginVotes);
+  const maxMarginVotes = Math.max(1, getMaximum(marginVotes));
   const inflation = estimateInflation({ boxes, aspectRatio });
   let best = { slope: 0, score: MIN_SCORE };
   rowVotes.forEach((voteCount, index) => {

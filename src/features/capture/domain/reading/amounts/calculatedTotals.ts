@@ -35,8 +35,8 @@ function listVatTotals(amounts: readonly PrintedAmount[], vats: number[]): numbe
       .map((vat) => net + vat),
   );
   const rateGrosses = listValues(amounts, 'rateGross');
-  // The total's label may be unreadable while its figure is not.
-  const unlabelled = listValues(amounts, 'item').filter((value) =>
+  // The total's label may be unreadable, or say only that the sum was received.
+  const unlabelled = listValues(amounts, 'item', 'cash').filter((value) =>
     vats.includes(Math.round(value / STANDARD_GROSS_PER_VAT)),
   );
   return [...(rateGrosses.length > 0 ? [sumParts(rateGrosses)] : []), ...sums, ...unlabelled];

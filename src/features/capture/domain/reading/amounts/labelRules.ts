@@ -27,7 +27,7 @@ const EXCLUDING = joinAlternatives(
   'exkl, exklusive, excl, excluding, ex, utan, fore, before, without',
 );
 const PAYABLE =
-  joinAlternatives(raw`att ?(?:(?:in)?betala|erlagga|aterfa|erhalla|aterbetala|fa tillbaka),
+  joinAlternatives(raw`att ?(?:(?:in)?betala|swisha|erlagga|aterfa|erhalla|aterbetala|fa tillbaka),
   ^\w{2,3} betala$, to pay,
   (?:kund(?:en)?|du|ni) betalar, betalas av (?:kund|kopare)\w*,
   (?:kundens|din|er) (?:an)?del, (?:amount|balance|total) due,

@@ -98,6 +98,12 @@ describe('the total', () => {
     expect(reading).toMatchObject({ amount: 100_000, uncertainFields: ['amount'] });
   });
 
+  it('is the sum received, marked, when the VAT is on that sum', () => {
+    const reading = readPrintedText(['Mottaget belopp: 6 400 kr', 'varav moms 1 280 kr']);
+
+    expect(reading).toMatchObject({ amount: 640_000, uncertainFields: ['amount'] });
+  });
+
   it('is the kronor of a form with a column for öre', () => {
     expect(readPrintedText(['Summa  2875  00']).amount).toBe(287_500);
   });
@@ -205,6 +211,16 @@ describe('the ROT amount', () => {
     ]);
 
     expect(reading).toMatchObject({ amount: 2_500_000, rotAmount: 360_000 });
+  });
+
+  it('is read from an informal invoice', () => {
+    const reading = readPrintedText([
+      'Totalt 11 000 kr',
+      'Minus ROT 2 400 kr',
+      'Att swisha 8 600 kr',
+    ]);
+
+    expect(reading).toMatchObject({ rotAmount: 240_000, uncertainFields: [] });
   });
 
   it('is counted once when it is printed twice', () => {

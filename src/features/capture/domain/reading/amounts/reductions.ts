@@ -49,7 +49,7 @@ export function sumReductions({ rot, other }: Reduction): number {
 function getWeight({ label, isNegative, isBare }: PrintedAmount): number {
   if (isNegative) return 2.5;
   if (isBare || CONDITIONAL.test(label)) return -2;
-  const isPlain = /avdrag|red|avgar|skatteverket|^(?:rot|rut|gron teknik)$/.test(label);
+  const isPlain = /avdrag|red|avgar|minus|skatteverket|^(?:rot|rut|gron teknik)$/.test(label);
   if (!isPlain) return -1;
   return label.split(' ').length <= MAX_PLAIN_LABEL_WORD_COUNT ? 1.5 : 0.5;
 }

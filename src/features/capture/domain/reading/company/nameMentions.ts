@@ -17,9 +17,9 @@ const MAX_NAME_OFFSET = 12;
 
 const PHRASE_SEPARATOR = / ?[·•|©,;] ?| - |: |\/(?=\p{Lu}{3})|(?<=\p{Ll}{3})\. (?![AHK]B$)/u;
 const INTRODUCTIONS =
-  joinAlternatives(`(?:varmt )?v[äåa]lkom(?:men|na) (?:åter )?till, s[åä]l(?:d|js) av,
-  tack f[öo]r .{0,30}?(?:hos|p[åa]|fr[åa]n), på uppdrag av, sold by, thank you for .{0,20}?(?:at|with|from),
-  (?:(?:faktura|kvitto) f[öo]r )?(?:ditt |din )?(?:kvitto|köp|faktura|order|orderbekräftelse|beställning) (?:hos|från),
+  joinAlternatives(`(?:varmt )?v[äåa]lkom(?:men|na) (?:[åa]ter )?till, s[åä]l(?:d|js) av,
+  tack f[öo]r .{0,30}?(?:hos|p[åa]|fr[åa]n), p[åa] uppdrag av, sold by, thank you for .{0,20}?(?:at|with|from),
+  (?:(?:faktura|kvitto) f[öo]r )?(?:ditt |din )?(?:kvitto|k[öo]p|faktura|order|orderbekr[äa]ftelse|best[äa]llning) (?:hos|fr[åa]n),
   (?:your )?(?:receipt|invoice) from`);
 const SELLER_INTRODUCTION = new RegExp(`^${INTRODUCTIONS} (.+?)[!.]?$`, 'i');
 const TITLE = '(?:kredit|slut|del)?(?:faktura|kvitto|invoice|receipt)';

@@ -25,6 +25,7 @@ const SELLER_WORDS =
 const INTERMEDIARIES =
   joinAlternatives(raw`bank(?:en)?, klarna, svea ekonomi, svea$, swish$, resurs, qliro,
   walley, collector, payex, wasa kredit, swedbank, nordea, handelsban\w*, nets, bambora, worldline,
+  verifone,
   i?zettle, sumup, paypal, stripe, postnord, dhl, schenker, fortnox, visma, bokio, spiris,
   skatteverket, intrum, lowell, alektum, sergel, kivra`);
 const INTERMEDIARY_TERMS =
