@@ -28,6 +28,11 @@ async function visitScreen(
   await goBack(page);
 }
 
+async function selectYear(page: Page, year: string): Promise<void> {
+  await page.getByRole('radio', { name: year }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 /** Pauses the printer stand-in, which decodes an image per page. Returns a function to resume it. */
 async function holdPrinter(page: Page): Promise<() => Promise<void>> {
   await page.evaluate(() => {
@@ -86,12 +91,17 @@ test('sale of a fresh install', async ({ page }) => {
   await captureScreen(page, 'sale-no-year');
   await pressButton(page, t('sale.yearChoice.otherLabel'));
   await captureScreen(page, 'sale-year-sheet');
-  await page.getByRole('radio', { name: '2027' }).click();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await selectYear(page, '2027');
   await captureScreen(page, 'sale-empty');
-  await visitScreen(page, 'sale.gain.title', 'sale-gain-no-prices');
+  await visitScreen(page, 'sale.links.gain', 'sale-gain-no-prices');
   await visitScreen(page, 'sale.review.title', 'sale-review-empty');
   await visitScreen(page, 'sale.createPdf', 'sale-pdf-no-prices');
+  await pressButton(page, t('sale.banner.prices'));
+  await page.getByRole('textbox', { name: t('sale.line.price') }).fill('3000000');
+  await page.getByRole('textbox', { name: t('homes.form.purchasePrice') }).fill('2000000');
+  await pressButton(page, t('common.save'));
+  await captureScreen(page, 'sale-purchase-costs-question');
+  await visitScreen(page, 'sale.createPdf', 'sale-pdf-all-clear');
 });
 
 test('sale of a flat with long content', async ({ page }) => {
@@ -103,8 +113,15 @@ test('sale of a flat with long content', async ({ page }) => {
   await pressButton(page, t('common.save'));
   await captureScreen(page, 'sale-long');
   await visitScreen(page, 'sale.gain.title', 'sale-gain-long');
+  await visitScreen(page, 'sale.review.title', 'sale-review-long');
+  await pressButton(page, t('sale.yearChoice.otherLabel'));
+  await selectYear(page, '2032');
   await pressButton(page, t('sale.review.title'));
-  await captureScreen(page, 'sale-review-long');
+  await pressButton(page, t('sale.review.applyToAll'));
+  await pressButton(page, t('sale.review.replacement.nothing'));
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await page.getByText(t('sale.review.doneTitle')).waitFor();
+  await captureScreen(page, 'sale-review-done');
 });
 
 test('sale of a read-only home', async ({ page }) => {

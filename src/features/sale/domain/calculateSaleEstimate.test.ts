@@ -135,6 +135,12 @@ describe('an unassessed repair', () => {
     expect(outcome?.maxTax).toBe(220_000_00);
   });
 
+  it('is no bound when it is a refund', () => {
+    expect(estimateSale([{}, { deductionClass: 'repair', amount: -500_00 }]).unassessedCount).toBe(
+      0,
+    );
+  });
+
   it('is no bound when it is too old to count', () => {
     expect(estimateSale([{}, { deductionClass: 'repair', date: '2015-01-01' }])).toMatchObject({
       unassessedCount: 0,

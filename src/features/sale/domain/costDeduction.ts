@@ -38,9 +38,12 @@ export function sumDeductions({ improvementDeduction, repairDeduction }: Deducti
   return improvementDeduction + repairDeduction;
 }
 
-/** True for a deducted repair that counts in full only because its conditions are not given. */
+/**
+ * True for a deducted repair that counts in full only because its conditions are not given. An
+ * unlinked refund is not one, since counting it in full cannot overstate the deduction.
+ */
 export function isUnassessed(row: CostDeduction): boolean {
-  return row.repairDeduction !== 0 && getConditionChange(row.cost.entry) === null;
+  return row.repairDeduction > 0 && getConditionChange(row.cost.entry) === null;
 }
 
 /** True when the entry lacks a field that its deduction depends on, or has amounts to fix. */

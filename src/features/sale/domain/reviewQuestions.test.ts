@@ -25,6 +25,12 @@ it.each<[string, EntryOverrides, string[]]>([
   expect(listOpenKinds(entry)).toEqual(expectedKinds);
 });
 
+it('asks for the purchase of a refunded repair, and not for its condition', () => {
+  expect(listOpenKinds(ASSESSED, { deductionClass: 'repair', amount: -500_00 })).toEqual([
+    'refund',
+  ]);
+});
+
 it('keeps a repair that improved nothing among the answers, so that it can be changed', () => {
   const questions = listReviewQuestions(estimateSale([{ ...ASSESSED, conditionAtSale: 1 }]));
 

@@ -28,7 +28,7 @@ function listRowQuestions<Source extends TaxEntry>(
     if (isLargeImprovement && (exclusion === null || entry.replacementCost !== null)) {
       questions.push({ kind: 'replacement', entry, isAnswered: entry.replacementCost !== null });
     }
-    if (repairDeduction !== 0 || (exclusion ?? repairExclusion) === 'notImproved') {
+    if (repairDeduction > 0 || (exclusion ?? repairExclusion) === 'notImproved') {
       questions.push({ kind: 'condition', entry, isAnswered: getConditionChange(entry) !== null });
     }
     if (isRefund(entry)) questions.push({ kind: 'refund', entry, isAnswered: false });

@@ -1,6 +1,8 @@
 import type { AppendixFile } from './appendices';
 import { createDeductionTables } from './deductionTables';
 import { type Html, html } from './html';
+import { renderOwnerPages } from './ownerPages';
+import { listHomeFacts, renderHeader } from './pageHeader';
 import { paginateTables } from './paginateTables';
 import {
   createAppendixTable,
@@ -10,7 +12,7 @@ import {
 } from './referenceTables';
 import { renderDocument } from './renderDocument';
 import { getVolumeName, type SaleReport } from './saleReport';
-import { listHomeFacts, renderHeader, renderOwnerPages, renderSummaryPage } from './summaryPages';
+import { renderSummaryPage } from './summaryPage';
 import { renderTable, type Table } from './table';
 import { DOCUMENT_TITLE, formatNumberRange, joinParts } from './wording';
 import { createYearTable } from './yearTable';

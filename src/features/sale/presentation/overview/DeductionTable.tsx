@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card, RowGroup } from '@/components/Card';
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { Icon } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Text, type TextProps } from '@/components/Text';
@@ -109,10 +110,11 @@ function YearRow({ year, rules }: { year: YearDeduction; rules: DeductionRules }
 /** Two right-aligned columns, which stack when the text is too large for them. */
 function Cells({ texts, ...textProps }: TextProps & { texts: string[] }): ReactElement {
   const styles = useStyles();
+  const cellStyle = [styles.cell, useIsLargeText() && styles.stackedCell];
   return (
     <View style={styles.cells}>
       {texts.map((text, index) => (
-        <Text key={index} align="right" isNumeric style={styles.cell} {...textProps}>
+        <Text key={index} align="right" isNumeric style={cellStyle} {...textProps}>
           {text}
         </Text>
       ))}
@@ -160,4 +162,5 @@ const useStyles = createThemedStyles((colors) => ({
   name: { minWidth: 58 },
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   cell: { minWidth: '50%', paddingLeft: spacing.small },
+  stackedCell: { minWidth: '100%' },
 }));

@@ -12,10 +12,13 @@ import { formatTaxRange, getGainLabel, listDeductionStatistics } from '../format
 export function SaleSummary({ estimate }: { estimate: SaleEstimate }): ReactElement {
   const { outcome } = estimate;
   const isUpperBound = estimate.unassessedCount > 0;
+  // The gain is shown without deferrals, so the tax could otherwise seem to be on a loss.
+  const hasDeferral = outcome?.ownerTaxes.some(({ owner }) => owner.deferredGain > 0);
+  const taxLabel = t(hasDeferral ? 'sale.summary.taxWithDeferral' : 'sale.summary.tax');
   const statistics = outcome
     ? [
         { label: getGainLabel(outcome.gain, isUpperBound), value: formatMoney(outcome.gain) },
-        { label: t('sale.summary.tax'), value: formatTaxRange(outcome) },
+        { label: taxLabel, value: formatTaxRange(outcome) },
       ]
     : listDeductionStatistics(estimate);
   if (outcome && outcome.taxSaved > 0) {

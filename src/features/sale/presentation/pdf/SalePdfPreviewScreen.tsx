@@ -7,6 +7,8 @@ import { Button } from '@/components/Button';
 import { Chip, ChipScroller } from '@/components/Chip';
 import { Footer, FooterCaption } from '@/components/Footer';
 import { useAction } from '@/components/hooks/useAction';
+import { useDialogs } from '@/components/hooks/useDialogs';
+import { useScreenHeader } from '@/components/hooks/useScreenHeader';
 import { SaveAllButton } from '@/features/export/presentation/SaveAllButton';
 import { t } from '@/infrastructure/localization/translate';
 import { useServices } from '@/infrastructure/services/useServices';
@@ -18,6 +20,7 @@ export function SalePdfPreviewScreen({ route }: StaticScreenProps<{ pdf: SalePdf
   const { volumeUris, problemCount } = route.params.pdf;
   const navigation = useNavigation();
   const { files, PdfViewer, shareFile } = useServices();
+  const { showMessage } = useDialogs();
   const [volumeIndex, setVolumeIndex] = useState(0);
   const uri = volumeUris[volumeIndex] ?? '';
   const share = useAction(() => shareFile(uri));
@@ -31,14 +34,20 @@ export function SalePdfPreviewScreen({ route }: StaticScreenProps<{ pdf: SalePdf
 
   const total = volumeUris.length;
   const hasVolumes = total > 1;
+  const shareLabel = t('sale.pdf.shareVolume', { number: volumeIndex + 1, total });
+  useScreenHeader(
+    t('sale.pdf.previewTitle'),
+    hasVolumes ? { icon: 'export-variant', label: shareLabel, onPress: share.run } : null,
+  );
+  const problemsTitle = t('sale.pdf.problems', { count: problemCount });
   return (
     <View style={styles.screen}>
       {(hasVolumes || problemCount > 0) && (
         <View style={styles.header}>
           {problemCount > 0 && (
             <Banner
-              title={t('sale.pdf.problems', { count: problemCount })}
-              message={t('sale.pdf.problemsMessage')}
+              title={problemsTitle}
+              onPress={() => void showMessage(problemsTitle, t('sale.pdf.problemsMessage'))}
             />
           )}
           {hasVolumes && (
@@ -60,18 +69,16 @@ export function SalePdfPreviewScreen({ route }: StaticScreenProps<{ pdf: SalePdf
         <FooterCaption>
           {hasVolumes ? t('sale.pdf.volumesNote', { total }) : t('sale.pdf.keepNote')}
         </FooterCaption>
-        {hasVolumes && <SaveAllButton uris={volumeUris} />}
-        <Button
-          variant={hasVolumes ? 'plain' : 'primary'}
-          icon="export-variant"
-          label={
-            hasVolumes
-              ? t('sale.pdf.shareVolume', { number: volumeIndex + 1, total })
-              : t('sale.pdf.share')
-          }
-          isBusy={share.isBusy}
-          onPress={share.run}
-        />
+        {hasVolumes ? (
+          <SaveAllButton uris={volumeUris} />
+        ) : (
+          <Button
+            icon="export-variant"
+            label={t('sale.pdf.share')}
+            isBusy={share.isBusy}
+            onPress={share.run}
+          />
+        )}
       </Footer>
     </View>
   );

@@ -56,7 +56,9 @@ export function SaleYearScreen({ route }: SaleYearScreenProps): ReactElement {
   });
   return (
     <CardList
-      header={<YearHeader year={deduction} threshold={rules.constants.yearThreshold} />}
+      header={
+        year !== null && <YearHeader year={deduction} threshold={rules.constants.yearThreshold} />
+      }
       sections={sections}
       renderRow={({ row }) => <DeductionRow row={row} rules={rules} />}
     />
@@ -73,13 +75,11 @@ function YearHeader({ year, threshold }: { year: YearDeduction; threshold: numbe
   );
   return (
     <>
-      {year.year !== null && (
-        <SummaryCard
-          label={t(isUpperBound ? 'sale.summary.deductionsUpTo' : 'sale.summary.deductions')}
-          figure={formatMoney(sumDeductions(year))}
-          statistics={listDeductionStatistics(year)}
-        />
-      )}
+      <SummaryCard
+        label={t(isUpperBound ? 'sale.summary.deductionsUpTo' : 'sale.summary.deductions')}
+        figure={formatMoney(sumDeductions(year))}
+        statistics={listDeductionStatistics(year)}
+      />
       {isBelowThreshold(year) && (
         <Banner
           title={t('sale.year.shortfall', amounts)}

@@ -3,6 +3,7 @@ import { t, type TranslationKey } from '@/infrastructure/localization/translate'
 import { formatMoney, roundToKronor } from '@/lib/money';
 
 import { type CostDeduction, isUnassessed } from '../../domain/costDeduction';
+import { isRefund } from '../../domain/costs';
 import {
   type DeductionRules,
   type Exclusion,
@@ -41,7 +42,7 @@ function explainRepair(row: CostDeduction, rules: DeductionRules): string | null
   if (row.repairDeduction === 0) return null;
   const { entry } = row.cost;
   const conditionChange = getConditionChange(entry);
-  if (conditionChange === null) return t('sale.year.unassessed');
+  if (conditionChange === null) return isUnassessed(row) ? t('sale.year.unassessed') : null;
   return t('sale.year.condition', {
     atPurchase: String(entry.conditionAtPurchase),
     atSale: String(entry.conditionAtSale),
@@ -56,6 +57,7 @@ export function explainRow(row: CostDeduction, rules: DeductionRules): string[] 
   if (row.exclusion !== null) return [describeExclusion(row.exclusion, rules)];
   const isSplit = row.improvementDeduction !== 0 && row.repairDeduction !== 0;
   const lines = [
+    isRefund(entry) && t('sale.year.unlinkedRefund'),
     netAmount !== entry.amount &&
       t('sale.year.afterReductions', {
         amount: formatMoney(entry.amount ?? 0),
@@ -74,6 +76,7 @@ export function explainRow(row: CostDeduction, rules: DeductionRules): string[] 
 /** Returns what the user can change in the entry, or null when nothing suggests a mistake. */
 export function suggestFix(row: CostDeduction): string | null {
   if (row.cost.needsFix) return t('sale.year.fix.amounts');
+  if (isRefund(row.cost.entry)) return t('sale.year.fix.purchase');
   if (isUnassessed(row)) return t('sale.year.fix.assess');
   const key = row.exclusion === null ? undefined : FIX_KEYS[row.exclusion];
   return key === undefined ? null : t(key);

@@ -52,9 +52,9 @@ export default {
     restoring: 'Restoring the home',
     restored: { title: 'The home is restored', message: '%{name} is now the selected home.' },
     unchanged: {
-      title: 'Everything was already here',
+      title: 'Nothing new to restore',
       message:
-        'The export holds nothing new for %{name}. Entries that you have deleted since are under More, Recently deleted.',
+        '%{name} already has everything in these files. Entries that you have deleted since are under More, Recently deleted.',
     },
     showHome: 'Show the home',
     refused: 'Nothing was restored or changed',

@@ -22,6 +22,7 @@ export default {
     loss: 'Estimated loss',
     maxLoss: 'Estimated loss, up to',
     tax: 'Estimated tax',
+    taxWithDeferral: 'Estimated tax, with the earlier deferral',
     deductibleLoss: 'Deductible part of the loss',
   },
   banner: {
@@ -84,6 +85,7 @@ export default {
     repairPartLeftOut: 'The repair part of %{amount} is left out. %{reason}',
     condition: 'Condition from %{atPurchase} to %{atSale}, so %{percentage} of the repair counts',
     unassessed: 'Counts in full until you rate its condition',
+    unlinkedRefund: 'A refund that is not linked to a purchase',
     needsFix: 'Refunds and reductions exceed the amount',
     fix: {
       amounts: 'Check the amounts',
@@ -93,6 +95,7 @@ export default {
       date: 'Check the date',
       deductionClass: 'Check the class',
       condition: 'Check the condition',
+      purchase: 'Choose the purchase',
       assess: 'Rate the condition',
     },
   },
@@ -258,11 +261,12 @@ export default {
     share: 'Share or save',
     shareVolume: 'Share part %{number} of %{total}',
     keepNote: 'Keep it. It is not sent with the tax return.',
-    volumesNote: 'The receipts need %{total} files. Save every part.',
+    volumesNote: 'The PDF comes in %{total} parts.',
     problems: {
       one: '1 attachment could not be included',
       other: '%{count} attachments could not be included',
     },
-    problemsMessage: 'The PDF says why, before its list of appendices.',
+    problemsMessage:
+      'The deductions are still included. The PDF says which files and why, just before its list of appendices.',
   },
 };

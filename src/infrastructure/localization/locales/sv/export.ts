@@ -54,9 +54,9 @@ export default {
     restoring: 'Återställer bostaden',
     restored: { title: 'Bostaden är återställd', message: '%{name} är nu vald bostad.' },
     unchanged: {
-      title: 'Allt fanns redan',
+      title: 'Inget nytt att återställa',
       message:
-        'Exporten innehåller inget nytt för %{name}. Utgifter som du har raderat sedan dess finns under Mer, Senast raderade.',
+        '%{name} har redan allt som finns i filerna. Utgifter som du har raderat sedan dess finns under Mer, Senast raderade.',
     },
     showHome: 'Visa bostaden',
     refused: 'Inget har återställts eller ändrats',

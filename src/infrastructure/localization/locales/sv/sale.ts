@@ -24,6 +24,7 @@ export default {
     loss: 'Uppskattad förlust',
     maxLoss: 'Uppskattad förlust, högst',
     tax: 'Uppskattad skatt',
+    taxWithDeferral: 'Uppskattad skatt, inklusive tidigare uppskov',
     deductibleLoss: 'Avdragsgill del av förlusten',
   },
   banner: {
@@ -75,7 +76,7 @@ export default {
     incomplete: 'Att komplettera',
     deducted: 'Dras av',
     leftOut: 'Dras inte av',
-    shortfall: 'Det fattas %{shortfall} till %{threshold}',
+    shortfall: '%{shortfall} under gränsen på %{threshold}',
     shortfallMessage:
       'Ett år räknas bara om förbättringar och reparationer tillsammans når %{threshold}. Saknas något kvitto?',
     addEntry: 'Lägg till utgift',
@@ -86,6 +87,7 @@ export default {
     repairPartLeftOut: 'Reparationsdelen på %{amount} räknas inte. %{reason}',
     condition: 'Skick från %{atPurchase} till %{atSale}, så %{percentage} av reparationen räknas',
     unassessed: 'Räknas fullt ut tills skicket är angivet',
+    unlinkedRefund: 'Återbetalning som inte är kopplad till något köp',
     needsFix: 'Återbetalningar och reduktioner är större än beloppet',
     fix: {
       amounts: 'Kontrollera beloppen',
@@ -95,6 +97,7 @@ export default {
       date: 'Kontrollera datumet',
       deductionClass: 'Kontrollera avdragstypen',
       condition: 'Kontrollera skicket',
+      purchase: 'Välj köp',
       assess: 'Ange skick',
     },
   },
@@ -187,8 +190,7 @@ export default {
     doneTitle: 'Allt är besvarat',
     doneMessage: 'Uppskattningen bygger på dina svar, och du kan ändra dem när du vill.',
     emptyTitle: 'Inga frågor',
-    emptyMessage:
-      'Här får du frågor om skick, utbyten och återbetalningar när någon utgift behöver det.',
+    emptyMessage: 'Frågor om skick, utbyten och återbetalningar visas här när de behövs.',
     noAnswers: 'Dina svar visas här.',
     noProject: 'Utan projekt',
     replaceTitle: 'Vill du ersätta %{number} tidigare svar?',
@@ -246,7 +248,7 @@ export default {
     checkNote: 'Du kan skapa PDF:en ändå.',
     allClear: 'Allt är i ordning',
     allClearMessage: 'Utgifterna är kompletta och varje avdrag har ett kvitto.',
-    noPrices: 'Ett pris saknas',
+    noPrices: 'Pris saknas',
     noPricesHint: 'PDF:en visar avdragen men ingen vinst.',
     questionsHint: 'Avdragen kan vara för höga.',
     incomplete: 'Ofullständiga',
@@ -263,11 +265,12 @@ export default {
     share: 'Dela eller spara',
     shareVolume: 'Dela fil %{number} av %{total}',
     keepNote: 'Spara underlaget. Det skickas inte in.',
-    volumesNote: 'Kvittona fyller %{total} filer. Spara alla.',
+    volumesNote: 'Underlaget består av %{total} filer.',
     problems: {
       one: '1 bilaga kunde inte tas med',
       other: '%{count} bilagor kunde inte tas med',
     },
-    problemsMessage: 'Se ”Filer som inte kunde bifogas” i PDF:en.',
+    problemsMessage:
+      'Avdragen är med ändå. Under ”Filer som inte kunde bifogas” i PDF:en står vilka filer det gäller och varför.',
   },
 } satisfies typeof en;
