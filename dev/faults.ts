@@ -5,6 +5,7 @@ import { markWorkStarted } from '@/features/interruptions/data/workMarker';
 import type { Services } from '@/infrastructure/services/services';
 import { updateHomeState } from '@/ledger/homeState';
 import { createLedger } from '@/ledger/ledger';
+import { attachments } from '@/ledger/schema/entryTables';
 
 type Fault = (services: Services) => void | Promise<void>;
 
@@ -31,8 +32,9 @@ const FAULTS: Record<string, Fault> = {
     const uri = await files.writeTemporaryFile('damaged.jpg', new Uint8Array(1));
     files.findAttachmentUri = () => uri;
   },
-  missingFiles({ files }) {
-    files.findAttachmentUri = () => null;
+  async missingFiles({ files, openDatabase }) {
+    const rows = (await openDatabase()).select().from(attachments).all();
+    for (const { localPath } of rows) files.deleteAttachment(localPath);
   },
   interruptedImport: ({ keyValueStorage }) => markWorkStarted(keyValueStorage, 'import'),
   interruptedRestore: ({ keyValueStorage }) => markWorkStarted(keyValueStorage, 'restore'),

@@ -2,6 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, type Page } from '@playwright/test';
 
 import { t } from '@/infrastructure/localization/translate';
+import { createFakePdf } from '@test/fakes/fakeFiles';
 
 import { openPreview, pressButton, test } from '../preview';
 import { captureScreen, waitForPdfViewer } from './captureScreen';
@@ -35,14 +36,21 @@ test('camera, reading and viewer', async ({ page }) => {
   await page.getByText(t('capture.status.reading.title')).waitFor();
   await captureScreen(page, 'receipt-reading');
   await pressButton(page, t('attachments.position', { number: 1, total: 2 }));
+  await page.getByText(t('attachments.viewer.position', { number: 1, total: 2 })).waitFor();
   await captureScreen(page, 'attachment-viewer');
+  await pressButton(page, t('attachments.viewer.delete'));
+  await page.getByText(t('attachments.viewer.deleteTitle')).waitFor();
+  await captureScreen(page, 'attachment-delete');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.close'));
   await pressButton(page, t('attachments.add'));
+  await page.getByText(t('attachments.source.cameraHint')).waitFor();
   await captureScreen(page, 'attachment-sources');
 });
 
 test('denied camera and failed recognition', async ({ page }) => {
   await openCamera(page, 'scenario=empty&camera=denied&recognition=failing');
+  await page.getByText(t('capture.denied.title')).waitFor();
   await captureScreen(page, 'camera-denied');
   await pressButton(page, t('capture.denied.openSettings'));
   await pressButton(page, t('capture.shutter'));
@@ -73,6 +81,28 @@ test('read receipt with a PDF', async ({ page }) => {
   await captureScreen(page, 'attachment-viewer-pdf');
 });
 
+test('full disk during capture', async ({ page }) => {
+  await openCamera(page, 'scenario=empty&fault=fullDisk');
+  await pressButton(page, t('capture.shutter'));
+  await page.getByText(t('common.error.storageFull')).waitFor();
+  await captureScreen(page, 'camera-storage-full');
+});
+
+test('saving several picked files', async ({ page }) => {
+  const files = ['Kakel.pdf', 'Fog.pdf'].map((name) => ({
+    name,
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(createFakePdf([name]).bytes),
+  }));
+  await openCamera(page, 'scenario=empty&fault=slowDisk');
+  await page.getByRole('radio', { name: t('capture.mode.batch') }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, t('attachments.source.files'));
+  await (await fileChooser).setFiles(files);
+  await page.getByRole('button', { name: t('common.cancel') }).waitFor();
+  await captureScreen(page, 'camera-saving');
+});
+
 test('failed camera', async ({ page }) => {
   await openCamera(page, 'scenario=empty&camera=failing');
   await page.getByText(t('capture.failed.title')).waitFor();
@@ -84,6 +114,7 @@ test('shared files', async ({ page }) => {
   await shareFiles(page, ['Faktura 20418.pdf']);
   await captureScreen(page, 'shared-file');
   await pressButton(page, t('capture.shared.save', { count: 1 }));
+  await page.getByText(t('attachments.failure.title', { count: 1 })).waitFor();
   await captureScreen(page, 'shared-file-refused');
   await pressButton(page, t('common.ok'));
   await shareFiles(page, [
@@ -92,4 +123,14 @@ test('shared files', async ({ page }) => {
     'Renovering.numbers',
   ]);
   await captureScreen(page, 'shared-files');
+  await pressButton(page, t('common.close'));
+  await page.getByText(t('capture.shared.discardTitle')).waitFor();
+  await captureScreen(page, 'shared-files-discard');
+});
+
+test('shared file with no writable home', async ({ page }) => {
+  await openPreview(page, 'fault=noWritableHome');
+  await shareFiles(page, ['Faktura 20418.pdf']);
+  await page.getByText(t('capture.shared.noWritableHome')).waitFor();
+  await captureScreen(page, 'shared-file-no-home');
 });

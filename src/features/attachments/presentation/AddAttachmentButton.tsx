@@ -33,7 +33,7 @@ export function AddAttachmentButton({ target, isWide }: AddAttachmentButtonProps
   const navigation = useNavigation();
   const { pickers } = useServices();
   const sheet = useSheet();
-  const saveFiles = useFileSaver(useCurrentHome().id);
+  const { saveFiles } = useFileSaver(useCurrentHome().id);
   const addFiles = useTask(async (task, source: PickerSource) => {
     await saveFiles(target, await pickAttachmentFiles(pickers, source), task);
   });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useDialogs } from '@/components/hooks/useDialogs';
 import { t } from '@/infrastructure/localization/translate';
 import type { IncomingFile } from '@/infrastructure/services/captureServices';
@@ -14,11 +16,15 @@ import {
   type AttachmentDestination,
 } from '../data/addAttachments';
 
-type SaveFiles = (
-  destination: AttachmentDestination,
-  files: readonly IncomingFile[],
-  task: TaskControl,
-) => Promise<Attachment[]>;
+interface FileSaver {
+  saveFiles: (
+    destination: AttachmentDestination,
+    files: readonly IncomingFile[],
+    task: TaskControl,
+  ) => Promise<Attachment[]>;
+  /** The number of files that are being saved. It is 0 again while a failure is shown. */
+  savingCount: number;
+}
 
 /** One paragraph for each cause, below the names of the files that it concerns. */
 function describeFailures({ attachments, failures }: AddedAttachments): string {
@@ -33,17 +39,24 @@ function describeFailures({ attachments, failures }: AddedAttachments): string {
   return paragraphs.join('\n\n');
 }
 
-/** Returns a function that saves files as attachments and tells the user about refused ones. */
-export function useFileSaver(homeId: string): SaveFiles {
+/** Saves files as attachments and tells the user about refused ones. */
+export function useFileSaver(homeId: string): FileSaver {
   const ledger = useLedger();
   const services = useServices();
   const { showMessage } = useDialogs();
-  return async (destination, files, task) => {
-    const result = await addAttachments(ledger, services, homeId, destination, files, task);
+  const [savingCount, setSavingCount] = useState(0);
+
+  const saveFiles: FileSaver['saveFiles'] = async (destination, files, task) => {
+    setSavingCount(files.length);
+    const result = await addAttachments(ledger, services, homeId, destination, files, task).finally(
+      () => setSavingCount(0),
+    );
     if (result.failures.length > 0) {
       const title = t('attachments.failure.title', { count: result.failures.length });
       await showMessage(title, describeFailures(result));
     }
     return result.attachments;
   };
+
+  return { saveFiles, savingCount };
 }

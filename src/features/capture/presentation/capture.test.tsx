@@ -125,6 +125,15 @@ describe('the camera', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
+  test('shows no progress behind the message about a failed save', async () => {
+    device.services.files.writeAttachment = () => Promise.reject(new Error('No space left'));
+    await openCamera();
+
+    await takePhoto(RECEIPT);
+
+    expect(screen.queryByText('Saving', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('takes a picture from the library when it is denied', async () => {
     device.services.camera.requestPermission = async () => false;
     device.services.queuePickedFiles(createFakePhoto(RECEIPT));

@@ -19,7 +19,7 @@ export function MissingFile({ attachment }: { attachment: Attachment }): ReactEl
   const download = useTask(async (task) => {
     await downloadAttachments([attachment], task);
     if (files.findAttachmentUri(getLocalPath(attachment)) !== null) return;
-    await showMessage(
+    void showMessage(
       t('attachments.notArrived.stillMissing'),
       t('attachments.notArrived.stillMissingMessage'),
     );

@@ -44,11 +44,10 @@ export function useCaptureSession(target: AttachmentTarget | undefined): Capture
   const services = useServices();
   const ledger = useLedger();
   const homeId = useCurrentHome().id;
-  const saveFiles = useFileSaver(homeId);
+  const { saveFiles, savingCount } = useFileSaver(homeId);
   const openCapturedEntries = useCapturedEntryOpener();
   const [mode, setMode] = useState<CaptureMode>('single');
   const [attachments, setAttachments] = useState<Attachment[]>([]);
-  const [savingCount, setSavingCount] = useState(0);
   // One action for all controls, so that none runs while a photo is being saved.
   const action = useTask(async (task, perform: (task: TaskControl) => unknown) => perform(task));
   const progress = savingCount > 1 ? { fraction: action.fraction, onCancel: action.cancel } : {};
@@ -65,9 +64,7 @@ export function useCaptureSession(target: AttachmentTarget | undefined): Capture
   }
 
   async function addFiles(files: readonly IncomingFile[], task: TaskControl): Promise<void> {
-    setSavingCount(files.length);
     const added = await saveFiles(getDestination(), files, task);
-    setSavingCount(0);
     if (mode !== 'single') setAttachments([...attachments, ...added]);
     else if (added.length > 0) leaveCamera(added);
   }

@@ -62,15 +62,15 @@ export function SharedFilesScreen(): ReactElement {
 }
 
 function MainButton({ shared }: { shared: SharedFiles }): ReactElement {
-  const { files, documents, isBusy } = shared;
+  const { files, documents, isSaving } = shared;
   const [firstFile] = files;
   if (shared.saving) return <TaskProgress title={t('capture.saving')} {...shared.saving} />;
   if (documents.length === 0 && firstFile) {
     const label = t('capture.shared.importSpreadsheet');
-    return <Button label={label} isBusy={isBusy} onPress={() => shared.importFile(firstFile)} />;
+    return <Button label={label} onPress={() => shared.importFile(firstFile)} />;
   }
   const label = t('capture.shared.save', { count: documents.length });
-  return <Button label={label} isBusy={isBusy} onPress={shared.saveSeparately} />;
+  return <Button label={label} isBusy={isSaving} onPress={shared.saveSeparately} />;
 }
 
 function OtherUse({ shared }: { shared: SharedFiles }): ReactElement | null {

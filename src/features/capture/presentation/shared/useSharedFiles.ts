@@ -20,8 +20,8 @@ export interface SharedFiles {
   files: IncomingFile[];
   /** The files that are not spreadsheets. */
   documents: IncomingFile[];
-  isBusy: boolean;
-  /** Set from the second of several files that are being saved. */
+  isSaving: boolean;
+  /** Null unless several files are being saved. */
   saving: { fraction: number; onCancel: () => void } | null;
   saveSeparately: () => void;
   saveAsOne: () => void;
@@ -36,7 +36,7 @@ export function useSharedFiles(homeId: string): SharedFiles {
   const { shareInbox } = services;
   const { selectHome } = useHomeSelection();
   const { askConfirmation } = useDialogs();
-  const saveFiles = useFileSaver(homeId);
+  const { saveFiles, savingCount } = useFileSaver(homeId);
   const openCapturedEntries = useCapturedEntryOpener();
   const action = useTask(
     (task, perform: (task: TaskControl) => Promise<void>) => perform(task),
@@ -84,11 +84,8 @@ export function useSharedFiles(homeId: string): SharedFiles {
   return {
     files,
     documents,
-    isBusy: action.isBusy,
-    saving:
-      action.isBusy && action.fraction > 0
-        ? { fraction: action.fraction, onCancel: action.cancel }
-        : null,
+    isSaving: savingCount > 0,
+    saving: savingCount > 1 ? { fraction: action.fraction, onCancel: action.cancel } : null,
     saveSeparately: () => action.run((task) => saveDocuments('newEntries', task)),
     saveAsOne: () =>
       action.run((task) => saveDocuments({ purpose: 'entry', entryId: services.createId() }, task)),

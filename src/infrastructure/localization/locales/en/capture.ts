@@ -7,7 +7,7 @@ export default {
   library: 'Photos',
   files: 'Files',
   manual: 'Enter manually',
-  manualHint: 'Add the receipt later, or save without one',
+  manualHint: 'You can add the receipt later',
   saving: 'Saving',
   undo: 'Undo',
   undoLabel: 'Undo the last photo',

@@ -9,7 +9,7 @@ export default {
   library: 'Bilder',
   files: 'Filer',
   manual: 'Fyll i själv',
-  manualHint: 'Lägg till kvittot senare, eller spara utan',
+  manualHint: 'Du kan lägga till kvittot senare',
   saving: 'Sparar',
   undo: 'Ångra',
   undoLabel: 'Ångra det senaste fotot',
