@@ -1,3 +1,4 @@
+import { cleanUpRestoredFiles } from '@/features/export/data/restoredFiles';
 import {
   type CurrentHomeStore,
   loadCurrentHomeStore,
@@ -26,5 +27,8 @@ export async function startSession(services: Services): Promise<Session> {
   // This is the first subscriber, so no screen ever reads a ledger without a home.
   ledger.subscribe(() => reconcilePlaceholderHome(ledger));
   await detectInterruptedWork(services.keyValueStorage).catch(logMarkerError);
+  await cleanUpRestoredFiles(database, services).catch((error: unknown) =>
+    console.warn('Cannot remove the files of an interrupted restore', error),
+  );
   return { ledger, currentHomeStore: await loadCurrentHomeStore(services.keyValueStorage) };
 }

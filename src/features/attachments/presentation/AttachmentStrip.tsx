@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/hooks/useIsLargeText';
 import { Note } from '@/components/Note';
 import { Touchable } from '@/components/Touchable';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
@@ -25,6 +26,7 @@ export function AttachmentStrip({ target, children }: AttachmentStripProps): Rea
   const navigation = useNavigation();
   const home = useCurrentHome();
   const attachments = useLedgerQuery(listAttachments, home.id, target);
+  const isLargeText = useIsLargeText();
   const isEmpty = attachments.length === 0;
 
   if (isEmpty && home.isReadOnly) return <Note icon="paperclip">{t('attachments.none')}</Note>;
@@ -42,7 +44,9 @@ export function AttachmentStrip({ target, children }: AttachmentStripProps): Rea
         </Touchable>
       ))}
       {!home.isReadOnly && <AddAttachmentButton target={target} isWide={isEmpty} />}
-      {children && !isEmpty ? <View style={styles.aside}>{children}</View> : null}
+      {children && !isEmpty ? (
+        <View style={isLargeText ? styles.below : styles.aside}>{children}</View>
+      ) : null}
     </View>
   );
 }
@@ -50,4 +54,5 @@ export function AttachmentStrip({ target, children }: AttachmentStripProps): Rea
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
   aside: { flexGrow: 1, flexBasis: 180, paddingLeft: spacing.tiny },
+  below: { width: '100%' },
 });
