@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import * as TextModule from '@/components/Text';
 import { listDuplicateIds } from '@/features/duplicates/data/listDuplicateIds';
 import { listEntities } from '@/ledger/readRecords';
 import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
@@ -13,6 +14,7 @@ import { renderEntryForm } from '@test/renderEntryForm';
 
 const AMOUNT = 'Amount incl. VAT, before ROT';
 const INVOICE_VALUES = { amount: 1_250_000, rotAmount: 300_000, date: '2026-11-18' };
+const AMBIGUOUS_DATE_RECEIPT = 'BAUHAUS\nTotalt 438,00\nKort 438,00\n24 05 26 12:10';
 
 let device: TestDevice;
 let homeId: string;
@@ -112,8 +114,14 @@ describe('prefill', () => {
     expect(listSaved('entry')).toMatchObject([INVOICE_VALUES]);
   });
 
+  test('names an uncertain value above Save', async () => {
+    await openCapturedEntry(AMBIGUOUS_DATE_RECEIPT);
+
+    expect(screen.getByText(/^Check: date/)).toBeVisible();
+  });
+
   test('marks an uncertain value and offers the other candidate', async () => {
-    await openCapturedEntry('BAUHAUS\nTotalt 438,00\nKort 438,00\n24 05 26 12:10');
+    await openCapturedEntry(AMBIGUOUS_DATE_RECEIPT);
     expect(screen.getByText('Check against the receipt')).toBeVisible();
 
     await pressButton(/^Change to/);
@@ -121,6 +129,18 @@ describe('prefill', () => {
     expect(screen.queryByText('Check against the receipt')).toBeNull();
     expect(screen.getByRole('button', { name: 'Receipt date: 26 May 2024' })).toBeVisible();
   });
+});
+
+test('a keystroke beside a receipt that was read re-renders only its field', async () => {
+  await openCapturedEntry();
+  await enterText('Description', 'G');
+  const renderText = jest.spyOn(TextModule, 'Text');
+
+  await enterText('Description', 'Ga');
+
+  const renderedTexts = renderText.mock.calls.map(([props]) => props.children);
+  renderText.mockRestore();
+  expect(renderedTexts).toEqual(['Description']);
 });
 
 describe('a receipt that matches a saved entry', () => {

@@ -140,6 +140,7 @@ test.each([
   ['Description', ['Description']],
   ['Company', ['Company']],
   [AMOUNT, [AMOUNT, 'kr']],
+  ['ROT', ['ROT', 'kr']],
 ])('a keystroke in %s re-renders only that field', async (label, expectedTexts) => {
   await renderEntryForm(device);
   await enterText(label, '1');

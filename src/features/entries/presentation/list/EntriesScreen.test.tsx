@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { patchRecords } from '@/ledger/editRecords';
 import { updateHomeState } from '@/ledger/homeState';
 import { findEntity, listEntities } from '@/ledger/readRecords';
+import { ENTRY_DEFAULTS } from '@/ledger/recordDefaults';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { addAttachment, addCompany, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import {
@@ -17,6 +19,7 @@ import {
 
 import { deleteEntries } from '../../data/deleteEntries';
 import { listDeletedEntryIds } from '../../data/listDeletedEntries';
+import { PAGE_SIZE } from '../../data/listEntries';
 
 let device: TestDevice;
 let homeId: string;
@@ -102,6 +105,29 @@ describe('the list', () => {
     await selectOption(/Stugan/);
 
     expect(queryRow(/Colorama/)).toBeOnTheScreen();
+  });
+
+  it('mounts only the rows near the screen, even when more are loaded', async () => {
+    for (let kronor = 1; kronor <= 200; kronor += 1) {
+      addEntry(device.ledger, homeId, { description: 'Screws', amount: kronor * 100 });
+    }
+
+    await openEntries();
+
+    expect(screen.getByText(/^202 entries/)).toBeOnTheScreen();
+    expect(screen.getAllByText('Screws').length).toBeLessThan(PAGE_SIZE - 10);
+  });
+
+  it('decodes a photo only for a row without text, and at thumbnail size', async () => {
+    const { ledger, services } = device;
+    const blankId = addEntry(ledger, homeId, ENTRY_DEFAULTS);
+    await addAttachment(ledger, services, homeId, Uint8Array.of(1), { entryId: blankId });
+    await addAttachment(ledger, services, homeId, Uint8Array.of(2), { entryId: 'roof' });
+
+    await openEntries();
+
+    const images = screen.UNSAFE_getAllByType(Image);
+    expect(images.map(({ props }) => props.enforceEarlyResizing)).toEqual([true]);
   });
 
   it('offers no change in a read-only home', async () => {
@@ -211,6 +237,16 @@ describe('selection', () => {
       expect(listEntities(device.ledger.database, cottageId, 'entry')).toHaveLength(2);
     });
 
+    it('leaves an original that names the other home and cannot be restored', async () => {
+      await moveAllEntries();
+      await pressButton('Recently deleted');
+
+      await pressButton(/Roof/);
+
+      expect(screen.getByText('It now counts in Stugan')).toBeOnTheScreen();
+      expect(queryRow(/^Restore/)).toBeNull();
+    });
+
     it('is refused while a receipt cannot be fetched', async () => {
       const { ledger, services } = device;
       const receipt = await addAttachment(ledger, services, homeId, Uint8Array.of(1), {
@@ -261,4 +297,14 @@ describe('a possible duplicate', () => {
     expect(screen.getByText('No possible duplicates')).toBeOnTheScreen();
     expect(listEntities(device.ledger.database, homeId, 'entry')).toHaveLength(3);
   });
+});
+
+it('leads from the form of a flagged entry to its comparison', async () => {
+  addEntry(device.ledger, homeId, { description: 'Payment', amount: 9_500_00 });
+  await openEntries();
+  await pressButton(/Payment/);
+
+  await pressButton('Possible duplicate: compare');
+
+  expect(queryRow(/^Keep both$/)).toBeOnTheScreen();
 });
