@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Chip, ChipGroup } from '@/components/Chip';
 import { PART_ICONS } from '@/components/partIcons';
-import { suggestPart } from '@/features/building-parts/domain/suggestPart';
+import {
+  type PartSuggestion as SuggestedPart,
+  suggestPart,
+} from '@/features/building-parts/domain/suggestPart';
 import { joinDetails } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedgerQuery } from '@/ledger/useLedger';
@@ -22,8 +25,12 @@ export function PartSuggestion(): ReactElement | null {
   });
   const recognizedText = reading?.text ?? stored?.data.recognizedText ?? '';
   const suggestion = partId ? null : suggestPart({ description, companyName, recognizedText });
-  if (suggestion === null) return null;
-  const { kind, isMaintenanceOnly } = suggestion;
+  return suggestion && <PartChip {...suggestion} />;
+}
+
+/** Memoized, so that a keystroke that leaves the suggestion as it is does not re-render it. */
+const PartChip = memo(function PartChip({ kind, isMaintenanceOnly }: SuggestedPart): ReactElement {
+  const { form } = useEntryForm();
   return (
     <ChipGroup>
       <Chip
@@ -36,7 +43,7 @@ export function PartSuggestion(): ReactElement | null {
       />
     </ChipGroup>
   );
-}
+});
 
 /** Offers the room, project and class last used with the company, for the fields still empty. */
 export function LastUsedSuggestion(): ReactElement | null {
