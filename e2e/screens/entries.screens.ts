@@ -50,6 +50,7 @@ test('entry list, search and filters', async ({ page }) => {
 
 test('search among 1,500 entries', async ({ page }) => {
   await openEntries(page, 'large');
+  await captureWithText(page, 'Hyllplan', 'entries-large');
   await page.getByRole('searchbox').fill('ekdala');
   await captureWithText(page, t('common.entryCount', { count: 5 }), 'entries-search');
 });

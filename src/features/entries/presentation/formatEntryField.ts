@@ -74,11 +74,13 @@ export function formatEntryField(
 /** Returns `12 500 kr · ROT 3 000 kr · 18 Nov 2026`, with the values that are present. */
 export function formatReceiptValues(values: Partial<ReceiptValues>): string {
   const { amount, rotAmount, otherReductionAmount, date, datePrecision } = values;
-  return joinDetails([
+  const parts = [
     typeof amount === 'number' && formatMoney(amount),
     !!rotAmount && t('entries.rot', { amount: formatMoney(rotAmount) }),
     !!otherReductionAmount &&
       t('entries.otherReduction', { amount: formatMoney(otherReductionAmount) }),
     date && formatDate(date, datePrecision),
-  ]);
+  ];
+  // No-break spaces make the text wrap between its parts only.
+  return joinDetails(parts.map((part) => part && part.replaceAll(' ', '\u00a0')));
 }

@@ -75,7 +75,6 @@ export function RecentlyDeletedScreen(): ReactElement {
           <Button
             variant="destructive"
             label={t('entries.deleted.purgeAll')}
-            isBusy={purge.isBusy}
             onPress={() => purge.run(listDeletedEntryIds(ledger.database, home.id, null))}
           />
         </Footer>

@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -24,8 +24,9 @@ export function EntriesScreen({ route }: EntriesScreenProps): ReactElement {
   const navigation = useNavigation();
   const home = useCurrentHome();
   const isHomeEmpty = !useLedgerQuery(hasEntries, home.id);
+  // Do not defer it: FlashList drops its layouts while it renders, and throws if a row of the
+  // longer list reports its layout before a deferred render commits.
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const [filter, setFilter] = useRequestedFilter(route.params?.filter, () => setQuery(''));
 
   function showAllEntries(): void {
@@ -58,7 +59,7 @@ export function EntriesScreen({ route }: EntriesScreenProps): ReactElement {
         </View>
         <FilterChips filter={filter} onChange={setFilter} />
       </View>
-      <EntryList filter={filter} query={deferredQuery} emptyState={noMatchState} />
+      <EntryList filter={filter} query={query} emptyState={noMatchState} />
     </View>
   );
 }

@@ -73,14 +73,14 @@ export default {
     clear: 'Avmarkera',
     equal: 'Dela lika',
     byShare: 'Efter ägarandel',
-    editTitle: { one: 'Vill du ändra 1 utgift?', other: 'Vill du ändra %{count} utgifter?' },
+    editTitle: { one: 'Vill du ändra utgiften?', other: 'Vill du ändra %{count} utgifter?' },
     editConfirm: 'Ändra',
   },
   move: {
     button: 'Flytta',
     sheetTitle: 'Flytta till en annan bostad',
     title: {
-      one: 'Vill du flytta 1 utgift till %{name}?',
+      one: 'Vill du flytta utgiften till %{name}?',
       other: 'Vill du flytta %{count} utgifter till %{name}?',
     },
     message:
@@ -90,7 +90,7 @@ export default {
     downloading: 'Hämtar kvitton',
     missingTitle: 'Inget flyttades',
     missingMessage: {
-      one: '1 kvitto har inte kommit till den här telefonen än och skulle inte följa med. Kontrollera anslutningen och försök igen.',
+      one: 'Ett kvitto har inte kommit till den här telefonen än och skulle inte följa med. Kontrollera anslutningen och försök igen.',
       other:
         '%{count} kvitton har inte kommit till den här telefonen än och skulle inte följa med. Kontrollera anslutningen och försök igen.',
     },
@@ -106,7 +106,7 @@ export default {
     movedTitle: 'Flyttad utgift',
     countsIn: 'Den räknas nu i %{name}',
     movedMessage:
-      'En kostnad får bara räknas i en bostad. Radera den där först om du vill återställa den här.',
+      'En kostnad får bara räknas i en bostad. Vill du återställa den hit måste du först radera den där.',
     restore: 'Återställ',
     restoreTogether: 'Återställ de %{count} som raderades samtidigt',
     purge: 'Radera permanent',

@@ -132,9 +132,10 @@ export default {
   conflict: {
     banner: 'Ändrad medan du redigerade',
     bannerMessage: 'Båda ändringarna behålls när du sparar. Om de krockar får du välja.',
-    title: 'Någon annan har också ändrat detta',
-    message: '%{label}\nDeras: %{stored}\nDitt: %{edited}',
-    keepEdited: 'Behåll mitt',
+    title: 'Vilken ändring ska gälla?',
+    message:
+      'Fältet ”%{label}” har också ändrats av någon annan.\nDeras: %{stored}\nDin: %{edited}',
+    keepEdited: 'Behåll min',
     keepStored: 'Behåll deras',
     deletedTitle: 'Utgiften har raderats',
     deletedMessage:
