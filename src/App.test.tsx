@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { createTestDevice } from '@test/createTestDevice';
-import { pressButton, renderApp } from '@test/renderApp';
+import { openTab, pressButton, renderApp } from '@test/renderApp';
 
 test('says so when the database cannot be opened', async () => {
   const device = await createTestDevice();
@@ -21,8 +21,9 @@ test('starts when a retry opens the database', async () => {
   await renderApp(device);
 
   await pressButton('Try again');
+  await openTab('Entries');
 
-  expect(screen.getByRole('tab', { name: 'Overview' })).toBeSelected();
+  expect(screen.getByRole('tab', { name: 'Entries' })).toBeSelected();
 });
 
 test('asks for an update when a newer release wrote the database', async () => {
