@@ -40,8 +40,9 @@ export function MappingSection({
   const { mapping } = settings;
   const countColumns = (field: string): number => mapping.filter((other) => other === field).length;
   const hasAmount = countColumns('amount') + countColumns('amountAfterRot') > 0;
-  const isFolded = !isUnfolded && hasAmount && columns.length > MAX_UNFOLDED_COLUMN_COUNT;
-  const shownColumns = isFolded ? columns.filter(({ index }) => mapping[index]) : columns;
+  const mappedColumns = columns.filter(({ index }) => mapping[index]);
+  const isWide = columns.length > Math.max(MAX_UNFOLDED_COLUMN_COUNT, mappedColumns.length + 1);
+  const shownColumns = isWide && hasAmount && !isUnfolded ? mappedColumns : columns;
   const hiddenCount = columns.length - shownColumns.length;
   const isSignFlipped = tables.some(({ reading }) => reading.isSignFlipped);
   const hasSignChoice = tables.some(({ reading }) => reading.hasNegativeAmounts);

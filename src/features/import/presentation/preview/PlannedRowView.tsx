@@ -53,7 +53,10 @@ export function PlannedRowView({
         };
   if (outcome === 'skipped') return <ListRow {...texts} titleColor={color} valueColor={color} />;
 
-  const doubtedFields = doubts.map(({ field }) => t(`import.field.${field}`).toLowerCase());
+  // `ROT` keeps its capitals.
+  const doubtedFields = doubts.map(({ field }) =>
+    t(`import.field.${field}`).replace(/^\p{Lu}\p{Ll}/u, (start) => start.toLowerCase()),
+  );
   return (
     <View style={styles.row}>
       <View style={styles.content}>

@@ -25,7 +25,12 @@ interface PreviewListItemProps {
   onExpand: (section: PreviewSection) => void;
 }
 
-const MAX_BADGE_LENGTH = 40;
+const MAX_BADGE_LENGTH = 16;
+
+function shortenCell(text: string): string {
+  if (text.length <= MAX_BADGE_LENGTH) return text;
+  return `${truncateText(text, MAX_BADGE_LENGTH - 1).trimEnd()}…`;
+}
 
 export function PreviewListItem({
   item,
@@ -64,7 +69,7 @@ export function PreviewListItem({
         <ListRow
           title={joinDetails([position, row.values.company || row.values.description])}
           subtitle={`${t(`import.field.${doubt.field}`)}: ${describeDoubt(doubt, row.values)}`}
-          detail={<Badge label={truncateText(doubt.text, MAX_BADGE_LENGTH)} />}
+          detail={<Badge label={shortenCell(doubt.text)} />}
           onPress={() => onOpen(row)}
         />
       ) : (

@@ -56,7 +56,7 @@ export default {
     empty: 'Empty',
     ignore: 'Do not import',
     change: '%{column}: %{field}',
-    showUnused: { one: 'Show 1 unused column', other: 'Show %{count} unused columns' },
+    showUnused: 'Show %{count} unused columns',
     noAmountTitle: 'No column is the amount',
     noAmountMessage: 'Choose Amount for the column with the costs.',
     summed: 'Columns that you give the same amount field are added together.',

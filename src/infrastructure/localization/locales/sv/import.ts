@@ -58,7 +58,7 @@ export default {
     empty: 'Tom',
     ignore: 'Hoppa över',
     change: '%{column}: %{field}',
-    showUnused: { one: 'Visa 1 oanvänd kolumn', other: 'Visa %{count} oanvända kolumner' },
+    showUnused: 'Visa %{count} oanvända kolumner',
     noAmountTitle: 'Ingen kolumn är vald som belopp',
     noAmountMessage: 'Välj Belopp för kolumnen med kostnaderna.',
     summed: 'Kolumner som får samma beloppsfält läggs ihop.',
