@@ -22,33 +22,47 @@ export function isAnyOf(
 }
 
 /**
- * Inserts or replaces whole rows. A batch crosses into SQLite as one JSON parameter, and is
- * materialized as JSONB so that each row is parsed once rather than once per column. Extracting
- * values is still most of the cost, so a value that the whole batch shares is bound once instead.
+ * Inserts or replaces whole rows that are given in parts: lists of equal length, each with some of
+ * the columns. Merging the parts into one object per row would cost a tenth of a large write.
+ *
+ * A batch crosses into SQLite as one JSON parameter, and is materialized as JSONB so that each row
+ * is parsed once rather than once per column. A value that the whole batch shares is bound once.
  */
+export function upsertRowParts(
+  database: Database,
+  table: SQLiteTable,
+  parts: readonly (readonly Record<string, unknown>[])[],
+): void {
+  const rowCount = parts[0]?.length ?? 0;
+  if (rowCount === 0) return;
+  const columnNames = Object.keys(getTableColumns(table));
+  const columnList = sql.raw(columnNames.map((name) => `"${name}"`).join(', '));
+  for (let start = 0; start < rowCount; start += UPSERT_BATCH_SIZE) {
+    const batchParts = parts.map((part) => part.slice(start, start + UPSERT_BATCH_SIZE));
+    const varyingColumns: unknown[][] = [];
+    const values = columnNames.map((name) => {
+      const rows = batchParts.find(([firstRow = {}]) => name in firstRow) ?? [];
+      const firstValue = rows[0]?.[name];
+      const isShared = rows.every((row) => row[name] === firstValue);
+      const index = isShared ? -1 : varyingColumns.push(rows.map((row) => row[name])) - 1;
+      const sharedJson = JSON.stringify(isShared ? (firstValue ?? null) : null);
+      return sql`iif(${index} < 0, ${sharedJson} ->> '$', value ->> ${`$[${index}]`})`;
+    });
+    const batch = batchParts[0]?.map((_, index) => varyingColumns.map((column) => column[index]));
+    database.run(
+      sql`with batch as materialized
+            (select jsonb(value) as value from json_each(${JSON.stringify(batch)}))
+          insert or replace into ${table} (${columnList})
+          select ${sql.join(values, sql`, `)} from batch`,
+    );
+  }
+}
+
+/** Inserts or replaces whole rows. */
 export function upsertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
   rows: readonly Table['$inferSelect'][],
 ): void {
-  if (rows.length === 0) return;
-  const columnNames = Object.keys(getTableColumns(table));
-  const columnList = sql.raw(columnNames.map((name) => `"${name}"`).join(', '));
-  for (let start = 0; start < rows.length; start += UPSERT_BATCH_SIZE) {
-    const batch = rows.slice(start, start + UPSERT_BATCH_SIZE);
-    const varyingNames: string[] = [];
-    const values = columnNames.map((name) => {
-      const firstValue: unknown = batch[0]?.[name];
-      const isShared = batch.every((row) => row[name] === firstValue);
-      const index = isShared ? -1 : varyingNames.push(name) - 1;
-      const sharedJson = JSON.stringify(isShared ? (firstValue ?? null) : null);
-      return sql`iif(${index} < 0, ${sharedJson} ->> '$', value ->> ${`$[${index}]`})`;
-    });
-    const batchJson = JSON.stringify(batch.map((row) => varyingNames.map((name) => row[name])));
-    database.run(
-      sql`with batch as materialized (select jsonb(value) as value from json_each(${batchJson}))
-          insert or replace into ${table} (${columnList})
-          select ${sql.join(values, sql`, `)} from batch`,
-    );
-  }
+  upsertRowParts(database, table, [rows]);
 }

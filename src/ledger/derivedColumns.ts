@@ -56,7 +56,7 @@ export function deriveColumns(
   database: Database,
   homeId: string,
   records: readonly LedgerRecord[],
-): object[] {
+): Record<string, unknown>[] {
   const companyIds = records.flatMap((record) =>
     record.type === 'entry' ? (record.data.companyId ?? []) : [],
   );

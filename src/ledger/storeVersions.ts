@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 
-import { type Database, isAnyOf, upsertRows } from './database';
+import { type Database, isAnyOf, upsertRowParts, upsertRows } from './database';
 import { deriveColumns, refreshCompanyEntries } from './derivedColumns';
 import { getHomeState, setLastChangeSequence } from './homeState';
 import type { LedgerRecord, RecordType } from './records';
-import { type RecordTable, recordTables } from './recordTables';
+import { recordTables } from './recordTables';
 import { entryVersions } from './schema/entryTables';
 import type { RecordSource } from './schema/recordColumns';
 
@@ -52,17 +52,19 @@ export function storeVersions(
 ): void {
   const { lastChangeSequence } = getHomeState(database, homeId);
   const records = versions.map((version) => version.record);
-  const derivedColumns = deriveColumns(database, homeId, records);
-  const rows = records.map(({ id, updatedAt, changeId, deletedAt, data }, index) => {
+  const keyColumns = records.map(({ id, updatedAt, changeId, deletedAt }, index) => {
     const changeSequence = lastChangeSequence + index + 1;
-    const keyColumns = { homeId, id, updatedAt, changeId, deletedAt, changeSequence, changeSource };
-    return Object.assign(keyColumns, data, derivedColumns[index]) as RecordTable['$inferSelect'];
+    return { homeId, id, updatedAt, changeId, deletedAt, changeSequence, changeSource };
   });
-  upsertRows<RecordTable>(database, recordTables[type], rows);
-  setLastChangeSequence(database, homeId, lastChangeSequence + rows.length);
+  upsertRowParts(database, recordTables[type], [
+    keyColumns,
+    deriveColumns(database, homeId, records),
+    records.map((record) => record.data),
+  ]);
+  setLastChangeSequence(database, homeId, lastChangeSequence + records.length);
 
   if (type === 'entry') updateEntryHistory(database, homeId, versions);
-
+  if (type !== 'company') return;
   const renamedCompanyIds = versions
     .filter(({ record, previous }) => getLiveCompanyName(record) !== getLiveCompanyName(previous))
     .map(({ record }) => record.id);

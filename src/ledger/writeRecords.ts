@@ -32,13 +32,13 @@ export function isNewerVersion(record: LedgerRecord, previous: LedgerRecord | un
   return record.changeId > previous.changeId;
 }
 
-/** Stores what `resolveVersion` returns for each input, and returns the stored records. */
-function commitVersions<Input extends { type: RecordType; id: string }>(
+/** Stores the versions that `listVersions` returns for each type's inputs, and returns their records. */
+function commitByType<Input extends { type: RecordType }>(
   ledger: Ledger,
   homeId: string,
   inputs: readonly Input[],
   source: RecordSource,
-  resolveVersion: (input: Input, previous: LedgerRecord | undefined) => LedgerRecord | null,
+  listVersions: (inputsOfType: Input[], type: RecordType) => RecordVersion[],
 ): LedgerRecord[] {
   return ledger.runTransaction(() => {
     if (source === 'local' && getHomeState(ledger.database, homeId).isReadOnly) {
@@ -47,21 +47,34 @@ function commitVersions<Input extends { type: RecordType; id: string }>(
     // RECORD_TYPES lists companies before the entries whose derived columns depend on them.
     return RECORD_TYPES.flatMap((type) => {
       const inputsOfType = inputs.filter((input) => input.type === type);
-      if (inputsOfType.length === 0) return [];
-      const ids = inputsOfType.map((input) => input.id);
-      const storedRecords = listRecordsByIds(ledger.database, homeId, type, ids);
-      const currentById = new Map(storedRecords.map((record) => [record.id, record]));
-      const versions: RecordVersion[] = [];
-      for (const input of inputsOfType) {
-        const previous = currentById.get(input.id);
-        const record = resolveVersion(input, previous);
-        if (record === null) continue;
-        currentById.set(record.id, record);
-        versions.push({ record, previous });
-      }
+      const versions = inputsOfType.length === 0 ? [] : listVersions(inputsOfType, type);
       if (versions.length > 0) storeVersions(ledger.database, homeId, type, versions, source);
       return versions.map((version) => version.record);
     });
+  });
+}
+
+/** Stores what `resolveVersion` returns for each input, and returns the stored records. */
+function commitVersions<Input extends { type: RecordType; id: string }>(
+  ledger: Ledger,
+  homeId: string,
+  inputs: readonly Input[],
+  source: RecordSource,
+  resolveVersion: (input: Input, previous: LedgerRecord | undefined) => LedgerRecord | null,
+): LedgerRecord[] {
+  return commitByType(ledger, homeId, inputs, source, (inputsOfType, type) => {
+    const ids = inputsOfType.map((input) => input.id);
+    const storedRecords = listRecordsByIds(ledger.database, homeId, type, ids);
+    const currentById = new Map(storedRecords.map((record) => [record.id, record]));
+    const versions: RecordVersion[] = [];
+    for (const input of inputsOfType) {
+      const previous = currentById.get(input.id);
+      const record = resolveVersion(input, previous);
+      if (record === null) continue;
+      currentById.set(record.id, record);
+      versions.push({ record, previous });
+    }
+    return versions;
   });
 }
 
@@ -105,8 +118,8 @@ export function writeRecords(
 }
 
 /**
- * Writes new records from `createVersion` in one transaction. A caller with thousands of them
- * validates them in cancellable steps first, which `writeRecords` cannot.
+ * Writes records from `createVersion`, all with new ids, in one transaction. A caller with
+ * thousands of them validates them in cancellable steps first, which `writeRecords` cannot.
  */
 export function writeNewRecords(
   ledger: Ledger,
@@ -114,7 +127,9 @@ export function writeNewRecords(
   records: readonly LedgerRecord[],
 ): void {
   assertHomeExists(ledger, homeId);
-  mergeRecords(ledger, homeId, records, 'local');
+  commitByType(ledger, homeId, records, 'local', (recordsOfType) =>
+    recordsOfType.map((record) => ({ record, previous: undefined })),
+  );
 }
 
 /**

@@ -4,6 +4,7 @@ import {
   createCalendarDate,
   type DatePrecision,
   getYear,
+  isCalendarDate,
 } from '@/lib/calendarDate';
 import { foldText } from '@/lib/text';
 
@@ -121,6 +122,7 @@ export function convertSerialToDate(serial: number, uses1904Dates = false): Cale
 
 /** Parses text from `normalizeDateText`. `order` applies only where the text leaves it open. */
 export function parseDate(text: string, order: DateOrder, context: DateContext): ParsedDate | null {
+  if (/^(?:19|20)/.test(text) && isCalendarDate(text)) return { date: text, precision: 'day' };
   if (/^\d{4}$/.test(text)) return createDate([text], context);
   if (COMPACT_PATTERN.test(text)) return createDate(splitCompactDigits(text, order), context);
   if (/^[2-7]\d{4}(?:[.,]\d+)?$/.test(text)) {
