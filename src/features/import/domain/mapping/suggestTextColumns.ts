@@ -1,4 +1,4 @@
-import { findChain } from '@/features/capture/domain/reading/company/rankNames';
+import { findChain } from '@/features/capture/domain/reading/company/chains';
 import type { Owner } from '@/ledger/records';
 import { foldText } from '@/lib/text';
 

@@ -95,7 +95,7 @@ export function PreviewStep({ initialDraft, onImported }: PreviewStepProps): Rea
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  locked: { pointerEvents: 'none', opacity: 0.4 },
+  locked: { pointerEvents: 'none' },
   content: {
     paddingTop: spacing.small,
     paddingHorizontal: spacing.margin,

@@ -3,8 +3,6 @@ import type { Identifier } from './identifiers';
 import { getNameKey, isSameKey, sharesPrefix } from './nameKeys';
 import type { NameMention } from './nameMentions';
 
-export { findChain };
-
 const MAX_MENTION_COUNT = 60;
 const MIN_LOGO_SCALE = 1.4;
 const MAX_ORG_NUMBER_DISTANCE = 3;
