@@ -169,6 +169,15 @@ export function describeServerContract(server: Pick<SyncServices, 'fetch' | 'ser
       expect(await inviter.downloadFile(PHOTO_SHA256)).toEqual(PHOTO_BYTES);
     });
 
+    test('has an uploaded empty file', async () => {
+      const { inviter } = await createHome();
+      const sha256 = createHash('sha256').digest('hex');
+
+      await inviter.uploadFile(sha256, new Uint8Array());
+
+      expect(await inviter.hasFile(sha256)).toBe(true);
+    });
+
     test("does not have another home's file", async () => {
       await (await createHome()).inviter.uploadFile(PHOTO_SHA256, PHOTO_BYTES);
       const { inviter } = await createHome();

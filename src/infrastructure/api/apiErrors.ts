@@ -27,3 +27,10 @@ export function isAccessDenied(error: unknown): boolean {
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** True for a 5xx, and when no complete answer arrived. */
+export function isServerUnavailable(error: unknown): boolean {
+  return (
+    error instanceof ServerUnreachableError || (error instanceof ApiError && error.status >= 500)
+  );
+}

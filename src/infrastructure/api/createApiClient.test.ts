@@ -11,7 +11,7 @@ function fetchUntilAborted(request: Request): Promise<Response> {
 
 afterEach(() => jest.useRealTimers());
 
-test('gives up on a server that does not answer', async () => {
+test('times out when the server does not answer', async () => {
   jest.useFakeTimers();
   const request = createApiClient({ serverUrl, fetch: fetchUntilAborted }, 'token').listMembers();
 
@@ -30,6 +30,15 @@ test('ends an open request when its signal aborts', async () => {
   await expect(request).rejects.toThrow(ServerUnreachableError);
 });
 
+test('sends no request when its signal has already aborted', async () => {
+  const fetch = jest.fn(fetchUntilAborted);
+
+  const request = createApiClient({ serverUrl, fetch }, 'token', AbortSignal.abort()).listMembers();
+
+  await expect(request).rejects.toThrow(ServerUnreachableError);
+  expect(fetch).not.toHaveBeenCalled();
+});
+
 test("reports a proxy's error page by its status", async () => {
   const fetch = async () => new Response('<h1>Bad Gateway</h1>', { status: 502 });
 
@@ -38,7 +47,7 @@ test("reports a proxy's error page by its status", async () => {
   await expect(request).rejects.toMatchObject({ status: 502, code: null });
 });
 
-test("does not take a Wi-Fi login page for the server's answer", async () => {
+test("rejects a captive portal's HTML page", async () => {
   const fetch = async () => new Response('<h1>Log in</h1>');
 
   const request = createApiClient({ serverUrl, fetch }, 'token').pullChanges('home', '');

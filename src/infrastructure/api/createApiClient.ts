@@ -55,6 +55,7 @@ export function createApiClient(
     size: keyof typeof TIMEOUTS_MS,
     send: (signal: AbortSignal) => Promise<ApiResult<Data>>,
   ): Promise<Data> {
+    if (signal?.aborted) throw new ServerUnreachableError(signal.reason);
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     const cancelTimeout = startTimer(abort, TIMEOUTS_MS[size]);
@@ -79,6 +80,8 @@ export function createApiClient(
       return new Uint8Array(content);
     } catch (error) {
       if (hasErrorCode(error, 'not_found')) return null;
+      // An empty file has no byte range.
+      if (error instanceof ApiError && error.status === 416) return new Uint8Array();
       throw error;
     }
   }
