@@ -35,6 +35,13 @@ async function writeCloudFile(page: Page, path: string, content: object): Promis
   await page.evaluate(({ path, text }) => syncStandIns.cloudFiles.writeText(path, text), file);
 }
 
+/** Makes the home a shared one, with a token that the server does not know. */
+async function writeShareFile(page: Page, homeId: string): Promise<void> {
+  const share = { serverHomeId: UUID, shareId: UUID, role: 'member', token: 'token' };
+  const path = `${cloudPaths.getHome(homeId)}/${SHARE_FILE_NAME}`;
+  await writeCloudFile(page, path, { updatedAt: 1, share });
+}
+
 /** A reconnect starts a sync at once. */
 async function reconnect(page: Page): Promise<void> {
   await page.evaluate(() => [false, true].forEach(syncStandIns.setConnected));
@@ -52,14 +59,17 @@ async function captureBannerAndDetails(page: Page, title: string, name: string):
   await page.getByText(title).waitFor();
   await captureScreen(page, `sync-banner-${name}`);
   await pressButton(page, t('sync.buttonLabel.failed'));
+  await page.getByText(t('sync.syncNow')).waitFor();
   await captureScreen(page, `sync-details-${name}`);
 }
 
 test('synced and offline', async ({ page }) => {
   await openPreview(page);
   await pressButton(page, t('sync.buttonLabel.synced'));
+  await page.getByText(t('sync.transport.icloud.synced')).waitFor();
   await captureScreen(page, 'sync-details');
   await page.evaluate(() => syncStandIns.setConnected(false));
+  await page.getByText(t('sync.details.offline')).waitFor();
   await captureScreen(page, 'sync-details-offline');
 });
 
@@ -80,23 +90,34 @@ test('failing server and a damaged record', async ({ page }) => {
   await page.evaluate(() => {
     if (syncStandIns.server) syncStandIns.server.switches.failure = 'unavailable';
   });
-  const share = { serverHomeId: UUID, shareId: UUID, role: 'member', token: 'token' };
-  const sharePath = `${cloudPaths.getHome(homeId)}/${SHARE_FILE_NAME}`;
-  await writeCloudFile(page, sharePath, { updatedAt: 1, share });
+  await writeShareFile(page, homeId);
   await writeCloudFile(page, `${cloudPaths.getChanges(homeId)}/a.json`, { records: [{}] });
   await captureBannerAndDetails(page, t('sync.deviceOnly'), 'server-down');
+});
+
+test('full disk', async ({ page }) => {
+  await openSyncedHome(page);
+  await page.evaluate(() => {
+    syncStandIns.cloudFiles.listNames = () => Promise.reject(new Error('No space left on device'));
+  });
+  await captureBannerAndDetails(page, t('sync.problemTitle.storageFull'), 'storage-full');
+});
+
+test('revoked access', async ({ page }) => {
+  await writeShareFile(page, await openSyncedHome(page));
+  await captureBannerAndDetails(page, t('sync.readOnly.title'), 'read-only');
 });
 
 test('newer format', async ({ page }) => {
   const path = `${cloudPaths.getChanges(await openSyncedHome(page))}/a.json`;
   await writeCloudFile(page, path, { schemaVersion: SCHEMA_VERSION + 1 });
-  await captureBannerAndDetails(page, t('sync.updateTitle'), 'update');
+  await captureBannerAndDetails(page, t('sync.problemTitle.needsUpdate'), 'update');
 });
 
 test('deleted on another device', async ({ page }) => {
   const path = cloudPaths.getDeletion(await openSyncedHome(page));
   await writeCloudFile(page, path, { knownFileNames: [] });
-  await captureBannerAndDetails(page, t('sync.deleted.message'), 'deleted');
+  await captureBannerAndDetails(page, t('sync.deleted.title'), 'deleted');
 });
 
 test('new phone, where an entry arrives without its file and then changes', async ({ page }) => {

@@ -1,5 +1,4 @@
 import { restoreEntries } from '@/features/entries/data/deleteEntries';
-import { createSyncEngine } from '@/features/sync/data/createSyncEngine';
 import { getLocalPath, removeUnreferencedFiles } from '@/ledger/attachmentFiles';
 import { deleteRecords, patchRecords } from '@/ledger/editRecords';
 import { listEntities, listRecords } from '@/ledger/readRecords';
@@ -14,6 +13,7 @@ import {
   syncDevices,
 } from '../createSyncDevice';
 import { addAttachment, addEntry } from '../factories';
+import { crashDuringSync } from './crashDuringSync';
 import { createOwnDevices } from './createDevicePairs';
 
 export interface Participant extends SyncDevice {
@@ -68,49 +68,6 @@ function pickEntryIds({ ledger, homeId }: Participant, value: number): string[] 
   return ids.sort().filter((_, index) => index === value % ids.length);
 }
 
-/** Restarts the app, syncs, kills it just before or after its nth call to a service, and restarts. */
-async function crashDuringSync(device: Participant, value: number): Promise<void> {
-  const { ledger, services } = device;
-  let remainingStepCount = value % 60;
-  function takeStep(): void {
-    remainingStepCount -= 1;
-    if (remainingStepCount >= 0) return;
-    engine.stop();
-    throw new Error('The app was killed');
-  }
-  function interrupt<Args extends unknown[], Result>(call: (...args: Args) => Promise<Result>) {
-    return async (...args: Args): Promise<Result> => {
-      takeStep();
-      const result = await call(...args);
-      takeStep();
-      return result;
-    };
-  }
-  const { cloudFiles, files } = services;
-  const engine = createSyncEngine({
-    ledger,
-    services: {
-      ...services,
-      fetch: interrupt(services.fetch),
-      files: { ...files, writeAttachment: interrupt(files.writeAttachment) },
-      cloudFiles: {
-        ...cloudFiles,
-        listNames: interrupt(cloudFiles.listNames),
-        readText: interrupt(cloudFiles.readText),
-        readBytes: interrupt(cloudFiles.readBytes),
-        writeText: interrupt(cloudFiles.writeText),
-        writeBytes: interrupt(cloudFiles.writeBytes),
-      },
-    },
-  });
-  device.engine.stop();
-  await engine.start();
-  await engine.syncNow();
-  engine.stop();
-  device.engine = createSyncEngine({ ledger, services });
-  await device.engine.start();
-}
-
 export const ACTIONS = {
   addEntry: ({ ledger, homeId }) => addEntry(ledger, homeId, { id: ledger.createId() }),
   editEntry(device, amount) {
@@ -126,6 +83,10 @@ export const ACTIONS = {
       id: ledger.createId(),
       purpose: 'purchaseCosts',
     }),
+  editPhoto({ ledger, homeId }, sortIndex) {
+    const ids = listEntities(ledger.database, homeId, 'attachment').map((photo) => photo.id);
+    patchRecords(ledger, homeId, 'attachment', ids.slice(0, 1), () => ({ sortIndex }));
+  },
   deletePhoto({ ledger, services, homeId }) {
     const photos = listEntities(ledger.database, homeId, 'attachment').slice(0, 1);
     const ids = photos.map((photo) => photo.id);
@@ -140,7 +101,7 @@ export const ACTIONS = {
   },
   restoreServer: (_device, _value, { server }) => server.restoreEmptyBackup(),
   sync: ({ engine }) => engine.syncNow(),
-  crashDuringSync,
+  crashDuringSync: (device, value) => crashDuringSync(device, value % 60),
 } satisfies Record<string, Action>;
 
 export interface Step {

@@ -1,9 +1,11 @@
 import { reconcilePlaceholderHome } from '@/features/homes/data/placeholderHome';
 import { createSyncEngine } from '@/features/sync/data/createSyncEngine';
+import { getJobKey } from '@/features/sync/domain/syncJob';
+import { BACKGROUND_TASK, TaskCancelledError } from '@/lib/task';
 
 import { createSyncDevice, findBacklog, findJob, syncDevices } from '../createSyncDevice';
-import { addEntry } from '../factories';
-import { createCoOwners } from './createDevicePairs';
+import { addAttachment, addEntry } from '../factories';
+import { createCoOwners, PHOTO_BYTES } from './createDevicePairs';
 
 const MINUTE_MS = 60_000;
 
@@ -89,6 +91,22 @@ test('runs one sync at a time for a home', async () => {
   expect(server.requestLog.filter((line) => line.startsWith('POST'))).toHaveLength(1);
 });
 
+test('cancelling an exchange does not wait for the running job', async () => {
+  const { inviter, homeId } = await createCoOwners();
+  addEntry(inviter.ledger, homeId);
+  await new Promise<void>((reportWrite) => {
+    inviter.services.cloudFiles.writeText = () => new Promise(() => reportWrite());
+    void inviter.engine.syncNow();
+  });
+  const controller = new AbortController();
+  const task = { ...BACKGROUND_TASK, signal: controller.signal };
+  const exchange = inviter.engine.syncWithServer(homeId, task);
+
+  controller.abort();
+
+  await expect(exchange).rejects.toThrow(TaskCancelledError);
+});
+
 test('a poll that finds nothing commits nothing, so no screen reruns its queries', async () => {
   const { inviter } = await createCoOwners();
   await syncDevices(inviter);
@@ -97,6 +115,26 @@ test('a poll that finds nothing commits nothing, so no screen reruns its queries
   await syncDevices(inviter);
 
   expect(inviter.ledger.getCommitCount()).toBe(commitCount);
+});
+
+test('a job is unfinished from a write until its file is uploaded', async () => {
+  const { server, inviter, homeId } = await createCoOwners();
+  const isUnfinished = () =>
+    inviter.engine.store
+      .getState()
+      .unfinishedKeys.includes(getJobKey({ homeId, transport: 'server' }));
+  let wasUnfinishedDuringUpload = false;
+  inviter.services.setServer({
+    fetch(request) {
+      if (request.method === 'PUT') wasUnfinishedDuringUpload = isUnfinished();
+      return server.fetch(request);
+    },
+  });
+
+  await addAttachment(inviter.ledger, inviter.services, homeId, PHOTO_BYTES, {});
+  await syncDevices(inviter);
+
+  expect([wasUnfinishedDuringUpload, isUnfinished()]).toEqual([true, false]);
 });
 
 test('never syncs an untouched placeholder', async () => {

@@ -1,11 +1,6 @@
 import { describeError } from '@/components/describeError';
 import { SyncError } from '@/features/sync/domain/syncJob';
-import {
-  ApiError,
-  hasErrorCode,
-  isAccessDenied,
-  ServerUnreachableError,
-} from '@/infrastructure/api/apiErrors';
+import { hasErrorCode, isAccessDenied, isServerUnavailable } from '@/infrastructure/api/apiErrors';
 import { t } from '@/infrastructure/localization/translate';
 
 export function describeSharingError(error: unknown): string {
@@ -14,7 +9,5 @@ export function describeSharingError(error: unknown): string {
   if (hasErrorCode(error, 'record_quota_exceeded')) return t('sync.problem.serverFull');
   if (hasErrorCode(error, 'member_limit_reached')) return t('sharing.error.memberLimit');
   if (hasErrorCode(error, 'too_many_homes')) return t('sharing.error.tooManyHomes');
-  const isUnreachable =
-    error instanceof ServerUnreachableError || (error instanceof ApiError && error.status >= 500);
-  return isUnreachable ? t('sharing.error.unreachable') : describeError(error);
+  return isServerUnavailable(error) ? t('sharing.error.unreachable') : describeError(error);
 }

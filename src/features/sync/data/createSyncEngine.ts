@@ -1,11 +1,11 @@
-import type { TaskControl } from '@/lib/task';
+import { TaskCancelledError, type TaskControl } from '@/lib/task';
 
 import { createJobQueue } from './createJobQueue';
 import { listSyncTargets, type SyncTarget } from './listSyncTargets';
 import type { JobResult } from './runJob';
 import { exchangeServerRecords } from './server/runServerJob';
 import type { SyncContext } from './syncContext';
-import { createSyncStore, type SyncStore } from './syncStore';
+import { createSyncStore, setUnfinished, type SyncStore } from './syncStore';
 import { DISCOVERY_TARGET, getJobKey, type JobTarget } from '../domain/syncJob';
 
 export interface SyncEngine extends SyncContext {
@@ -29,6 +29,14 @@ export interface SyncEngine extends SyncContext {
 const WRITE_DELAY_MS = 1_000;
 export const POLL_INTERVAL_MS = 30_000;
 
+function rejectOnAbort<Result>(operation: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancel = (): void => reject(new TaskCancelledError());
+    signal.addEventListener('abort', cancel);
+    operation.then(resolve, reject).finally(() => signal.removeEventListener('abort', cancel));
+  });
+}
+
 export function createSyncEngine(context: SyncContext): SyncEngine {
   const { ledger, services } = context;
   const store = createSyncStore(services.keyValueStorage);
@@ -38,10 +46,14 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   let cancelPoll: (() => void) | undefined;
 
   function enqueueWork(targets = listTargets()): void {
-    for (const target of targets) if (target.hasWork) queue.enqueue(target, WRITE_DELAY_MS);
+    for (const target of targets.filter(({ hasWork }) => hasWork)) {
+      setUnfinished(store, getJobKey(target), true);
+      queue.enqueue(target, WRITE_DELAY_MS);
+    }
   }
 
   function handleJobEnd(ended: JobTarget, { outcome }: JobResult): void {
+    setUnfinished(store, getJobKey(ended), outcome !== 'done' && outcome !== 'obsolete');
     const targets = listTargets();
     // A new file concerns the home's other transport, and a discovery concerns its new homes.
     for (const target of outcome === 'hasMore' ? targets : []) {
@@ -84,6 +96,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     signal.addEventListener('abort', ledger.subscribe(enqueueWork));
     signal.addEventListener('abort', services.subscribeToConnectivity(handleConnectivity));
     requestSync();
+    enqueueWork();
     schedulePoll();
   }
 
@@ -100,8 +113,12 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   }
 
   async function syncWithServer(homeId: string, task: TaskControl): Promise<void> {
+    const exchange = queue.runExclusively(homeId, () =>
+      exchangeServerRecords(context, homeId, task),
+    );
     try {
-      await queue.runExclusively(homeId, () => exchangeServerRecords(context, homeId, task));
+      // Cancelling must not wait for a running job, whose file transfers can take minutes.
+      await rejectOnAbort(exchange, task.signal);
     } finally {
       queue.expedite({ homeId, transport: 'server' });
     }

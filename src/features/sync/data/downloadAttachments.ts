@@ -1,5 +1,6 @@
 import { getLocalPath } from '@/ledger/attachmentFiles';
 import type { Attachment } from '@/ledger/records';
+import { isStorageFullError } from '@/lib/isStorageFullError';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
 import { createCloudTransport } from './cloud/createCloudTransport';
@@ -30,7 +31,7 @@ async function listTransports(
   return transports.filter((transport) => transport !== null);
 }
 
-/** Resolves also when some files cannot be had. The caller checks which ones are still missing. */
+/** Rejects on a full disk or cancellation only. The caller checks which files are still missing. */
 export async function downloadAttachments(
   context: SyncContext,
   homeId: string,
@@ -50,8 +51,11 @@ export async function downloadAttachments(
   async function downloadFromAny(file: AttachmentFile): Promise<boolean> {
     for (const transport of transports) {
       if (!isMissing(file)) break;
-      // A transport that fails is not asked again; the home's job reports its problem.
-      await downloadFile(context, transport, file).catch(() => transports.delete(transport));
+      await downloadFile(context, transport, file).catch((error: unknown) => {
+        if (isStorageFullError(error)) throw error;
+        // The transport is not asked again; the home's job reports its problem.
+        transports.delete(transport);
+      });
     }
     return !isMissing(file);
   }

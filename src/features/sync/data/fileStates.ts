@@ -1,4 +1,4 @@
-import { and, count, eq, notExists } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, notExists } from 'drizzle-orm';
 
 import { type Database, HOME_ID, isAnyOf } from '@/ledger/database';
 import type { Ledger } from '@/ledger/ledger';
@@ -21,6 +21,10 @@ export interface AttachmentFile {
   localPath: string;
 }
 
+export interface PendingFile extends AttachmentFile {
+  byteCount: number;
+}
+
 const getPendingFilesQueries = prepareOnce((database) => {
   const upload = database
     .select({ sha256: uploadedFiles.sha256 })
@@ -31,21 +35,28 @@ const getPendingFilesQueries = prepareOnce((database) => {
         eq(uploadedFiles.sha256, attachments.sha256),
       ),
     );
-  const files = database
-    .selectDistinct({ sha256: attachments.sha256, localPath: attachments.localPath })
-    .from(attachments)
-    .where(and(isLiveIn(attachments, HOME_ID), notExists(upload)));
+  const { sha256, localPath, byteCount, changeSequence } = attachments;
+  const isPending = and(isLiveIn(attachments, HOME_ID), notExists(upload));
   return {
-    list: files.prepare(),
-    count: database.select({ fileCount: count() }).from(files.as('files')).prepare(),
+    list: database
+      .selectDistinct({ sha256, localPath, byteCount })
+      .from(attachments)
+      .where(isPending)
+      .orderBy(desc(changeSequence))
+      .prepare(),
+    count: database
+      .select({ fileCount: countDistinct(sha256) })
+      .from(attachments)
+      .where(isPending)
+      .prepare(),
   };
 });
 
 /**
- * Lists the files whose sync state is `local` for this transport: those that this device has yet to
- * upload, or to download. A file with a row in `uploadedFiles` has the state `uploaded`.
+ * Lists, newest first, the files whose sync state is `local` for this transport: those that this
+ * device has yet to upload, or to download. A row in `uploadedFiles` is the state `uploaded`.
  */
-export function listPendingFiles(database: Database, key: TransportKey): AttachmentFile[] {
+export function listPendingFiles(database: Database, key: TransportKey): PendingFile[] {
   return getPendingFilesQueries(database).list.all(key);
 }
 
@@ -64,23 +75,20 @@ export function markFileUploaded(ledger: Ledger, link: Link, sha256: string): vo
   });
 }
 
-export function listDeletedAttachments(
-  records: readonly LedgerRecord[],
-): LedgerRecord<'attachment'>[] {
-  return records.flatMap((record) =>
-    record.type === 'attachment' && record.deletedAt !== null ? record : [],
-  );
-}
-
-/** The server and this device remove a deleted attachment's file, so a later use starts over. */
-export function forgetDeletedFiles(
+/**
+ * Makes the files of attachment `records` pending again. An earlier deletion may have removed a
+ * file from this device or from the server, also when a later version has since replaced it.
+ */
+export function markFilesPending(
   database: Database,
-  homeId: string,
+  key: TransportKey,
   records: readonly LedgerRecord[],
 ): void {
-  const hashes = listDeletedAttachments(records).map((record) => record.data.sha256);
+  const hashes = records.flatMap((record) =>
+    record.type === 'attachment' ? record.data.sha256 : [],
+  );
   database
     .delete(uploadedFiles)
-    .where(and(eq(uploadedFiles.homeId, homeId), isAnyOf(uploadedFiles.sha256, hashes)))
+    .where(and(matchTransport(uploadedFiles, key), isAnyOf(uploadedFiles.sha256, hashes)))
     .run();
 }

@@ -4,7 +4,7 @@ import type { LedgerRecord } from '@/ledger/records';
 import { mergeRecords } from '@/ledger/writeRecords';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
-import { forgetDeletedFiles, listDeletedAttachments } from './fileStates';
+import { markFilesPending } from './fileStates';
 import { type RefusedRecord, updateQuarantine } from './quarantine';
 import type { SyncContext } from './syncContext';
 import type { Link, Transport } from './transport';
@@ -31,11 +31,13 @@ function applyPage(
     saveCursor();
     const records = mergeRecords(ledger, link.homeId, validRecords, link.transport);
     updateQuarantine(ledger.database, link, 'incoming', records, invalidRecords);
-    forgetDeletedFiles(ledger.database, link.homeId, records);
+    markFilesPending(ledger.database, link, records);
     return records;
   });
-  const localPaths = listDeletedAttachments(mergedRecords).map(({ data }) => getLocalPath(data));
-  removeUnreferencedFiles(ledger.database, services.files, localPaths);
+  const deletedPaths = mergedRecords.flatMap((record) =>
+    record.type === 'attachment' && record.deletedAt !== null ? getLocalPath(record.data) : [],
+  );
+  removeUnreferencedFiles(ledger.database, services.files, deletedPaths);
 }
 
 /** Merges every page that the transport has. Reports progress from 0 towards 0.5. */

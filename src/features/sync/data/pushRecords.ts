@@ -3,7 +3,7 @@ import type { Ledger } from '@/ledger/ledger';
 import type { LedgerRecord } from '@/ledger/records';
 import { advanceTask, type TaskControl } from '@/lib/task';
 
-import { forgetDeletedFiles } from './fileStates';
+import { markFilesPending } from './fileStates';
 import { listQuarantinedRecords, updateQuarantine } from './quarantine';
 import type { Transport } from './transport';
 import { requireTransportState, updateTransportState } from './transportState';
@@ -21,7 +21,7 @@ async function sendRecords(
   ledger.runTransaction(() => {
     updateTransportState(ledger, link, { acknowledgedSequence });
     updateQuarantine(ledger.database, link, 'outgoing', records, rejectedRecords);
-    forgetDeletedFiles(ledger.database, link.homeId, records);
+    markFilesPending(ledger.database, link, records);
   });
 }
 

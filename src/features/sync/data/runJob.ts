@@ -1,9 +1,5 @@
-import {
-  ApiError,
-  hasErrorCode,
-  isAccessDenied,
-  ServerUnreachableError,
-} from '@/infrastructure/api/apiErrors';
+import { hasErrorCode, isAccessDenied, isServerUnavailable } from '@/infrastructure/api/apiErrors';
+import { isStorageFullError } from '@/lib/isStorageFullError';
 
 import {
   getJobKey,
@@ -24,14 +20,13 @@ export type JobResult =
 
 function getProblem(error: unknown, target: JobTarget): SyncProblem {
   if (error instanceof SyncError) return error.problem;
+  if (isStorageFullError(error)) return 'storageFull';
   if (target.transport === 'icloud') return 'cloudFailed';
   if (isAccessDenied(error)) return 'accessDenied';
   if (hasErrorCode(error, 'record_quota_exceeded') || hasErrorCode(error, 'file_quota_exceeded')) {
     return 'serverFull';
   }
-  const isUnavailable =
-    error instanceof ServerUnreachableError || (error instanceof ApiError && error.status >= 500);
-  return isUnavailable ? 'serverUnavailable' : 'serverFailed';
+  return isServerUnavailable(error) ? 'serverUnavailable' : 'serverFailed';
 }
 
 function runTarget(context: SyncContext, { homeId, transport }: JobTarget): Promise<JobOutcome> {

@@ -16,6 +16,7 @@ export type SyncProblem =
   | 'containerChanged'
   | 'deletedElsewhere'
   | 'needsUpdate'
+  | 'storageFull'
   | 'serverUnavailable'
   | 'serverFull'
   | 'serverFailed'

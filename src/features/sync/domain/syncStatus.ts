@@ -2,20 +2,23 @@ import type { SyncJob, SyncProblem, TransportName } from './syncJob';
 
 export type SyncState = 'synced' | 'waiting' | 'failed';
 
-/** What the database knows about one home and transport. */
-export interface TransportBacklog {
+/** What the database knows about one home and transport without counting its rows. */
+export interface TransportCondition {
   transport: TransportName;
-  unsentCount: number;
-  pendingFileCount: number;
-  /** Invalid records that arrived and were left out. */
-  skippedCount: number;
   /** Records of this device that the server refuses. */
   rejectedCount: number;
   /** A lasting problem, which holds whether or not a job has met it. */
   problem: SyncProblem | null;
 }
 
-export interface TransportStatus extends TransportBacklog {
+export interface TransportBacklog extends TransportCondition {
+  unsentCount: number;
+  pendingFileCount: number;
+  /** Invalid records that arrived and were left out. */
+  skippedCount: number;
+}
+
+export interface TransportStatus extends TransportCondition {
   state: SyncState;
   isOffline: boolean;
   isReceiving: boolean;
@@ -25,6 +28,7 @@ export interface TransportStatus extends TransportBacklog {
 export interface QueueStatus {
   job: SyncJob | undefined;
   discoveryJob: SyncJob | undefined;
+  isUnfinished: boolean;
   lastSuccessAt: number | null;
   isConnected: boolean;
 }
@@ -39,22 +43,31 @@ const DEVICE_ONLY_PROBLEMS: readonly (SyncProblem | null)[] = [
   'missingToken',
 ];
 
-function findProblem(backlog: TransportBacklog, queue: QueueStatus): SyncProblem | null {
-  const discoveryProblem = backlog.transport === 'icloud' ? queue.discoveryJob?.problem : null;
-  const problem = backlog.problem ?? queue.job?.problem ?? discoveryProblem ?? null;
+function findProblem(condition: TransportCondition, queue: QueueStatus): SyncProblem | null {
+  const discoveryProblem = condition.transport === 'icloud' ? queue.discoveryJob?.problem : null;
+  const problem = condition.problem ?? queue.job?.problem ?? discoveryProblem ?? null;
   // Without a connection, an unreachable server is expected.
   return problem === 'serverUnavailable' && !queue.isConnected ? null : problem;
 }
 
-export function getTransportStatus(backlog: TransportBacklog, queue: QueueStatus): TransportStatus {
-  const problem = findProblem(backlog, queue);
+export function getTransportStatus(
+  condition: TransportCondition,
+  queue: QueueStatus,
+): TransportStatus {
+  const problem = findProblem(condition, queue);
   const isOffline = !queue.isConnected;
   const isReceiving = queue.job?.isWaiting ?? false;
-  const hasBacklog = backlog.unsentCount + backlog.pendingFileCount > 0;
   let state: SyncState = 'synced';
-  if (problem !== null || backlog.rejectedCount > 0) state = 'failed';
-  else if (isOffline || isReceiving || hasBacklog) state = 'waiting';
-  return { ...backlog, problem, state, isOffline, isReceiving, lastSuccessAt: queue.lastSuccessAt };
+  if (problem !== null || condition.rejectedCount > 0) state = 'failed';
+  else if (isOffline || isReceiving || queue.isUnfinished) state = 'waiting';
+  return {
+    ...condition,
+    problem,
+    state,
+    isOffline,
+    isReceiving,
+    lastSuccessAt: queue.lastSuccessAt,
+  };
 }
 
 /** The worst state among a home's transports. */

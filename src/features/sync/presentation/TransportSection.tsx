@@ -8,7 +8,12 @@ import { formatTimestamp } from '@/infrastructure/localization/format';
 import { t } from '@/infrastructure/localization/translate';
 
 import { STATE_ICONS, STATE_TONES } from './stateAppearance';
-import type { TransportStatus } from '../domain/syncStatus';
+import type { TransportBacklog, TransportStatus } from '../domain/syncStatus';
+
+interface TransportSectionProps {
+  status: TransportStatus;
+  backlog: TransportBacklog;
+}
 
 const COUNT_FIELDS = ['unsentCount', 'pendingFileCount', 'rejectedCount', 'skippedCount'] as const;
 
@@ -21,7 +26,7 @@ function describeStatus(status: TransportStatus): string {
   return t(`sync.transport.${status.transport}.synced`);
 }
 
-export function TransportSection({ status }: { status: TransportStatus }): ReactElement {
+export function TransportSection({ status, backlog }: TransportSectionProps): ReactElement {
   const { state, transport, lastSuccessAt } = status;
   return (
     <Section title={t(`sync.transport.${transport}.title`)}>
@@ -32,12 +37,12 @@ export function TransportSection({ status }: { status: TransportStatus }): React
           title={t(`sync.state.${state}`)}
           subtitle={describeStatus(status)}
         />
-        {COUNT_FIELDS.filter((field) => status[field] > 0).map((field) => (
+        {COUNT_FIELDS.filter((field) => backlog[field] > 0).map((field) => (
           <ListRow
             key={field}
             title={t(`sync.details.${field}`)}
             titleVariant="body"
-            value={String(status[field])}
+            value={String(backlog[field])}
           />
         ))}
         {lastSuccessAt !== null && (
@@ -48,7 +53,7 @@ export function TransportSection({ status }: { status: TransportStatus }): React
           />
         )}
       </RowGroup>
-      {status.skippedCount > 0 && <Note>{t('sync.details.skipped')}</Note>}
+      {backlog.skippedCount > 0 && <Note>{t('sync.details.skipped')}</Note>}
     </Section>
   );
 }

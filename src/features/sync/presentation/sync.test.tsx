@@ -10,6 +10,8 @@ import { createTestDevice } from '@test/createTestDevice';
 import { addAttachment, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { flushUpdates, pressButton, pressDialogButton, renderApp } from '@test/renderApp';
 
+import { createSyncEngine } from '../data/createSyncEngine';
+
 const DEVICE_ONLY = 'Saved on this device only';
 
 async function createPhoneWithHome() {
@@ -63,6 +65,36 @@ describe('status', () => {
     await advanceSync(phone);
 
     expect(screen.queryByText(DEVICE_ONLY)).toBeNull();
+  });
+
+  test('says that the phone is out of storage', async () => {
+    const { phone } = await createPhoneWithHome();
+    const error = new Error('No space left on device');
+    jest.spyOn(phone.services.cloudFiles, 'writeText').mockRejectedValue(error);
+    await renderApp(phone);
+
+    await advanceSync(phone);
+
+    expect(
+      screen.getByText(/^The phone is out of storage. Everything you have saved/),
+    ).toBeVisible();
+  });
+
+  test('shows what is still waiting after the app was killed during sync', async () => {
+    const { phone, homeId } = await createPhoneWithHome();
+    await addAttachment(phone.ledger, phone.services, homeId, Uint8Array.of(1), {});
+    const engine = createSyncEngine(phone);
+    jest.spyOn(phone.services.cloudFiles, 'writeBytes').mockImplementationOnce(async () => {
+      engine.stop();
+      throw new Error('The app was killed');
+    });
+    await engine.start();
+    await engine.syncNow();
+    await renderApp(phone);
+
+    await pressButton('Sync status: waiting');
+
+    expect(screen.getByText('Attachments to transfer')).toBeVisible();
   });
 
   test('says that a refused home is read-only', async () => {

@@ -10,7 +10,7 @@ type AttachmentDownloader = (
   task: TaskControl,
 ) => Promise<void>;
 
-/** Fetches the current home's missing files. Resolves also when some cannot be had. */
+/** Fetches the current home's missing files. Resolves also when some are unavailable. */
 export function useAttachmentDownloader(): AttachmentDownloader {
   const engine = useSyncEngine();
   const home = useCurrentHome();

@@ -4,20 +4,21 @@ import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvide
 import { useLedgerQuery } from '@/ledger/useLedger';
 
 import { useSyncEngine } from './SyncProvider';
-import { listBacklogs } from '../data/listBacklogs';
+import { listTransportConditions } from '../data/listTransportConditions';
 import { DISCOVERY_TARGET, getJobKey } from '../domain/syncJob';
 import { getTransportStatus, type TransportStatus } from '../domain/syncStatus';
 
 /** The current home's status in iCloud and, if it is shared, on the server. */
 export function useTransportStatuses(): TransportStatus[] {
   const home = useCurrentHome();
-  const backlogs = useLedgerQuery(listBacklogs, home.id);
-  const { jobs, lastSuccessTimes, isConnected } = useStore(useSyncEngine().store);
-  return backlogs.map((backlog) => {
-    const key = getJobKey({ homeId: home.id, transport: backlog.transport });
-    return getTransportStatus(backlog, {
+  const conditions = useLedgerQuery(listTransportConditions, home.id);
+  const { jobs, unfinishedKeys, lastSuccessTimes, isConnected } = useStore(useSyncEngine().store);
+  return conditions.map((condition) => {
+    const key = getJobKey({ homeId: home.id, transport: condition.transport });
+    return getTransportStatus(condition, {
       job: jobs[key],
       discoveryJob: jobs[getJobKey(DISCOVERY_TARGET)],
+      isUnfinished: unfinishedKeys.includes(key),
       lastSuccessAt: lastSuccessTimes[key] ?? null,
       isConnected,
     });

@@ -11,7 +11,7 @@ import type { Home } from '@/ledger/records';
 import { useLedgerQuery } from '@/ledger/useLedger';
 
 import { keepHomeAsOwn } from '../../data/keepHomeAsOwn';
-import { listHomeIdsDeletedElsewhere } from '../../data/listBacklogs';
+import { listHomeIdsDeletedElsewhere } from '../../data/listTransportConditions';
 import { useSyncEngine } from '../SyncProvider';
 
 function DeletedElsewhereBanner({ home }: { home: Home }): ReactElement {
@@ -36,8 +36,8 @@ function DeletedElsewhereBanner({ home }: { home: Home }): ReactElement {
   return (
     <Banner
       icon="home-alert-outline"
-      title={t('sync.deleted.title', { name: home.name })}
-      message={t('sync.deleted.message')}
+      title={t('sync.deleted.title')}
+      message={t('sync.deleted.message', { name: home.name })}
     >
       <ChipGroup>
         <Chip label={t('sync.deleted.keep')} onPress={keep.run} />

@@ -2,7 +2,7 @@ export default {
   title: 'Sync',
   syncNow: 'Sync now',
   deviceOnly: 'Saved on this device only',
-  updateTitle: 'Update Stomme to keep syncing',
+  problemTitle: { needsUpdate: 'Update Stomme to keep syncing', storageFull: 'Sync is paused' },
   state: { synced: 'Synced', waiting: 'Waiting', failed: 'Not synced' },
   buttonLabel: {
     synced: 'Sync status: synced',
@@ -21,18 +21,20 @@ export default {
   },
   problem: {
     cloudOff:
-      'iCloud is off. Open Settings, tap your name, and turn on iCloud Drive for Stomme to get a copy of your receipts.',
+      'iCloud is off. Open Settings, tap your name and then iCloud, and turn on iCloud Drive for Stomme to get a copy of your receipts.',
     cloudFailed:
-      'iCloud could not be used just now. Check that the phone and iCloud have free storage. Stomme keeps trying.',
+      'iCloud could not be used just now. Your changes are kept, and Stomme keeps trying. Check that iCloud has free storage.',
     containerChanged: 'Nothing is uploaded until you have confirmed the iCloud account.',
     deletedElsewhere: 'This home was deleted on another device. Choose whether to keep it.',
     needsUpdate:
       'This home has changes from a newer version. Update the app in the App Store. Your own changes are kept.',
+    storageFull:
+      'The phone is out of storage. Everything you have saved is safe. Free up some space, and sync continues by itself.',
     serverUnavailable: 'The server is not answering. Your changes are sent when it is back.',
     serverFull:
-      'The shared home has reached its storage limit. Delete attachments that you do not need, and the rest is sent.',
+      'The shared home has reached its storage limit. Delete attachments that you do not need. Their space is freed after a week, and the rest is then sent.',
     serverFailed:
-      'The changes could not be exchanged. Check that the phone has free storage. Stomme keeps trying.',
+      'The changes could not be synced with the server. They are kept here, and Stomme keeps trying.',
     missingToken:
       'This phone lacks the key to the shared home. Turn on iCloud to fetch it, or share the home again.',
     accessDenied:
@@ -53,6 +55,8 @@ export default {
     lastSync: 'Last sync',
     savedLocally: 'Everything is saved on this phone first, so Stomme also works offline.',
     private: 'This home is not shared, so nothing about it is sent to Stomme’s server.',
+    deletedReceipts:
+      'A receipt that you delete permanently stays as a hidden copy in iCloud until the home is deleted.',
     shared: 'This home is shared, so it is also stored on Stomme’s server.',
   },
   searching: {
@@ -81,8 +85,9 @@ export default {
     confirm: 'Upload',
   },
   deleted: {
-    title: '%{name} was deleted on another device',
-    message: 'This phone has changes that the other device had not received.',
+    title: 'Deleted on another device',
+    message:
+      '%{name} was deleted, but this phone has changes that the other device had not received.',
     keep: 'Keep the home',
     delete: 'Delete here too',
     confirmTitle: 'Delete %{name}?',

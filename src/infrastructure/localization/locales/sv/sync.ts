@@ -4,7 +4,10 @@ export default {
   title: 'Synkning',
   syncNow: 'Synka nu',
   deviceOnly: 'Sparas bara på den här enheten',
-  updateTitle: 'Uppdatera Stomme för att synka',
+  problemTitle: {
+    needsUpdate: 'Uppdatera Stomme för att synka',
+    storageFull: 'Synkningen är pausad',
+  },
   state: { synced: 'Synkat', waiting: 'Väntar', failed: 'Inte synkat' },
   buttonLabel: {
     synced: 'Synkstatus: synkat',
@@ -14,7 +17,7 @@ export default {
   transport: {
     icloud: {
       title: 'Dina enheter',
-      synced: 'Dina ändringar är lämnade till iCloud, som laddar upp dem i bakgrunden.',
+      synced: 'Dina ändringar har lämnats över till iCloud, som laddar upp dem i bakgrunden.',
     },
     server: {
       title: 'Dina delägare',
@@ -23,18 +26,20 @@ export default {
   },
   problem: {
     cloudOff:
-      'iCloud är avstängt. Öppna Inställningar, tryck på ditt namn och slå på iCloud Drive för Stomme, så får du en kopia av dina kvitton.',
+      'iCloud är avstängt. Öppna Inställningar, tryck på ditt namn och välj iCloud. Slå på iCloud Drive för Stomme, så får du en kopia av dina kvitton.',
     cloudFailed:
-      'Det gick inte att använda iCloud just nu. Kontrollera att det finns ledigt utrymme i telefonen och i iCloud. Stomme försöker igen.',
+      'Det gick inte att använda iCloud just nu. Dina ändringar finns kvar och Stomme försöker igen. Kontrollera att det finns ledigt utrymme i iCloud.',
     containerChanged: 'Inget laddas upp förrän du har bekräftat iCloud-kontot.',
     deletedElsewhere: 'Bostaden har raderats på en annan enhet. Välj om du vill behålla den.',
     needsUpdate:
       'Bostaden har ändringar från en nyare version. Uppdatera appen i App Store. Dina egna ändringar finns kvar.',
+    storageFull:
+      'Telefonens lagring är full. Allt du har sparat finns kvar. Frigör utrymme, så fortsätter synkningen av sig själv.',
     serverUnavailable: 'Servern svarar inte. Dina ändringar skickas när den är igång igen.',
     serverFull:
-      'Lagringsutrymmet för den delade bostaden är fullt. Radera bilagor som du inte behöver, så skickas resten.',
+      'Lagringsutrymmet för den delade bostaden är fullt. Radera bilagor som du inte behöver. Utrymmet frigörs efter en vecka, och då skickas resten.',
     serverFailed:
-      'Ändringarna kunde inte synkas. Kontrollera att det finns ledigt utrymme i telefonen. Stomme försöker igen.',
+      'Ändringarna kunde inte synkas med servern. De finns kvar här och Stomme försöker igen.',
     missingToken:
       'Telefonen saknar nyckeln till den delade bostaden. Slå på iCloud för att hämta den, eller dela bostaden på nytt.',
     accessDenied:
@@ -54,6 +59,8 @@ export default {
     lastSync: 'Senast synkat',
     savedLocally: 'Allt sparas först i telefonen, så Stomme fungerar även utan uppkoppling.',
     private: 'Bostaden är inte delad, så inget om den skickas till Stommes server.',
+    deletedReceipts:
+      'Ett kvitto som du raderar permanent ligger kvar som en dold kopia i iCloud tills bostaden raderas.',
     shared: 'Bostaden är delad och lagras därför också på Stommes server.',
   },
   searching: {
@@ -82,8 +89,9 @@ export default {
     confirm: 'Ladda upp',
   },
   deleted: {
-    title: '%{name} har raderats på en annan enhet',
-    message: 'Den här telefonen har ändringar som den andra enheten inte hade fått.',
+    title: 'Raderad på en annan enhet',
+    message:
+      '%{name} har raderats, men den här telefonen har ändringar som den andra enheten inte hade fått.',
     keep: 'Behåll bostaden',
     delete: 'Radera även här',
     confirmTitle: 'Radera %{name}?',
