@@ -28,6 +28,12 @@ async function setPurchaseSwitches(page: Page, switches: Partial<PurchaseSwitche
   await page.evaluate((patch) => Object.assign(sharingStandIns.purchase.switches, patch), switches);
 }
 
+/** Captures the screen once it shows `text`. */
+async function captureState(page: Page, text: string, name: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}
+
 /** Acts as another phone. */
 function postToServer(
   page: Page,
@@ -43,7 +49,7 @@ function postToServer(
   );
 }
 
-/** Shares a home from another phone and returns the link that invites Erik. */
+/** Shares a home from another phone, which has yet to upload a file, and returns Erik's link. */
 async function createRemoteInvitation(page: Page): Promise<string> {
   const { homeId, token } = await postToServer(page, '/shares', { label: 'Anna' });
   const owners = ['Anna', 'Erik'].map((name) => ({
@@ -59,7 +65,12 @@ async function createRemoteInvitation(page: Page): Promise<string> {
     deletedAt: null,
     schemaVersion: SCHEMA_VERSION,
   };
-  const records = [{ type: 'home', id: 'home', ...version, data }];
+  const file = { kind: 'pdf', sha256: '0'.repeat(64), byteCount: 1, originalName: 'Köpebrev.pdf' };
+  const deed = { ...file, purpose: 'purchaseCosts', entryId: null, sortIndex: 0, createdAt: 1 };
+  const records = [
+    { type: 'home', id: 'home', ...version, data },
+    { type: 'attachment', id: 'deed', ...version, data: deed },
+  ];
   await postToServer(page, `/homes/${homeId}/changes`, { records }, token);
   const invitation = await postToServer(page, '/shares', { label: 'Erik' }, token);
   await postToServer(page, '/shares', { label: 'Maja' }, token);
@@ -69,20 +80,19 @@ async function createRemoteInvitation(page: Page): Promise<string> {
 test('purchase', async ({ page }) => {
   await openPreview(page);
   await openSharing(page);
-  await captureScreen(page, 'sharing-private');
+  await captureState(page, t('sharing.private.title'), 'sharing-private');
   await setPurchaseSwitches(page, { isUnreachable: true });
   await pressButton(page, t('sharing.invite.action'));
-  await page.getByText(t('sharing.paywall.unreachable.title')).waitFor();
-  await captureScreen(page, 'paywall-unreachable');
+  await captureState(page, t('sharing.paywall.unreachable.title'), 'paywall-unreachable');
   await setPurchaseSwitches(page, { isUnreachable: false, outcome: 'pending' });
   await pressButton(page, t('common.tryAgain'));
-  await captureScreen(page, 'paywall');
+  await captureState(page, t('sharing.paywall.buy', { price: '' }), 'paywall');
   await pressButton(page, t('sharing.paywall.buy', { price: '' }));
-  await captureScreen(page, 'paywall-pending');
+  await captureState(page, t('sharing.paywall.pending.title'), 'paywall-pending');
   await page.evaluate(() => sharingStandIns.purchase.setState('owned'));
-  await captureScreen(page, 'paywall-owned');
+  await captureState(page, t('sharing.paywall.owned.title'), 'paywall-owned');
   await pressButton(page, t('sharing.invite.action'));
-  await captureScreen(page, 'invite');
+  await captureState(page, t('sharing.invite.notice.title'), 'invite');
 });
 
 test('inviter', async ({ page }) => {
@@ -93,21 +103,33 @@ test('inviter', async ({ page }) => {
   });
   await openSharing(page);
   await pressButton(page, t('sharing.invite.action'));
-  await captureScreen(page, 'invite-icloud-off');
+  await captureState(page, t('sharing.invite.cloudOff.title'), 'invite-icloud-off');
   await page
     .getByLabel(t('sharing.invite.inviteeName'))
     .fill('Maximilian Silfverstolpe-Hedenström');
+  await setServerSwitches(page, { delayMs: 60_000 });
   await pressButton(page, t('sharing.invite.shareAndSend'));
-  await readSharedMessage(page);
-  await captureScreen(page, 'invite-ready');
+  await captureState(page, t('sharing.invite.creating'), 'invite-progress');
+  await pressButton(page, t('common.cancel'));
+  await setServerSwitches(page, { delayMs: 0 });
+  await pressButton(page, t('sharing.invite.shareAndSend'));
+  const message = await readSharedMessage(page);
+  await captureState(page, t('sharing.invite.ready.title'), 'invite-ready');
   await pressButton(page, t('common.done'));
-  await page.getByText(t('sharing.revoke.invited.action')).waitFor();
-  await captureScreen(page, 'sharing-inviter');
+  await captureState(page, t('sharing.revoke.invited.action'), 'sharing-inviter');
+  await pressButton(page, t('sharing.join.anotherAction'));
+  await pasteInvitation(page, message);
+  await captureState(page, t('sharing.join.stage.inviter.title'), 'join-own-invitation');
   await goBack(page);
-  await setServerSwitches(page, { failure: 'unavailable' });
+  await setServerSwitches(page, { delayMs: 60_000 });
+  await pressButton(page, t('sharing.stop.action'));
+  await pressDialogButton(page, t('sharing.stop.confirm'));
+  await captureState(page, t('sharing.fetchingLatest'), 'sharing-stop-progress');
+  await pressButton(page, t('common.cancel'));
+  await goBack(page);
+  await setServerSwitches(page, { delayMs: 0, failure: 'unavailable' });
   await openSharing(page);
-  await page.getByText(t('sharing.members.failed')).waitFor();
-  await captureScreen(page, 'sharing-members-failed');
+  await captureState(page, t('sharing.members.failed'), 'sharing-members-failed');
 });
 
 test('invitee', async ({ page }) => {
@@ -115,29 +137,28 @@ test('invitee', async ({ page }) => {
   const link = await createRemoteInvitation(page);
   await openSharing(page);
   await pressButton(page, t('sharing.join.action'));
-  await captureScreen(page, 'join-paste');
+  await captureState(page, t('sharing.join.paste.instruction'), 'join-paste');
   await pasteInvitation(page, link.slice(0, -5));
-  await captureScreen(page, 'join-paste-invalid');
+  await captureState(page, t('sharing.join.paste.invalid'), 'join-paste-invalid');
   await pasteInvitation(page, link);
-  await captureScreen(page, 'join-confirm');
+  await captureState(page, t('sharing.join.stage.invited.title'), 'join-confirm');
   await setServerSwitches(page, { delayMs: 60_000 });
   await pressButton(page, t('sharing.join.stage.invited.action'));
-  await captureScreen(page, 'join-progress');
+  await captureState(page, t('sharing.join.joining'), 'join-progress');
   await pressButton(page, t('common.cancel'));
   await setServerSwitches(page, { delayMs: 0 });
   await pressButton(page, t('sharing.join.stage.invited.action'));
-  await page.getByText(t('sharing.join.joined.question')).waitFor();
-  await captureScreen(page, 'join-owner');
+  await captureState(page, t('sharing.join.joined.question'), 'join-owner');
   await pressButton(page, /Erik/);
   await openSharing(page);
-  await page.getByText('Maja').waitFor();
-  await captureScreen(page, 'sharing-member');
+  await captureState(page, 'Maja', 'sharing-member');
   await goBack(page);
   await setServerSwitches(page, { isRefusing: true });
   await openSharing(page);
-  await page.getByText(t('sharing.readOnly.choices')).waitFor();
-  await captureScreen(page, 'sharing-read-only');
+  await captureState(page, t('sharing.readOnly.choices'), 'sharing-read-only');
   await pressButton(page, t('sharing.keep.action'));
+  await pressDialogButton(page, t('sharing.keep.confirm'));
+  await page.getByText(t('sharing.risk.missingFiles')).waitFor();
   await pressDialogButton(page, t('sharing.keep.confirm'));
   await page.getByText(t('sharing.private.title')).waitFor();
 });

@@ -48,8 +48,9 @@ export function MemberList({ share }: { share: Share }): ReactElement {
     if (isConfirmed) removal.run(member);
   });
 
-  if (result === null || removal.isBusy)
+  if (result === null || removal.isBusy) {
     return <TaskProgress title={t('sharing.members.loading')} />;
+  }
   if ('error' in result) {
     return (
       <Banner title={t('sharing.members.failed')} message={describeSharingError(result.error)}>

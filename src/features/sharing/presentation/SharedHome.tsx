@@ -18,6 +18,7 @@ import { useLedger } from '@/ledger/useLedger';
 
 import { InviteButton } from './InviteButton';
 import { MemberList } from './MemberList';
+import { PendingFilesBanner } from './PendingFilesBanner';
 import { useDisconnect } from './useDisconnect';
 
 export function SharedHome({ share }: { share: Share }): ReactElement {
@@ -48,6 +49,7 @@ export function SharedHome({ share }: { share: Share }): ReactElement {
           subtitle={t(`sharing.shared.${share.role}`)}
         />
       </RowGroup>
+      <PendingFilesBanner />
       <Section title={t('sharing.members.title')}>
         <MemberList share={share} />
         <Note>{t(`sharing.members.note.${share.role}`)}</Note>

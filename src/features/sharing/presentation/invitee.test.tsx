@@ -74,6 +74,7 @@ describe('joining', () => {
     await pasteInvitation(phone, `Hej!\n\n${link}\n\nSkickat från min iPhone`);
 
     await joinAsErik();
+    await openTab('Overview');
 
     expect(screen.getByRole('button', { name: 'Björkvägen 12, switch home' })).toBeVisible();
     expect(listHomes(phone.ledger.database)).toMatchObject([{ deviceOwnerId: ERIK.id }]);

@@ -11,7 +11,7 @@ import {
   syncDevices,
 } from '@test/createSyncDevice';
 import { createTestDevice } from '@test/createTestDevice';
-import { addEntry, addHome, ANNA, ERIK } from '@test/factories';
+import { addAttachment, addEntry, addHome, ANNA, ERIK } from '@test/factories';
 import { enterText, pressButton, pressDialogButton } from '@test/renderApp';
 import { openSharing } from '@test/sharing/openSharing';
 
@@ -247,4 +247,13 @@ describe('managing', () => {
 
     expect(findShare(phone.ledger.database, phone.homeId)).not.toBeNull();
   });
+});
+
+test('says that attachments are transferred only while the app is open', async () => {
+  const { phone } = await createPhoneWithMember();
+  await addAttachment(phone.ledger, phone.services, phone.homeId, Uint8Array.of(1), {});
+
+  await openSharing(phone);
+
+  expect(await screen.findByText('1 attachment left to transfer')).toBeVisible();
 });

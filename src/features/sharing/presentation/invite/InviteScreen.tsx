@@ -12,6 +12,7 @@ import { useServices } from '@/infrastructure/services/useServices';
 
 import { InviteForm } from './InviteForm';
 import type { IssuedInvitation } from '../../data/createInvitation';
+import { PendingFilesBanner } from '../PendingFilesBanner';
 
 export function InviteScreen(): ReactElement {
   const navigation = useNavigation();
@@ -29,6 +30,7 @@ export function InviteScreen(): ReactElement {
   if (invitation === null) return <InviteForm key={home.id} onCreated={send.run} />;
   return (
     <Screen>
+      <PendingFilesBanner />
       <EmptyState
         icon="email-outline"
         title={t('sharing.invite.ready.title')}

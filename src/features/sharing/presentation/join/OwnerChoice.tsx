@@ -44,13 +44,13 @@ export function OwnerChoice(): ReactElement {
             />
           ))}
         </RowGroup>
+        <Note>{t('homes.deviceOwner.hint')}</Note>
         <Button
           variant={home.owners.length === 1 ? 'primary' : 'secondary'}
           icon="account-plus-outline"
           label={t('sharing.join.joined.addMe')}
           onPress={() => navigation.navigate('HomeForm', { homeId: home.id })}
         />
-        <Note>{t('homes.deviceOwner.hint')}</Note>
       </Section>
     </Screen>
   );

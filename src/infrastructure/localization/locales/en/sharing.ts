@@ -7,6 +7,10 @@ export default {
     note: 'Inviting needs the one-time purchase Household. Joining is free.',
   },
   shared: { inviter: 'You share this home', member: 'Shared with you' },
+  pendingFiles: {
+    title: { one: '1 attachment left to transfer', other: '%{count} attachments left to transfer' },
+    message: 'Attachments are sent and fetched only while Stomme is open.',
+  },
   members: {
     title: 'Members',
     loading: 'Updating the member list',
@@ -116,7 +120,7 @@ export default {
     notice: {
       title: 'The home will be stored on our server',
       message:
-        'So that co-owners can reach %{name}, its entries and receipts are stored on Stomme’s server until you stop sharing. Your other homes are not affected.',
+        'The entries and receipts of %{name} are stored on Stomme’s server until you stop sharing. Your other homes are not affected.',
     },
     cloudOff: {
       title: 'iCloud is off',
@@ -169,7 +173,7 @@ export default {
       },
       member: {
         title: 'You are a member',
-        message: 'Anything that has not reached this phone yet is fetched in the background.',
+        message: 'Anything that has not reached this phone yet is fetched while Stomme is open.',
         action: 'Open the home',
       },
       inviter: {
@@ -182,7 +186,7 @@ export default {
     joining: 'Fetching the home',
     joined: {
       title: 'You have joined %{name}',
-      message: 'The receipts are downloaded in the background.',
+      message: 'The receipts are downloaded while Stomme is open.',
       question: 'Which owner are you?',
       owns: 'Owns %{share}',
       addMe: 'Add me as an owner',

@@ -9,6 +9,10 @@ export default {
     note: 'För att bjuda in behövs engångsköpet Hushåll. Det är gratis att gå med.',
   },
   shared: { inviter: 'Du delar den här bostaden', member: 'Delas med dig' },
+  pendingFiles: {
+    title: { one: '1 bilaga kvar att föra över', other: '%{count} bilagor kvar att föra över' },
+    message: 'Bilagor skickas och hämtas bara medan Stomme är öppen.',
+  },
   members: {
     title: 'Medlemmar',
     loading: 'Uppdaterar medlemslistan',
@@ -65,7 +69,7 @@ export default {
     missingFiles:
       'Några bilagor har inte nått den här telefonen. Om du fortsätter nu finns utgifterna kvar, men utan de bilagorna.',
     unsentFiles:
-      'Några av dina bilagor laddas fortfarande upp. Om du lämnar nu får de andra dem inte.',
+      'Några av dina bilagor laddas fortfarande upp. Om du lämnar bostaden nu går de andra miste om dem.',
   },
   readOnly: {
     title: '%{name} delas inte längre med dig',
@@ -90,7 +94,7 @@ export default {
         text: 'Var och en lägger till sina kvitton',
       },
       invitees: { title: 'Gratis för dem du bjuder in', text: 'De behöver varken konto eller köp' },
-      allHomes: { title: 'Gäller alla dina bostäder', text: 'Även nästa du flyttar till' },
+      allHomes: { title: 'Gäller alla dina bostäder', text: 'Följer med när du flyttar' },
     },
     note: 'Det är alltid gratis att spara kvitton, synka dina egna enheter och exportera.',
     loading: 'Hämtar priset',
@@ -122,7 +126,7 @@ export default {
     notice: {
       title: 'Bostaden lagras på vår server',
       message:
-        'För att delägare ska nå %{name} lagras utgifter och kvitton på Stommes server tills du slutar dela. Dina andra bostäder påverkas inte.',
+        'Utgifter och kvitton för %{name} lagras på Stommes server tills du slutar dela. Dina andra bostäder påverkas inte.',
     },
     cloudOff: {
       title: 'iCloud är avstängt',
@@ -175,7 +179,7 @@ export default {
       },
       member: {
         title: 'Du är medlem',
-        message: 'Det som inte har nått den här telefonen än hämtas i bakgrunden.',
+        message: 'Det som inte har nått den här telefonen än hämtas medan Stomme är öppen.',
         action: 'Öppna bostaden',
       },
       inviter: {
@@ -187,7 +191,7 @@ export default {
     joining: 'Hämtar bostaden',
     joined: {
       title: 'Du har gått med i %{name}',
-      message: 'Kvittona hämtas i bakgrunden.',
+      message: 'Kvittona hämtas medan Stomme är öppen.',
       question: 'Vem av ägarna är du?',
       owns: 'Äger %{share}',
       addMe: 'Lägg till mig som ägare',
