@@ -101,7 +101,7 @@ test('a workbook, then a bank file that overlaps it', async ({ page }) => {
   await page.getByText(t('import.edit.confirm')).waitFor();
   await captureScreen(page, 'import-row');
   await pressButton(page, t('import.edit.confirm'));
-  await page.mouse.wheel(0, 700);
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-preview-rows');
   await pressButton(page, t('import.confirm', { count: 8 }));
   await page.getByRole('radio', { name: t('import.payer.equal') }).waitFor();

@@ -118,6 +118,22 @@ describe('dates', () => {
     expect(rows).toMatchObject([{ date: '2018-03-01', datePrecision: 'month' }]);
   });
 
+  test.each([
+    ['2023', 'Jan;Feb;Mars'],
+    ['Post', 'jan-23;feb-23;mar-23'],
+  ])('one column per month under %s;%s gives one row per amount', async (corner, months) => {
+    const rows = await readRows(
+      `${corner};${months};Summa`,
+      'Färg;500;;300;800',
+      'Summa;500;;300;800',
+    );
+
+    expect(rows).toMatchObject([
+      { date: '2023-01-01', datePrecision: 'month', amount: 50_000, description: 'Färg' },
+      { date: '2023-03-01', datePrecision: 'month', amount: 30_000, description: 'Färg' },
+    ]);
+  });
+
   test('a date in the future is uncertain', async () => {
     expect(await readRows('Datum;Pris', '2042-03-05;100')).toMatchObject([
       { uncertainFields: ['date'] },

@@ -3,6 +3,7 @@ import { foldText } from '@/lib/text';
 import { createRunningSums, type RunningSums } from './createRunningSums';
 import { hasDay, type ImportRow } from './importRow';
 import { isValueCell } from '../tables/headerRow';
+import { isMonthText } from '../values/dateColumn';
 
 const TOTAL_WORD =
   '(?:(?:del|total|slut|ars|manads|grand |sub ?-?)?(?:summa|summor|total[at]?|totals|sum)|s:a|tot|sammanlagt|summering|total(?:kostnad|belopp|pris)(?:en|et)?)';
@@ -46,7 +47,7 @@ export function isTotalRow(
 
   const labels = row.source.cells
     .slice(0, columnCount)
-    .filter((cell) => cell !== '' && !isValueCell(cell))
+    .filter((cell) => cell !== '' && !isValueCell(cell) && !isMonthText(cell))
     .map(foldLabel);
   const hasLabel = (pattern: RegExp): boolean => labels.some((label) => pattern.test(label));
   const summedRowCount = sums.countSummedRows(amount);

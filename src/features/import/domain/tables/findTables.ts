@@ -1,5 +1,5 @@
 import { countHeaderRoles, createHeaderKey, isHeaderRow, isValueCell } from './headerRow';
-import { splitSideBySideTables, unpivotYearColumns } from './reshapeTable';
+import { splitSideBySideTables, unpivotPeriodColumns } from './reshapeTable';
 import { countColumns, listFilledCells, type Sheet, type SheetRow } from './sheet';
 import type { Table } from './table';
 import { isDateText } from '../values/dateColumn';
@@ -100,7 +100,7 @@ function findUnknownHeader(section: Section): Section {
 
 /** Finds the tables of a sheet, above or beside each other, with their titles and headers. */
 export function findTables(sheet: Sheet): Table[] {
-  const [preamble, first, ...others] = splitAtHeaders(unpivotYearColumns(sheet.rows));
+  const [preamble, first, ...others] = splitAtHeaders(unpivotPeriodColumns(sheet.rows));
   if (!preamble) return [];
   let sections = [findUnknownHeader(preamble)];
   if (first) {

@@ -1,9 +1,12 @@
 import { isHeaderRow, isValueCell } from './headerRow';
 import { isBlankRow, listFilledCells, type SheetRow } from './sheet';
 import type { Table } from './table';
+import { isMonthText } from '../values/dateColumn';
 import { isAmountText } from '../values/parseAmount';
 
 const YEAR_PATTERN = /^(?:19|20)\d\d$/;
+/** Two months can be the start and the end of one job. */
+const MIN_MONTH_COLUMN_COUNT = 3;
 
 function sliceRows(rows: readonly SheetRow[], start: number, end?: number): SheetRow[] {
   return rows
@@ -40,28 +43,47 @@ function findYearColumns({ cells }: SheetRow): number[] {
   return isSequence && years.length >= 2 ? indexes : [];
 }
 
-/** Turns a table with one column per year into one row per amount. Other rows pass unchanged. */
-export function unpivotYearColumns(rows: readonly SheetRow[]): readonly SheetRow[] {
+function findMonthColumns({ cells }: SheetRow): number[] {
+  const indexes = cells.flatMap((cell, index) => (isMonthText(cell) ? index : []));
+  return new Set(indexes.map((index) => cells[index])).size >= MIN_MONTH_COLUMN_COUNT
+    ? indexes
+    : [];
+}
+
+/** Turns a table with one column per year or month into one row per amount. Others pass unchanged. */
+export function unpivotPeriodColumns(rows: readonly SheetRow[]): readonly SheetRow[] {
   const headerIndex = rows.findIndex(
-    (row) => listFilledCells(row).length > 1 && row.cells.some(isValueCell),
+    (row) =>
+      listFilledCells(row).length > 1 &&
+      (row.cells.some(isValueCell) || findMonthColumns(row).length > 0),
   );
   const header = rows[headerIndex];
-  const yearColumns = header ? findYearColumns(header) : [];
-  const labelCount = yearColumns[0];
-  if (!header || !labelCount) return rows;
+  if (!header) return rows;
+  const monthColumns = findMonthColumns(header);
+  const periodColumns = monthColumns.length > 0 ? monthColumns : findYearColumns(header);
+  const labelCount = periodColumns[0];
+  if (!labelCount) return rows;
 
-  function createRow(source: SheetRow, year: string, amount: string): SheetRow {
+  function createRow(source: SheetRow, period: string, amount: string): SheetRow {
     const labels = Array.from({ length: labelCount ?? 0 }, (_, index) => source.cells[index] ?? '');
-    return { number: source.number, cells: [...labels, year, amount] };
+    return { number: source.number, cells: [...labels, period, amount] };
   }
 
   const dataRows = rows.slice(headerIndex + 1).flatMap((row) => {
-    const amountRows = yearColumns.flatMap((index) => {
+    const amountRows = periodColumns.flatMap((index) => {
       const cell = row.cells[index] ?? '';
       const isEmpty = cell === '' || (isAmountText(cell) && !/[1-9]/.test(cell));
       return isEmpty ? [] : createRow(row, header.cells[index] ?? '', cell);
     });
     return amountRows.length > 0 ? amountRows : createRow(row, '', '');
   });
-  return [...rows.slice(0, headerIndex), createRow(header, 'År', 'Belopp'), ...dataRows];
+  const titleRows = rows.slice(0, headerIndex);
+  const newHeader = createRow(header, monthColumns.length > 0 ? 'Månad' : 'År', 'Belopp');
+  // The year of the months often stands in the corner, where it is a title.
+  const [corner = ''] = newHeader.cells;
+  if (YEAR_PATTERN.test(corner)) {
+    titleRows.push({ number: header.number, cells: [corner] });
+    newHeader.cells[0] = '';
+  }
+  return [...titleRows, newHeader, ...dataRows];
 }

@@ -96,3 +96,10 @@ export function isDateText(text: string): boolean {
   const [reading] = readDateColumn([{ text, context: FORM_CONTEXT }]);
   return !!reading && !reading.isApproximate;
 }
+
+/** True for a whole month, such as `mars`, `mar-24` or `2024-03`. */
+export function isMonthText(text: string): boolean {
+  if (!/^(?:\p{L}{3,9}\.?(?:[ -]\d{2,4})?|\d{4}-\d\d)$/u.test(text)) return false;
+  const [reading] = readDateColumn([{ text, context: FORM_CONTEXT }]);
+  return reading?.precision === 'month';
+}

@@ -14,7 +14,7 @@ export default {
     reading: 'Reading %{name}',
   },
   camera: {
-    hint: 'Fill the frame with the table, headers included',
+    hint: 'Include the whole table and its headers',
     takePhoto: 'Take photo',
     fileName: 'Photo.jpg',
     unavailable:
@@ -57,7 +57,7 @@ export default {
     ignore: 'Do not import',
     change: '%{column}: %{field}',
     showUnused: 'Show %{count} unused columns',
-    noAmountTitle: 'No column is the amount',
+    noAmountTitle: 'No amount column is chosen',
     noAmountMessage: 'Choose Amount for the column with the costs.',
     summed: 'Columns that you give the same amount field are added together.',
   },

@@ -16,7 +16,7 @@ export default {
     reading: 'Läser %{name}',
   },
   camera: {
-    hint: 'Fyll rutan med tabellen, även rubrikerna',
+    hint: 'Få med hela tabellen och rubrikerna',
     takePhoto: 'Ta bild',
     fileName: 'Foto.jpg',
     unavailable:
@@ -145,7 +145,7 @@ export default {
     flagged: { one: '1\u00a0flaggad', other: '%{count}\u00a0flaggade' },
     flaggedHint: 'Jämför och slå ihop eller behåll båda',
     incomplete: { one: '1 utgift att komplettera', other: '%{count} utgifter att komplettera' },
-    incompleteHint: 'Markera flera och välj avdragstyp på en gång',
+    incompleteHint: 'Välj avdragstyp för flera åt gången',
     showEntries: { one: 'Visa utgiften', other: 'Visa de %{count} utgifterna' },
   },
   undo: {
