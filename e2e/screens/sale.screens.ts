@@ -29,8 +29,10 @@ async function visitScreen(
 }
 
 async function selectYear(page: Page, year: string): Promise<void> {
-  await page.getByRole('radio', { name: year }).click();
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  const option = page.getByRole('radio', { name: year });
+  await option.click();
+  await option.waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: year, exact: true }).waitFor();
 }
 
 /** Pauses the printer stand-in, which decodes an image per page. Returns a function to resume it. */

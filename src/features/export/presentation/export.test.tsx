@@ -8,7 +8,7 @@ import { TaskCancelledError } from '@/lib/task';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { addHome } from '@test/factories';
-import { openTab, pressButton, renderApp } from '@test/renderApp';
+import { flushUpdates, openTab, pressButton, renderApp } from '@test/renderApp';
 import {
   addHomeWithReceipts,
   createExportDevice,
@@ -18,6 +18,7 @@ import {
 import { unzip } from '@test/restore/zipFiles';
 
 const WAIT_OPTIONS = { timeout: 10_000 };
+const TAB_TRANSITION_MS = 50;
 
 let device: TestDevice;
 
@@ -140,6 +141,7 @@ describe('Restore', () => {
     await confirmRestore();
 
     await pressButton('Show the home');
+    await flushUpdates(TAB_TRANSITION_MS);
 
     expect(screen.getByRole('button', { name: /Björkvägen 12/ })).toBeOnTheScreen();
   });

@@ -9,28 +9,28 @@ import { t } from '@/infrastructure/localization/translate';
 import { spacing } from '@/infrastructure/theme/metrics';
 import { createThemedStyles } from '@/infrastructure/theme/useTheme';
 
-import type { GroupItem } from './reviewSections';
+import { getGroupName, type GroupItem } from './reviewSections';
 
 interface GroupRowProps {
   group: GroupItem;
   onPress: () => void;
 }
 
-/** Explains a kind of question, and offers one answer for all its projects. */
+/** Explains a kind of question, and offers one answer for all its groups. */
 export function KindRow({
   group: { kind, name, questions },
   onPress,
 }: GroupRowProps): ReactElement {
   const styles = useStyles();
   const hasSharedAnswer = kind === 'condition' || kind === 'replacement';
-  const projectCount = new Set(questions.map(({ entry }) => entry.projectName)).size;
+  const groupCount = new Set(questions.map(getGroupName)).size;
   return (
     <View style={styles.kind}>
       <Text role="heading" variant="heading" color="primary">
         {name}
       </Text>
       <Text variant="small">{t(`sale.review.${kind}.message`)}</Text>
-      {hasSharedAnswer && projectCount > 1 && (
+      {hasSharedAnswer && groupCount > 1 && (
         <ChipGroup>
           <Chip
             icon="check-all"
@@ -43,7 +43,7 @@ export function KindRow({
   );
 }
 
-export function ProjectRow({ group, onPress }: GroupRowProps): ReactElement {
+export function ApplyToAllRow({ group, onPress }: GroupRowProps): ReactElement {
   const isAllTicked = group.questions.every((question) => question.isAnswered);
   const tickTitle = t(isAllTicked ? 'sale.review.redone.untickAll' : 'sale.review.redone.tickAll');
   const title = group.kind === 'redone' ? tickTitle : t('sale.review.applyToAll');

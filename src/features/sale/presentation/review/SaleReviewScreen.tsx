@@ -10,13 +10,14 @@ import { useAction } from '@/components/hooks/useAction';
 import { useDialogs } from '@/components/hooks/useDialogs';
 import { useSheet } from '@/components/hooks/useSheet';
 import { Note } from '@/components/Note';
+import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useCurrentHome } from '@/features/homes/presentation/CurrentHomeProvider';
 import { t } from '@/infrastructure/localization/translate';
 import { useLedger, useLedgerQuery } from '@/ledger/useLedger';
 
 import { AnswerSheet } from './AnswerSheet';
-import { KindRow, ProjectRow } from './GroupRows';
+import { ApplyToAllRow, KindRow } from './GroupRows';
 import { QuestionRow } from './QuestionRow';
 import { listReviewSections, type ReviewItem } from './reviewSections';
 import { loadReviewQuestions, saveReviewAnswer } from '../../data/review';
@@ -58,41 +59,52 @@ export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number
     if (item.type === 'question') {
       return <QuestionRow question={item.question} onPress={() => askQuestions([item.question])} />;
     }
-    const Row = item.type === 'kind' ? KindRow : ProjectRow;
+    const Row = item.type === 'kind' ? KindRow : ApplyToAllRow;
     return <Row group={item} onPress={() => askQuestions(item.questions)} />;
+  }
+
+  const continueButton = (
+    <Button
+      label={t('sale.review.continue')}
+      onPress={() => navigation.navigate('SalePdf', { saleYear }, { pop: true })}
+    />
+  );
+  if (questions.length === 0) {
+    return (
+      <Screen footer={continueButton}>
+        <EmptyState
+          icon="check"
+          title={t('sale.review.emptyTitle')}
+          message={t('sale.review.emptyMessage')}
+        />
+      </Screen>
+    );
   }
 
   // The optional "redone" check boxes stay in the first segment, ticked or not, and are not counted.
   const answered = questions.filter(({ kind, isAnswered }) => kind !== 'redone' && isAnswered);
   const pending = questions.filter(({ kind, isAnswered }) => kind === 'redone' || !isAnswered);
   const openCount = pending.filter(({ kind }) => kind !== 'redone').length;
-  const header =
-    questions.length === 0 ? (
-      <EmptyState
-        icon="check"
-        title={t('sale.review.emptyTitle')}
-        message={t('sale.review.emptyMessage')}
+  const header = (
+    <>
+      <SegmentedControl
+        options={[
+          { value: false, label: t('sale.review.open', { number: openCount }) },
+          { value: true, label: t('sale.review.answered', { number: answered.length }) },
+        ]}
+        value={showsAnswered}
+        onChange={setShowsAnswered}
       />
-    ) : (
-      <>
-        <SegmentedControl
-          options={[
-            { value: false, label: t('sale.review.open', { number: openCount }) },
-            { value: true, label: t('sale.review.answered', { number: answered.length }) },
-          ]}
-          value={showsAnswered}
-          onChange={setShowsAnswered}
+      {showsAnswered && answered.length === 0 && <Note>{t('sale.review.noAnswers')}</Note>}
+      {!showsAnswered && pending.length === 0 && (
+        <EmptyState
+          icon="check"
+          title={t('sale.review.doneTitle')}
+          message={t('sale.review.doneMessage')}
         />
-        {showsAnswered && answered.length === 0 && <Note>{t('sale.review.noAnswers')}</Note>}
-        {!showsAnswered && pending.length === 0 && (
-          <EmptyState
-            icon="check"
-            title={t('sale.review.doneTitle')}
-            message={t('sale.review.doneMessage')}
-          />
-        )}
-      </>
-    );
+      )}
+    </>
+  );
   return (
     <View style={styles.screen}>
       <CardList
@@ -104,10 +116,7 @@ export function SaleReviewScreen({ route }: StaticScreenProps<{ saleYear: number
         {openCount > 0 && (
           <FooterCaption>{t('sale.review.remaining', { count: openCount })}</FooterCaption>
         )}
-        <Button
-          label={t('sale.review.continue')}
-          onPress={() => navigation.navigate('SalePdf', { saleYear }, { pop: true })}
-        />
+        {continueButton}
       </Footer>
       <AnswerSheet
         controller={sheet}

@@ -4,9 +4,9 @@ import { groupBy } from '@/lib/groupBy';
 
 import type { QuestionKind, ReviewQuestion } from '../../domain/reviewQuestions';
 
-/** A row that acts on several questions: those of one kind, or of one kind and project. */
+/** A row that acts on several questions: those of one kind, or of one kind and group name. */
 export interface GroupItem {
-  type: 'kind' | 'project';
+  type: 'kind' | 'group';
   kind: QuestionKind;
   name: string;
   questions: ReviewQuestion[];
@@ -23,28 +23,35 @@ function getMagnitude({ entry }: ReviewQuestion): number {
   return Math.abs(entry.amount ?? 0);
 }
 
-function listProjectSections(
+/** Everyday purchases rarely have a project, but those for one room or part share their answer. */
+export function getGroupName({ entry }: ReviewQuestion): string | null {
+  return (
+    entry.projectName ?? entry.roomName ?? (entry.partId && t(`common.partKind.${entry.partId}`))
+  );
+}
+
+function listGroupSections(
   kind: QuestionKind,
   kindQuestions: readonly ReviewQuestion[],
 ): CardListSection<ReviewItem>[] {
-  const projects = [...groupBy(kindQuestions, ({ entry }) => entry.projectName)].sort(
+  const groups = [...groupBy(kindQuestions, getGroupName)].sort(
     ([first], [second]) => Number(first === null) - Number(second === null),
   );
-  return projects.map(([projectName, questions], index) => {
-    const name = projectName ?? t('sale.review.noProject');
+  return groups.map(([groupName, questions], index) => {
+    const name = groupName ?? t('sale.review.noProject');
     const items = questions.map((question): ReviewItem => ({
       type: 'question',
       id: `question:${kind}:${question.entry.id}`,
       question,
     }));
     if (kind !== 'refund' && questions.length > 1) {
-      items.unshift({ type: 'project', id: `project:${kind}:${index}`, kind, name, questions });
+      items.unshift({ type: 'group', id: `group:${kind}:${index}`, kind, name, questions });
     }
     return { title: name, items };
   });
 }
 
-/** Groups `questions` by kind and then by project, with the largest amounts first. */
+/** Groups `questions` by kind and then by `getGroupName`, with the largest amounts first. */
 export function listReviewSections(
   questions: readonly ReviewQuestion[],
 ): CardListSection<ReviewItem>[] {
@@ -57,6 +64,6 @@ export function listReviewSections(
     if (kindQuestions === undefined) return [];
     const name = t(`sale.review.${kind}.title`);
     const item: ReviewItem = { type: 'kind', id: kind, kind, name, questions: kindQuestions };
-    return [{ items: [item] }, ...listProjectSections(kind, kindQuestions)];
+    return [{ items: [item] }, ...listGroupSections(kind, kindQuestions)];
   });
 }

@@ -131,7 +131,7 @@ export default {
     introduction:
       'Repairs count only in the year of the sale and the %{years} years before. Each year is compared with the one before, at the same prices and entries.',
     chosen: 'Chosen',
-    deductions: 'Deductions: %{amount}',
+    deductions: 'Deducts %{amount}',
     dropped: { one: '1 entry drops out', other: '%{count} entries drop out' },
     droppedTitle: 'Drops out in %{year}',
     deductionChange: {
