@@ -17,20 +17,20 @@ SELECT_VERSIONS = """
     SELECT batch.type, batch.id, stored.*
     FROM unnest(%(type)b::text[], %(id)b::text[]) AS batch (type, id),
     LATERAL (
-        SELECT updated_at, change_id, octet_length(body) FROM records
+        SELECT updated_at, change_id, ctid::text, octet_length(body) FROM records
         WHERE home_id = %(home_id)s AND type = batch.type AND id = batch.id LIMIT 1
     ) AS stored
 """
-UPSERT_RECORDS = """
+# By key, PostgreSQL scans the whole home until it has statistics for it, and an upsert takes a
+# tenth longer than DELETE and INSERT. Under the home's lock, a row keeps its ctid.
+DELETE_RECORDS = "DELETE FROM records WHERE ctid = ANY(%(ctid)b::text[]::tid[])"
+INSERT_RECORDS = """
     INSERT INTO records (home_id, type, id, updated_at, change_id, file_sha256, body, revision)
     SELECT %(home_id)s, type, id, updated_at, change_id, file_sha256, body, %(revision)s + number
     FROM unnest(
         %(type)b::text[], %(id)b::text[], %(updated_at)b::bigint[],
         %(change_id)b::text[], %(file_sha256)s::text[], %(body)b::text[]
     ) WITH ORDINALITY AS batch (type, id, updated_at, change_id, file_sha256, body, number)
-    ON CONFLICT (home_id, type, id) DO UPDATE SET
-        updated_at = excluded.updated_at, change_id = excluded.change_id,
-        file_sha256 = excluded.file_sha256, body = excluded.body, revision = excluded.revision
 """
 
 RecordKey = tuple[str, str]
@@ -39,6 +39,7 @@ RecordKey = tuple[str, str]
 class StoredVersion(NamedTuple):
     updated_at: int
     change_id: str
+    ctid: str
     byte_count: int
 
 
@@ -58,13 +59,21 @@ async def read_versions(
     return {(row[0], row[1]): StoredVersion(*row[2:]) for row in rows}
 
 
-async def upsert_records(
+async def delete_versions(session: AsyncSession, versions: Collection[StoredVersion]) -> None:
+    """`versions` must come from `read_versions` in the same transaction."""
+    connection = await session.connection()
+    await connection.exec_driver_sql(
+        DELETE_RECORDS, {"ctid": [version.ctid for version in versions]}
+    )
+
+
+async def insert_records(
     session: AsyncSession, home: Home, records: Collection[ValidRecord]
 ) -> None:
-    """Gives each of `records`, whose keys are distinct, the home's next revision."""
+    """Gives each of `records` the home's next revision."""
     columns = {name: [getattr(record, name) for record in records] for name in ValidRecord._fields}
     connection = await session.connection()
     await connection.exec_driver_sql(
-        UPSERT_RECORDS, {"home_id": home.id, "revision": home.revision, **columns}
+        INSERT_RECORDS, {"home_id": home.id, "revision": home.revision, **columns}
     )
     home.revision += len(records)

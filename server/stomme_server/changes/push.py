@@ -3,7 +3,13 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stomme_server.changes.bulk import RecordKey, StoredVersion, read_versions, upsert_records
+from stomme_server.changes.bulk import (
+    RecordKey,
+    StoredVersion,
+    delete_versions,
+    insert_records,
+    read_versions,
+)
 from stomme_server.changes.schemas import (
     MAX_BATCH_RECORD_COUNT,
     AcceptedRecord,
@@ -58,8 +64,10 @@ async def push_records(
 
     replaced = [stored[key] for key in winners if key in stored]
     update_usage(home, settings, winners.values(), replaced)
+    if replaced:
+        await delete_versions(session, replaced)
     if winners:
-        await upsert_records(session, home, winners.values())
+        await insert_records(session, home, winners.values())
     await session.commit()
     return PushResponse(epoch=home.epoch, results=results)
 
