@@ -47,7 +47,7 @@ export default {
     rejected:
       'The server did not accept some changes. They are kept here, and Stomme keeps trying.',
     skipped:
-      'Some changes from another device were damaged and have been left out. Saving them on that device sends them again.',
+      'Some changes from another device were damaged and have been left out. Editing them on that device sends them again.',
     unsentCount: 'Changes to send',
     pendingFileCount: 'Attachments to transfer',
     rejectedCount: 'Changes not accepted',

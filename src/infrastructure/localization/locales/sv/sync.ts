@@ -51,7 +51,7 @@ export default {
     receiving: 'Några ändringar eller bilagor har inte kommit fram än.',
     rejected: 'Servern tog inte emot alla ändringar. De finns kvar här, och Stomme försöker igen.',
     skipped:
-      'Några ändringar från en annan enhet var skadade och har hoppats över. Spara dem igen på den enheten, så skickas de på nytt.',
+      'Några ändringar från en annan enhet var skadade och har hoppats över. Ändra dem på den enheten, så skickas de på nytt.',
     unsentCount: 'Ändringar att skicka',
     pendingFileCount: 'Bilagor att överföra',
     rejectedCount: 'Avvisade ändringar',
