@@ -88,7 +88,7 @@ test('selection and history', async ({ page }) => {
   await selectEntries(page, [/Hyllplan/, /Takomläggning/]);
   await captureWithText(page, t('entries.selection.count', { count: 2 }), 'entries-selection');
   await pressToolbarButton(page, t('entries.field.deductionClass'));
-  await captureWithText(page, t('common.deductionClass.none'), 'entries-class-sheet');
+  await captureWithText(page, t('entryForm.deduction.summary.none'), 'entries-class-sheet');
   await page.getByRole('radio', { name: t('common.deductionClass.improvement') }).click();
   await captureWithText(
     page,

@@ -26,18 +26,25 @@ function matchReference(
   return sql`(${column} is null or ${column} not in (${liveIds}))`;
 }
 
-function matchPayer(database: Database, homeId: string, payerId: string | null): SQL {
-  const [ownerId, amount] = [sql`payment.value ->> 'ownerId'`, sql`payment.value ->> 'amount'`];
-  const payments = sql`json_each(${entries.payments}) payment`;
-  if (payerId !== null) {
-    return sql`exists (select 1 from ${payments} where ${ownerId} = ${payerId} and ${amount} <> 0)`;
-  }
-  const owners = findEntity(database, homeId, 'home', HOME_RECORD_ID)?.owners ?? [];
-  const isByOwner = isAnyOf(
-    ownerId,
-    owners.map((owner) => owner.id),
+const PAYMENTS = sql`json_each(${entries.payments}) payment`;
+const PAYMENT_OWNER_ID = sql`payment.value ->> 'ownerId'`;
+const PAYMENT_AMOUNT = sql`payment.value ->> 'amount'`;
+
+/** Parsing JSON costs more than searching its text, so only payments that include a 0 are parsed. */
+function matchPayer(payerId: string): SQL | undefined {
+  const hasText = (text: string): SQL => sql`instr(${entries.payments}, ${text}) > 0`;
+  const isPayment = sql`${PAYMENT_OWNER_ID} = ${payerId} and ${PAYMENT_AMOUNT} <> 0`;
+  return and(
+    hasText(`"ownerId":"${payerId}"`),
+    or(not(hasText('"amount":0')), sql`exists (select 1 from ${PAYMENTS} where ${isPayment})`),
   );
-  return sql`(select total(${amount}) from ${payments} where ${isByOwner}) <> ${entries.amount}`;
+}
+
+function matchUnassignedAmount(database: Database, homeId: string): SQL {
+  const owners = findEntity(database, homeId, 'home', HOME_RECORD_ID)?.owners ?? [];
+  const ownerIds = owners.map((owner) => owner.id);
+  const isByOwner = isAnyOf(PAYMENT_OWNER_ID, ownerIds);
+  return sql`(select total(${PAYMENT_AMOUNT}) from ${PAYMENTS} where ${isByOwner}) <> ${entries.amount}`;
 }
 
 export function hasAttachment(homeId: string): SQL {
@@ -76,7 +83,8 @@ export function createEntryCondition(
     projectId !== undefined && matchReference(homeId, entries.projectId, projects, projectId),
     companyId !== undefined && eq(entries.companyId, companyId),
     partId !== undefined && eq(entries.partId, partId),
-    payerId !== undefined && matchPayer(database, homeId, payerId),
+    typeof payerId === 'string' && matchPayer(payerId),
+    payerId === null && matchUnassignedAmount(database, homeId),
     importBatchId !== undefined && eq(entries.importBatchId, importBatchId),
     ids !== undefined && isAnyOf(entries.id, ids),
     filter.isIncomplete && eq(entries.status, 'incomplete'),

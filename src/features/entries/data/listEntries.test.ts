@@ -214,6 +214,19 @@ describe('filters', () => {
     expect(filterIds({ payerId: ERIK.id })).toEqual([id]);
   });
 
+  it.each([
+    [ANNA.id, ['a']],
+    [ERIK.id, []],
+  ])('does not count a payment of 0 for payer %s', (payerId, expectedIds) => {
+    const payments = [
+      { ownerId: ANNA.id, amount: 10_000_00 },
+      { ownerId: ERIK.id, amount: 0 },
+    ];
+    add({ id: 'a', payments });
+
+    expect(filterIds({ payerId })).toEqual(expectedIds);
+  });
+
   it('selects what no current owner has paid for a null payer', () => {
     add({ id: 'a', payments: [{ ownerId: 'former', amount: 10_000_00 }] });
     add({ id: 'b', payments: [{ ownerId: ANNA.id, amount: 1_00 }] });

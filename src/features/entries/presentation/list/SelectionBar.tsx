@@ -46,14 +46,16 @@ export function SelectionBar({ selection }: { selection: EntrySelection }): Reac
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <View style={styles.status}>
-        <Text variant="strong" maxFontSizeMultiplier={1.3} style={styles.count}>
+        <Text variant="strong" maxFontSizeMultiplier={1.3}>
           {count === 0 ? t('entries.selection.none') : t('entries.selection.count', { count })}
         </Text>
-        <TextButton
-          label={t(selection.isAllSelected ? 'entries.selection.clear' : 'entries.selection.all')}
-          onPress={selection.toggleAll}
-        />
-        <TextButton label={t('common.done')} onPress={selection.stop} />
+        <View style={styles.buttons}>
+          <TextButton
+            label={t(selection.isAllSelected ? 'entries.selection.clear' : 'entries.selection.all')}
+            onPress={selection.toggleAll}
+          />
+          <TextButton label={t('common.done')} onPress={selection.stop} />
+        </View>
       </View>
       <View role="toolbar" style={styles.toolbar}>
         <BulkEditButtons entryIds={entryIds} />
@@ -81,6 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: spacing.margin,
   },
   progress: { padding: spacing.margin },
-  count: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.small, marginLeft: 'auto' },
   toolbar: { flexDirection: 'row', paddingHorizontal: spacing.tiny },
 }));

@@ -16,7 +16,7 @@ export default {
     'One amount equals the other after ROT, like an invoice and its payment. A cost may be deducted only once.',
   entryNumber: 'Entry %{number}',
   open: 'Open %{name}, %{origin}',
-  receiptCount: { one: '1 attachment', other: '%{count} attachments' },
+  receiptCount: { one: '1 file', other: '%{count} files' },
   noReceipt: 'No receipt',
   imported: 'Imported',
   keep: 'Use as base',

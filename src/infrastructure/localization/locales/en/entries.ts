@@ -101,7 +101,7 @@ export default {
     countsIn: 'It now counts in %{name}',
     movedMessage: 'A cost may count in one home only. To restore it here, delete it there first.',
     restore: 'Restore',
-    restoreTogether: 'Restore all %{count} deleted together',
+    restoreTogether: 'Restore the %{count} deleted together',
     purge: 'Delete permanently',
     purgeAll: 'Delete all permanently',
     purgeTitle: {
@@ -124,7 +124,7 @@ export default {
       message: 'When you or a co-owner change the entry, the earlier version is kept here.',
     },
     gone: {
-      title: 'The entry is gone',
+      title: 'The entry is not here',
       message: 'It was deleted or moved to another home. Look in Recently deleted, under More.',
     },
   },
