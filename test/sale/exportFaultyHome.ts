@@ -43,10 +43,15 @@ export async function exportFaultyHome(): Promise<FileContent> {
   const invoice = await createInvoicePdf(['Faktura']);
   await addAttachment(ledger, services, homeId, invoice, { entryId: 'deck', kind: 'pdf' });
   const photo = Uint8Array.of(1);
-  await addAttachment(ledger, services, homeId, photo, { entryId: 'floor', byteCount: MAX_VOLUME_BYTES });
+  await addAttachment(ledger, services, homeId, photo, {
+    entryId: 'floor',
+    byteCount: MAX_VOLUME_BYTES,
+  });
 
   // Playwright cannot run the dynamic import in `createZipExport`.
-  const records = RECORD_TYPES.flatMap((type) => listRecords<RecordType>(ledger.database, homeId, type));
+  const records = RECORD_TYPES.flatMap((type) =>
+    listRecords<RecordType>(ledger.database, homeId, type),
+  );
   const content = { homeId, exportedAt: ledger.getTime(), volumeCount: 1, files: [], records };
   const ledgerText = await formatLedgerFile(content, services.computeSha256);
   return createZip({ 'ledger.json': ledgerText, invoice, photo });
