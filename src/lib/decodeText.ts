@@ -1,8 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
 
-/** About 500 spreadsheet rows. chardet takes half a second per megabyte. */
-const SAMPLE_BYTE_COUNT = 32 * 1024;
+/** About 2,000 spreadsheet rows. chardet takes half a second per megabyte. */
+const SAMPLE_BYTE_COUNT = 128 * 1024;
 
 /** Decodes a text file in whatever encoding it was saved. */
 export function decodeText(bytes: Uint8Array): string {
