@@ -108,7 +108,7 @@ export function findCostColumns(
   owners: readonly Owner[],
 ): NumberColumn[] {
   const named = findNamedCosts(columns, owners);
-  if (named.length > 0) return named;
+  if (named.length > 0) return [...named, ...filterByRole(columns, ['ore'])];
   const shares = columns.filter(
     ({ header, role }) =>
       parseClassHeader(header) ?? (role === null && findHeaderOwner(header, owners)),

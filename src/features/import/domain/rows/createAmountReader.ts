@@ -1,5 +1,6 @@
 import { applySign, MAX_AMOUNT, ORE_PER_KRONA } from '@/lib/money';
 
+import { createOtherAmountCheck } from './createOtherAmountCheck';
 import { type Doubt, type DoubtReason, joinCells } from './importRow';
 import {
   type Column,
@@ -50,7 +51,7 @@ function createQuantityReader(columns: readonly Column[]): (row: SheetRow) => nu
 
 /**
  * Returns a function that adds up a row's cells in `summedColumns`, each in its column's format.
- * A unit price counts as many times as the row's quantity.
+ * A unit price counts as many times as the row's quantity. Öre take the sign of the kronor.
  */
 function createSumReader(
   table: Table,
@@ -63,17 +64,19 @@ function createSumReader(
     numberFormat: detectNumberFormat(table.rows.map((row) => row.cells[index] ?? '')),
     unitExponent: /\b(?:tkr|ksek|tsek|tusen)/i.test(header) ? 3 : 0,
     isForeign: FOREIGN_CURRENCY_PATTERN.test(header),
-    isUnitPrice: role === 'unitPrice',
+    role,
   }));
   return (row) => {
     const sum: CellSum = { amount: null, reason: null };
-    for (const { index, numberFormat, unitExponent, isForeign, isUnitPrice } of formats) {
+    for (const { index, numberFormat, unitExponent, isForeign, role } of formats) {
       const cell = row.cells[index];
       if (!cell) continue;
       const parsed = parseAmount(cell, numberFormat, unitExponent);
       if (!parsed) return { amount: null, reason: 'unreadable' };
-      const quantity = isUnitPrice ? readQuantity(row) : 1;
-      sum.amount = (sum.amount ?? 0) + Math.round(parsed.amount * (quantity ?? 1));
+      const quantity = role === 'unitPrice' ? readQuantity(row) : 1;
+      const amount =
+        role === 'ore' ? applySign(parsed.amount / ORE_PER_KRONA, sum.amount ?? 0) : parsed.amount;
+      sum.amount = (sum.amount ?? 0) + Math.round(amount * (quantity ?? 1));
       sum.reason ??= isForeign ? 'foreignCurrency' : parsed.doubt;
       if (quantity === null) sum.reason ??= 'unitPrice';
     }
@@ -115,6 +118,8 @@ export function createAmountReader(
   const readRot = createSumReader(table, columns, rotColumns);
   const readRefund = createSumReader(table, columns, refundColumns);
   const checkCost = createCostCheck(table, columns, grossColumns);
+  const hasOtherCost = createOtherAmountCheck(columns, mapping, 'amount');
+  const hasOtherRot = createOtherAmountCheck(columns, mapping, 'rotAmount');
 
   return (row) => {
     const [gross, net, rot, refund] = [readGross(row), readNet(row), readRot(row), readRefund(row)];
@@ -135,6 +140,8 @@ export function createAmountReader(
 
     let costReason = (usesNet ? net.reason : gross.reason) ?? refund.reason;
     if (cost !== null) costReason ??= checkCost(row);
+    if (hasOtherCost(row)) costReason ??= 'otherAmount';
+    if (hasOtherRot(row)) rotReason ??= 'otherAmount';
     if (Math.max(Math.abs(cost ?? 0) + Math.abs(refund.amount ?? 0), rotAmount) > MAX_AMOUNT) {
       [cost, refund.amount, rotAmount, costReason] = [null, null, 0, 'unreadable'];
     }

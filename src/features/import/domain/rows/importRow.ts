@@ -26,6 +26,7 @@ export type DoubtReason =
   | 'excludesVat'
   | 'unitPrice'
   | 'extraCells'
+  | 'otherAmount'
   | 'inconsistentRot'
   | 'garbledText';
 

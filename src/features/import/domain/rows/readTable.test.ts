@@ -16,6 +16,7 @@ describe('amounts', () => {
     ['is only a yes', 'Belopp;ROT', '1000;ja'],
     ['is a 1 for yes', 'Belopp;ROT', '1000;1'],
     ['is the percentage', 'Belopp;ROT', '1000;30'],
+    ["may be one person's part", 'Belopp;ROT Lisa;ROT Per', '10000;1500;1500'],
   ])('ROT that %s is uncertain', async (_, headers, cells) => {
     const rows = await readRows(`Datum;${headers}`, `2024-01-02;${cells}`);
 
@@ -27,6 +28,7 @@ describe('amounts', () => {
     ['has only a VAT rate beside it', 'Datum;Pris exkl. moms;Moms %', '2024-01-02;800;25'],
     ['is a unit price without a quantity', 'Datum;Antal;Styckpris', '2024-01-02;några;800'],
     ['may be a unit price', 'Datum;Antal;Pris', '2024-01-02;3;800'],
+    ["may be one person's part", 'Datum;Lisa;Per', '2024-01-02;800;800'],
     ['is in another currency', 'Datum;Belopp;Valuta', '2024-01-02;800;EUR'],
     ['an unquoted decimal comma has split', 'Datum,Belopp', '2024-01-02,800,50'],
   ])('an amount that %s is uncertain', async (_, headers, cells) => {
@@ -47,6 +49,12 @@ describe('amounts', () => {
     const rows = await readRows(`Datum;${headers}`, `2024-01-02;${cells}`);
 
     expect(rows).toMatchObject([{ amount: 100_000, uncertainFields: [] }]);
+  });
+
+  test('kronor and öre in separate columns are one amount', async () => {
+    const rows = await readRows('Vad;Kr;Öre', 'Färg;1299;50', 'Spik;49;05', 'Retur;-12;90');
+
+    expect(rows.map((row) => row.amount)).toEqual([129_950, 4_905, -1_290]);
   });
 
   test('amount columns that each stand alone in some row add up', async () => {

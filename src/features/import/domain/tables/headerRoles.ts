@@ -29,6 +29,7 @@ const ROLE_PATTERNS = {
   quantity: /^(?:antal|mangd|qty|quantity|timmar|hours)\b|^(?:st|kvm|m2|lpm|tim)$/,
   unitPrice:
     /^a ?pris|styck ?pris|enhetspris|timpris|unit (?:price|cost)|hourly rate|(?:pris|kr|sek|kostnad|price|cost) (?:per )?(?:st|styck|enhet|kvm|m2?|h|tim\w*|each|unit|hour)$/,
+  ore: /^oren?$/,
   discount: /^(?:rabatt|discount)$/,
   share: /andel|procent|\bshare\b|percent|\bkurs\b|\brate\b/,
   refund:

@@ -121,6 +121,7 @@ export default {
     foreignCurrency: 'Another currency? Read as %{value}',
     excludesVat: 'VAT is not included in %{value}',
     unitPrice: 'Is %{value} the price of one or of all?',
+    otherAmount: 'The row has another amount too. Read as %{value}',
     extraCells: 'A comma may have split the row. Read as %{value}',
     garbledText: 'The file’s encoding garbled some letters. Save it as CSV UTF-8 or Excel.',
     inconsistentRot: 'ROT of %{value} does not match the amounts',

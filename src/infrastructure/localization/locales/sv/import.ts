@@ -123,6 +123,7 @@ export default {
     foreignCurrency: 'Annan valuta? Tolkat som %{value}',
     excludesVat: 'Moms ingår inte i %{value}',
     unitPrice: 'Är %{value} priset per styck eller totalt?',
+    otherAmount: 'Raden har ett belopp till. Tolkat som %{value}',
     extraCells: 'Ett kommatecken kan ha delat raden. Tolkat som %{value}',
     garbledText:
       'Filens teckenkodning har förvanskat bokstäver. Spara den som CSV UTF-8 eller Excel.',
