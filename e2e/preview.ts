@@ -4,10 +4,21 @@ import { setLanguage, t } from '@/infrastructure/localization/translate';
 
 const PREVIEW_START_TIME = new Date('2027-01-10T12:00:00Z');
 
+/**
+ * Chromium skips a media query's `change` event if `matches` is read first, as React Native Web
+ * does in every render. A list that is still rendering would then stay in the old color scheme.
+ */
+function isolateMediaQueryReads(): void {
+  const createQuery = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(createQuery(query), 'matches', { get: () => createQuery(query).matches });
+}
+
 /** Playwright's `test`, with `t` in the page's language. Any console error fails the test. */
 export const test = baseTest.extend({
   page: async ({ page, locale }, runTest) => {
     setLanguage(locale?.startsWith('sv') ? 'sv' : 'en');
+    await page.addInitScript(isolateMediaQueryReads);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
