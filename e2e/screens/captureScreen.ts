@@ -21,11 +21,11 @@ interface Variant {
 
 const SMALL_PHONE = { width: 375, height: 667 };
 const LARGE_PHONE = { width: 430, height: 932 };
-const DEFAULT_VARIANT: Variant = { name: 'light', colorScheme: 'light', viewport: SMALL_PHONE };
+const LIGHT_VARIANT: Variant = { name: 'light', colorScheme: 'light', viewport: SMALL_PHONE };
 const DARK_VARIANT: Variant = { name: 'dark', colorScheme: 'dark', viewport: SMALL_PHONE };
 
 const VARIANTS: Variant[] = [
-  DEFAULT_VARIANT,
+  LIGHT_VARIANT,
   DARK_VARIANT,
   { name: 'wide-light', colorScheme: 'light', viewport: LARGE_PHONE },
   { name: 'wide-dark', colorScheme: 'dark', viewport: LARGE_PHONE },
@@ -37,6 +37,9 @@ const VARIANTS: Variant[] = [
 const PDF_PAINT_DELAY_MS = 3_000;
 
 const requestedNames = process.env.SCREENSHOTS?.split(',') ?? [];
+const requestedVariants = VARIANTS.filter(
+  ({ name }) => requestedNames.includes('all') || requestedNames.includes(name),
+);
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
   await page.emulateMedia({ colorScheme: variant.colorScheme });
@@ -54,22 +57,24 @@ async function applyVariant(page: Page, variant: Variant): Promise<void> {
 /** Chromium's PDF viewer has no event for its first paint, so a screenshot needs a delay. */
 export async function waitForPdfViewer(page: Page): Promise<void> {
   await page.getByTitle('PDF', { exact: true }).waitFor({ timeout: 60_000 });
-  if (requestedNames.length > 0) await page.waitForTimeout(PDF_PAINT_DELAY_MS);
+  if (requestedVariants.length > 0) await page.waitForTimeout(PDF_PAINT_DELAY_MS);
 }
 
-/** Checks accessibility in light and dark, and saves `screenshots/LANGUAGE/VARIANT/NAME.png`. */
+/** Starts with the page's current color scheme, since each change renders the whole app again. */
+async function checkAccessibility(page: Page, name: string): Promise<void> {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  for (const variant of isDark ? [DARK_VARIANT, LIGHT_VARIANT] : [LIGHT_VARIANT, DARK_VARIANT]) {
+    await applyVariant(page, variant);
+    expect.soft(await findAccessibilityFaults(page), `${name}, ${variant.name}`).toEqual([]);
+  }
+}
+
+/** Saves `screenshots/LANGUAGE/VARIANT/NAME.png`, and checks accessibility in light and dark. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const language = test.info().project.name;
-  for (const variant of VARIANTS) {
-    const isChecked = variant === DEFAULT_VARIANT || variant === DARK_VARIANT;
-    const isSaved = requestedNames.includes('all') || requestedNames.includes(variant.name);
-    if (!isChecked && !isSaved) continue;
+  for (const variant of requestedVariants) {
     await applyVariant(page, variant);
-    if (isSaved)
-      await page.screenshot({ path: `screenshots/${language}/${variant.name}/${name}.png` });
-    if (isChecked) {
-      expect.soft(await findAccessibilityFaults(page), `${name}, ${variant.name}`).toEqual([]);
-    }
+    await page.screenshot({ path: `screenshots/${language}/${variant.name}/${name}.png` });
   }
-  await applyVariant(page, DEFAULT_VARIANT);
+  await checkAccessibility(page, name);
 }
