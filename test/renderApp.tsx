@@ -9,7 +9,7 @@ type TextMatch = string | RegExp;
 type Element = ReturnType<typeof screen.getByText>;
 
 /** React Navigation updates its state this long after a tab mounts or changes. */
-const TAB_TRANSITION_MS = 50;
+export const TAB_TRANSITION_MS = 50;
 
 /** Lets pending promises, and the state updates that they cause, finish. */
 export async function flushUpdates(delayMs = 0): Promise<void> {

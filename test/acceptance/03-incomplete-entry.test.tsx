@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '@test/createTestDevice';
-import { enterText, pressButton, renderApp, selectOption } from '@test/renderApp';
+import {
+  enterText,
+  flushUpdates,
+  pressButton,
+  renderApp,
+  selectOption,
+  TAB_TRANSITION_MS,
+} from '@test/renderApp';
 
 test('an entry saved without a date is listed as incomplete, with the date named', async () => {
   await renderApp(await createTestDevice());
@@ -14,6 +21,7 @@ test('an entry saved without a date is listed as incomplete, with the date named
 
   await pressButton('Save');
   await pressButton('1 entry to complete');
+  await flushUpdates(TAB_TRANSITION_MS);
 
   expect(screen.getByRole('button', { name: /Byggmax/ })).toHaveTextContent(/Missing date/);
 });

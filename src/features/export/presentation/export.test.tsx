@@ -8,7 +8,7 @@ import { TaskCancelledError } from '@/lib/task';
 import type { FileContent } from '@dev/standIns/createMemoryShareInbox';
 import { createTestDevice, type TestDevice } from '@test/createTestDevice';
 import { addHome } from '@test/factories';
-import { flushUpdates, openTab, pressButton, renderApp } from '@test/renderApp';
+import { flushUpdates, openTab, pressButton, renderApp, TAB_TRANSITION_MS } from '@test/renderApp';
 import {
   addHomeWithReceipts,
   createExportDevice,
@@ -18,7 +18,6 @@ import {
 import { unzip } from '@test/restore/zipFiles';
 
 const WAIT_OPTIONS = { timeout: 10_000 };
-const TAB_TRANSITION_MS = 50;
 
 let device: TestDevice;
 
